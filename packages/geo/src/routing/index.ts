@@ -1,0 +1,2 @@
+export * from "./NearestNeighbour";
+export * from "./PathLength";
