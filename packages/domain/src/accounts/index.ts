@@ -1,0 +1,2 @@
+export * from "./Calls";
+export * from "./User";

@@ -1,0 +1,3 @@
+export type CompanyReason = never;
+export const companyServerTables = {};
+export const companyCalls = {};

@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+/** What a workspace's admins see of `jobs/{id}`. */
+export const jobStatusSchema = z.object({
+  id: z.string(),
+  kind: z.string(),
+  workspaceId: z.string().nullable(),
+  state: z.enum(["queued", "running", "done", "failed"]),
+  /** `total` is null while it is not known. */
+  progress: z.object({ done: z.number(), total: z.number().nullable() }),
+  /** Why it failed, as a reason code. */
+  reason: z.string().nullable(),
+});
+export type JobStatus = z.infer<typeof jobStatusSchema>;

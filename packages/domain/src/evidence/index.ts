@@ -1,0 +1,3 @@
+export type EvidenceRows = Record<never, never>;
+export const evidenceTables = {};
+export const evidenceChanges = {};

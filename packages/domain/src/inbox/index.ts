@@ -1,0 +1,2 @@
+export * from "./Announcements";
+export * from "./Message";

@@ -1,0 +1,76 @@
+import { doorOf, maySee } from "../core";
+import type { Actor, ChangeContext, Door } from "../core";
+import { placementAt } from "../territories";
+import { housePinId, newPin } from "./NewPin";
+import { pins } from "./Pin";
+import type { Pin } from "./Pin";
+
+export type Reached = {
+  pin: Pin;
+  /**
+   * False in a territory that the actor has lost, or at a house that someone
+   * else pinned first. They may then add rows of their own, and nothing more.
+   */
+  isVisible: boolean;
+};
+
+function reach(actor: Actor, pin: Pin): Reached | undefined {
+  const scopes = pins.scopes(pin);
+  if (maySee(actor, scopes)) return { pin, isVisible: true };
+  const isLateWork =
+    pin.joinedBy.includes(actor.userId) ||
+    scopes.some((token) => actor.formerScopes.includes(token));
+  return isLateWork ? { pin, isVisible: false } : undefined;
+}
+
+/** The pin, if the actor may add rows to it. Any other seems not to exist. */
+export function reachPin(
+  { view, actor }: Pick<ChangeContext, "view" | "actor">,
+  pinId: string,
+): Reached | undefined {
+  const pin = view.get("pins", pinId);
+  return pin && reach(actor, pin);
+}
+
+/** The pin, if the actor may read it. */
+export function visiblePin(
+  context: Pick<ChangeContext, "view" | "actor">,
+  pinId: string,
+): Pin | undefined {
+  const reached = reachPin(context, pinId);
+  return reached?.isVisible ? reached.pin : undefined;
+}
+
+/**
+ * The pin for work done at a door: the one in reach, a new one where none has
+ * this id, or another member's pin of the same house, joined. So work outlives
+ * a pin that was deleted while it waited in a queue. The caller writes the pin.
+ */
+export function pinAtDoor(
+  { view, actor, at, baseVersion }: ChangeContext,
+  pinId: string,
+  door: Door & { accuracy?: number | null },
+): Reached | undefined {
+  const pin = view.get("pins", pinId);
+  if (!pin) {
+    const made = newPin({
+      ...doorOf(door),
+      ...placementAt(view, door),
+      accuracy: door.accuracy ?? null,
+      id: pinId,
+      workspaceId: actor.workspaceId,
+      createdBy: actor.userId,
+      createdAt: at,
+      version: baseVersion,
+    });
+    return { pin: made, isVisible: true };
+  }
+
+  const reached = reach(actor, pin);
+  const { address } = door;
+  if (reached || !address || housePinId({ ...door, address }) !== pinId) {
+    return reached;
+  }
+  const joinedBy = [...pin.joinedBy, actor.userId];
+  return { pin: { ...pin, joinedBy }, isVisible: false };
+}

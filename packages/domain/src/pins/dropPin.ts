@@ -1,0 +1,26 @@
+import { doorSchema, idSchema, insert, refuse, update } from "../core";
+import type { Change } from "../core";
+import { housePinId } from "./NewPin";
+import { accuracySchema } from "./Pin";
+import { pinAtDoor } from "./Reach";
+
+const schema = doorSchema.extend({
+  pinId: idSchema,
+  accuracy: accuracySchema.default(null),
+});
+
+/** A second drop on an address-book house joins the first. No others merge. */
+export const dropPin: Change<typeof schema> = {
+  schema,
+  table: "pins",
+  op: "insert",
+  dependencies: ({ pinId }) => ({ alters: [pinId], needs: [] }),
+  apply({ pinId, ...door }, context) {
+    const existing = context.view.get("pins", pinId);
+    const { address } = door;
+    const isHouse = address && housePinId({ ...door, address }) === pinId;
+    const pin = pinAtDoor(context, pinId, door)?.pin;
+    if (!pin || (existing && !isHouse)) return refuse("id_taken");
+    return { writes: [(existing ? update : insert)("pins", pin)] };
+  },
+};

@@ -1,0 +1,4 @@
+export * from "./Calls";
+export * from "./Changes";
+export * from "./Reasons";
+export * from "./Tables";

@@ -1,0 +1,4 @@
+export type ReportReason = never;
+export const reportServerTables = {};
+export const reportTally = {};
+export const reportCalls = {};

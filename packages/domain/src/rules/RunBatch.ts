@@ -1,0 +1,72 @@
+import { Holdups, Overlay, sentChangeSchema } from "@hailstep/sync";
+import type { Dependencies, PushResult } from "@hailstep/sync";
+import { FORMAT, refuse } from "../core";
+import type { Refused, View } from "../core";
+import { lookupKeys } from "../registry";
+import type { Edit, Rows } from "../registry";
+import { checkChange } from "./RunChange";
+import type { Applied, CheckedChange } from "./RunChange";
+
+/** A pushed change once it has been checked: fit to run, or refused. */
+export type Arrival = CheckedChange | (Refused & { id: string });
+
+export function checkArrival(raw: { id: string; format?: unknown }): Arrival {
+  const sent = sentChangeSchema.safeParse(raw);
+  if (sent.success) return { id: raw.id, ...checkChange(sent.data) };
+  const isOtherFormat = typeof raw.format === "number" && raw.format !== FORMAT;
+  return {
+    id: raw.id,
+    ...refuse(isOtherFormat ? "unknown_format" : "malformed"),
+  };
+}
+
+export type Batch = {
+  arrivals: readonly Arrival[];
+  view: View;
+  /** The notices of the changes that have landed before, by change id. */
+  receipts: ReadonlyMap<string, string[]>;
+  /** Earlier changes of this push that did not land. */
+  stuck: readonly Dependencies[];
+  run(change: CheckedChange, view: View): Applied | Refused;
+};
+
+export type BatchResult = {
+  results: PushResult[];
+  edits: Edit[];
+  /** The receipts to commit with the edits. */
+  receipts: Map<string, string[]>;
+  stuck: Dependencies[];
+};
+
+/** Runs changes in order, each on the rows that those before it left. */
+export function runBatch({ arrivals, run, ...given }: Batch): BatchResult {
+  const draft = new Overlay<Rows>(given.view, lookupKeys);
+  const receipts = new Map<string, string[]>();
+  const stuck = [...given.stuck];
+  const holdups = new Holdups();
+  stuck.forEach((dependencies) => holdups.add(dependencies));
+
+  const results = arrivals.map((arrival): PushResult => {
+    const { id } = arrival;
+    const notices = given.receipts.get(id) ?? receipts.get(id);
+    if (notices) return { id, status: "applied", notices };
+    if ("refusal" in arrival) {
+      return { id, status: "refused", reason: arrival.refusal };
+    }
+    if (holdups.holds(arrival.dependencies)) {
+      stuck.push(arrival.dependencies);
+      return { id, status: "held" };
+    }
+
+    const verdict = run(arrival, draft);
+    if ("refusal" in verdict) {
+      holdups.add(arrival.dependencies);
+      stuck.push(arrival.dependencies);
+      return { id, status: "refused", reason: verdict.refusal };
+    }
+    verdict.edits.forEach((edit) => draft.put(edit.table, edit.id, edit.after));
+    receipts.set(id, verdict.notices);
+    return { id, status: "applied", notices: verdict.notices };
+  });
+  return { results, edits: draft.edits(), receipts, stuck };
+}

@@ -1,0 +1,134 @@
+import { z } from "zod";
+import {
+  contactSchema,
+  doorOf,
+  doorSchema,
+  idSchema,
+  insert,
+  noteSchema,
+  refuse,
+  siteOf,
+  timeSchema,
+  update,
+} from "../core";
+import type { Change, ChangeContext } from "../core";
+import { book } from "../deals/Booking";
+import type { FollowUp } from "../followUps";
+import { accuracySchema } from "../pins/Pin";
+import type { Pin } from "../pins/Pin";
+import { pinAtDoor, reachPin } from "../pins/Reach";
+import { tidyRoute } from "../routes/Route";
+import type { Route } from "../routes/Route";
+import { knock } from "./Knock";
+import { outcomeSchema } from "./Visit";
+
+/** What a rep fills in at a door. */
+export const outcomeFormSchema = z
+  .strictObject({
+    outcome: outcomeSchema,
+    note: noteSchema.default(""),
+    contact: contactSchema.nullable().default(null),
+    followUpAt: timeSchema.nullable().default(null),
+    appointmentAt: timeSchema.nullable().default(null),
+  })
+  .refine((form) => form.outcome !== "come_back" || form.followUpAt !== null, {
+    path: ["followUpAt"],
+    error: "follow_up_date_required",
+  });
+
+const schema = outcomeFormSchema.safeExtend({
+  pinId: idSchema,
+  visitId: idSchema,
+  /** Makes the pin where there is none, or where it has been deleted since. */
+  door: doorSchema.extend({ accuracy: accuracySchema.optional() }).nullish(),
+});
+type Payload = z.output<typeof schema>;
+
+function tickedRoutes(pinId: string, { view, at }: ChangeContext): Route[] {
+  return view
+    .find("routes", pinId)
+    .filter(({ status }) => status !== "draft")
+    .filter(({ doneStops }) => !doneStops.includes(pinId))
+    .map((route) => {
+      const doneStops = [...route.doneStops, pinId];
+      return tidyRoute({ ...route, doneStops, updatedAt: at });
+    });
+}
+
+/** A rep's own follow-up is met once the door opens, or a new date is set. */
+function metFollowUps(
+  { outcome, followUpAt }: Payload,
+  pin: Pin,
+  { view, actor, at }: ChangeContext,
+): FollowUp[] {
+  const isMet = outcome !== "no_answer" || followUpAt !== null;
+  if (!isMet || pin.openFollowUps === 0) return [];
+  return view
+    .find("followUps", pin.id)
+    .filter((row) => row.status === "open" && row.assigneeId === actor.userId)
+    .map((row) => ({ ...row, status: "done", closedAt: at, updatedAt: at }));
+}
+
+/** Makes a Visit with its status, FollowUp, Deal and route progress. */
+export const logOutcome: Change<typeof schema> = {
+  schema,
+  table: "visits",
+  op: "insert",
+  dependencies: ({ pinId, visitId }) => ({
+    alters: [pinId, visitId],
+    needs: [],
+  }),
+  contests: ({ pinId }) => ({ table: "pins", id: pinId }),
+  apply(payload, context) {
+    const { pinId, visitId: id, door, outcome, note, contact } = payload;
+    const { view, actor, at } = context;
+    const reached = door
+      ? pinAtDoor(context, pinId, door)
+      : reachPin(context, pinId);
+    if (!reached) return refuse("not_found");
+
+    const { pin, effects, notices } = knock(payload, reached, context);
+    const routes = tickedRoutes(pinId, context);
+    const met = metFollowUps(payload, pin, context);
+    const shared = { id, pinId, note, contact, site: siteOf(pin) };
+    const writes = [
+      insert("visits", {
+        ...shared,
+        repId: actor.userId,
+        outcome,
+        at,
+        effects: {
+          ...effects,
+          madePin: !view.get("pins", pinId),
+          closedFollowUpIds: met.map((row) => row.id),
+          tickedRouteIds: routes.map((route) => route.id),
+        },
+      }),
+      update("pins", pin),
+      ...routes.map((route) => update("routes", route)),
+      ...met.map((row) => update("followUps", row)),
+    ];
+
+    if (payload.followUpAt) {
+      writes.push(
+        insert("followUps", {
+          ...shared,
+          contact: reached.isVisible ? pin.contact : contact,
+          assigneeId: actor.userId,
+          requestedBy: null,
+          dueAt: payload.followUpAt,
+          status: "open",
+          closedAt: null,
+          updatedAt: at,
+          door: doorOf(pin),
+        }),
+      );
+    }
+    if (outcome === "appointment") {
+      const booking = book({ ...payload, id }, pin, context);
+      writes.push(...booking.writes);
+      if (booking.isAnothers) notices.push("deal_joined");
+    }
+    return { writes, notices };
+  },
+};

@@ -1,0 +1,6 @@
+export type WeatherRows = Record<never, never>;
+export type WeatherReason = never;
+export const weatherTables = {};
+export const weatherServerTables = {};
+export const weatherChanges = {};
+export const weatherCalls = {};
