@@ -1,0 +1,21 @@
+import type { Membership, Workspace } from "@hailstep/domain";
+import { sortBy } from "es-toolkit";
+import { workspaceRef } from "../core";
+import type { Handler } from "../core";
+import { membershipsOf } from "../team/Memberships";
+
+export const listWorkspaces: Handler<"listWorkspaces"> = async (_, context) => {
+  const { db, userId } = context;
+  const { docs } = await membershipsOf(db, userId).get();
+  const listed = await Promise.all(
+    docs.map(async (stored) => {
+      const { workspaceId, role, active } = stored.data() as Membership;
+      if (!active && role !== "owner") return [];
+      const held = await workspaceRef(db, workspaceId).get();
+      const workspace = held.data() as Workspace | undefined;
+      const isShown = workspace && (!workspace.deletedAt || role === "owner");
+      return isShown ? [{ ...workspace, role }] : [];
+    }),
+  );
+  return { workspaces: sortBy(listed.flat(), ["name"]) };
+};

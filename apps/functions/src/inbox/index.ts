@@ -1,0 +1,2 @@
+export * from "./Notifier";
+export * from "./Notify";

@@ -1,0 +1,79 @@
+import * as logger from "firebase-functions/logger";
+import { Refusal, codeOf, isContention } from "../core";
+import type { Server } from "../core";
+import { LEASE_MS, jobRef } from "./Job";
+import type { Job, JobContext, StoredJob } from "./Job";
+
+/** A run takes no new step after this long, and hands over to a fresh one. */
+const RUN_MS = 240_000;
+const MAX_TRIES = 8;
+const FIRST_RETRY_MS = 30_000;
+
+/** Takes one step, and gives what to store of it. */
+async function advance(
+  job: Job,
+  stored: StoredJob,
+  context: JobContext,
+): Promise<Partial<StoredJob>> {
+  const params: unknown = JSON.parse(stored.params);
+  const from: unknown = JSON.parse(stored.cursor);
+  try {
+    if (stored.tries > MAX_TRIES) throw new Refusal("server_error");
+    const { cursor, progress } = await job.step(params, from, context);
+    return {
+      cursor: JSON.stringify(cursor),
+      progress: progress ?? stored.progress,
+      tries: 0,
+      ...(cursor === null && { state: "done", leaseUntil: null }),
+    };
+  } catch (error) {
+    if (error instanceof Refusal) {
+      await job.abandon?.(params, from, context);
+      return { state: "failed", reason: error.reason, leaseUntil: null };
+    }
+    logger.error("A job's step failed", {
+      jobId: stored.id,
+      kind: stored.kind,
+      code: codeOf(error),
+      // The message may quote a row, so only the places in the code are kept.
+      at: (error as Error).stack?.split("\n").filter((l) => /^\s+at /.test(l)),
+    });
+    const tries = Math.max(1, stored.tries);
+    const wait = FIRST_RETRY_MS * 2 ** (tries - 1);
+    return { tries, leaseUntil: context.now().getTime() + wait };
+  }
+}
+
+/** Claims a queued job and steps it until it ends, fails or runs out of time. */
+export async function runJob(
+  server: Server,
+  kinds: readonly Job[],
+  jobId: string,
+  runMs = RUN_MS,
+): Promise<void> {
+  const ref = jobRef(server.db, jobId);
+  const held = await ref.get();
+  let stored = held.data() as StoredJob;
+  let lastUpdateTime = held.updateTime;
+  const job = kinds.find(({ kind }) => kind === held.get("kind"));
+  if (!job || stored.state !== "queued") return;
+
+  // A write is refused once another run has claimed the job, which ends this one.
+  const save = async (fields: Partial<StoredJob>): Promise<void> => {
+    lastUpdateTime = (await ref.update(fields, { lastUpdateTime })).writeTime;
+    stored = { ...stored, ...fields };
+  };
+  const start = server.now().getTime();
+  try {
+    const tries = stored.tries + 1;
+    await save({ state: "running", tries, leaseUntil: start + LEASE_MS });
+    do {
+      const stepped = await advance(job, stored, { ...server, jobId });
+      await save(stepped);
+      if (stepped.state || stepped.tries) return;
+    } while (server.now().getTime() - start < runMs);
+    await save({ state: "queued" });
+  } catch (error) {
+    if (!isContention(error)) throw error;
+  }
+}

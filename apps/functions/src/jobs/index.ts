@@ -1,0 +1,7 @@
+import type { Subject } from "../core";
+import { reviveJobs } from "./reviveJobs";
+
+export * from "./Job";
+export * from "./Runner";
+
+export const jobs = { calls: {}, schedules: [reviveJobs] } satisfies Subject;

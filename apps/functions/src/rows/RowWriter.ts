@@ -1,0 +1,112 @@
+import { FORMAT, anyTable, totalsOf } from "@hailstep/domain";
+import type { Count, Edit, TableName, Workspace } from "@hailstep/domain";
+import type { Tombstone } from "@hailstep/sync";
+import { difference } from "es-toolkit";
+import { FieldValue } from "firebase-admin/firestore";
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Precondition,
+} from "firebase-admin/firestore";
+import { tableRef } from "../core/Paths";
+
+/** A batch or a transaction. */
+export type Writer = {
+  create(ref: DocumentReference, data: DocumentData): unknown;
+  set(
+    ref: DocumentReference,
+    data: DocumentData,
+    how: { merge: true },
+  ): unknown;
+  update(
+    ref: DocumentReference,
+    data: DocumentData,
+    only: Precondition,
+  ): unknown;
+  delete(ref: DocumentReference, only: Precondition): unknown;
+};
+
+export type RowTarget = {
+  db: Firestore;
+  workspace: Pick<Workspace, "id" | "timeZone">;
+};
+
+/** The document that an edit's `before` was read from. */
+export type Originals = {
+  snapshotOf(table: TableName, id: string): DocumentSnapshot | undefined;
+};
+
+function stageEdit(
+  writer: Writer,
+  { db, workspace }: RowTarget,
+  { table, id, after }: Edit,
+  stored: DocumentSnapshot | undefined,
+): void {
+  const ref = tableRef(db, workspace.id, table).doc(id);
+  const scopes = after ? anyTable(table).scopes(after) : [];
+  const stamp = {
+    format: FORMAT,
+    // Starting from the clock puts a row made anew above its own tombstone.
+    revision: Math.max(Number(stored?.get("revision") ?? 0) + 1, Date.now()),
+    syncedAt: FieldValue.serverTimestamp(),
+  };
+  if (!stored?.exists) {
+    if (after) writer.create(ref, { ...after, ...stamp, scopes });
+    return;
+  }
+
+  const unchanged = { lastUpdateTime: stored.updateTime };
+  if (after) writer.update(ref, { ...after, ...stamp, scopes }, unchanged);
+  else writer.delete(ref, unchanged);
+
+  const lost = difference(stored.get("scopes") as string[], scopes);
+  if (lost.length > 0) {
+    const tombstone: Tombstone = { ...stamp, table, rowId: id, scopes: lost };
+    writer.create(tableRef(db, workspace.id, "tombstones").doc(), tombstone);
+  }
+}
+
+/** Adds to totals without reading them, so that writers never race for one. */
+export function stageTotals(
+  writer: Writer,
+  { db, workspace }: RowTarget,
+  totals: readonly Count[],
+): void {
+  for (const { collection, id, labels, counts } of totals) {
+    const increments = Object.entries(counts).map(([name, count]) => [
+      name,
+      FieldValue.increment(count),
+    ]);
+    writer.set(
+      tableRef(db, workspace.id, collection).doc(id),
+      {
+        ...labels,
+        id,
+        format: FORMAT,
+        counts: Object.fromEntries(increments),
+        revision: FieldValue.increment(1),
+        syncedAt: FieldValue.serverTimestamp(),
+      },
+      { merge: true },
+    );
+  }
+}
+
+/**
+ * Every server write of a synced row passes through here, which alone sets
+ * scopes, `syncedAt`, tombstones and totals. The commit fails if any of the
+ * rows has changed since it was read.
+ */
+export function stageEdits(
+  writer: Writer,
+  target: RowTarget,
+  edits: readonly Edit[],
+  originals: Originals,
+): void {
+  for (const edit of edits) {
+    stageEdit(writer, target, edit, originals.snapshotOf(edit.table, edit.id));
+  }
+  stageTotals(writer, target, totalsOf(edits, target.workspace.timeZone));
+}

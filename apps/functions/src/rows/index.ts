@@ -1,0 +1,4 @@
+export * from "./CommitRows";
+export * from "./RowWriter";
+export * from "./StoredRow";
+export * from "./StoreView";

@@ -1,0 +1,76 @@
+import { FORMAT, refuse, runBatch, runChange } from "@hailstep/domain";
+import type { Arrival, Batch, BatchResult } from "@hailstep/domain";
+import type { Dependencies } from "@hailstep/sync";
+import type { DocumentReference } from "firebase-admin/firestore";
+import * as logger from "firebase-functions/logger";
+import { Contention, tableRef } from "../core";
+import type { MemberContext } from "../core";
+import { NotLoaded, StoreView, stageEdits } from "../rows";
+
+export type Committed = BatchResult & { serverTime: number };
+
+function receiptRef(context: MemberContext, id: string): DocumentReference {
+  const receipts = tableRef(context.db, context.workspace.id, "receipts");
+  return receipts.doc(`${id}_${context.userId}`);
+}
+
+async function readReceipts(
+  context: MemberContext,
+  ids: readonly string[],
+): Promise<{ receipts: Map<string, string[]>; readTime: number }> {
+  const refs = ids.map((id) => receiptRef(context, id));
+  const stored = refs.length > 0 ? await context.db.getAll(...refs) : [];
+  const found = stored.filter(({ exists }) => exists);
+  return {
+    receipts: new Map(found.map((r) => [r.get("changeId"), r.get("notices")])),
+    readTime: stored[0]?.readTime.toMillis() ?? 0,
+  };
+}
+
+/** A fault in one change's code refuses that change alone. */
+function runnerFor({ membership: actor, now }: MemberContext): Batch["run"] {
+  const time = now().getTime();
+  return (change, view) => {
+    try {
+      return runChange(change, { actor, view, now: time });
+    } catch (error) {
+      // Going on past a row that is not loaded gathers the whole batch's wants.
+      if (!(error instanceof NotLoaded)) {
+        logger.error(`The change ${change.name} threw`, error);
+      }
+      return refuse("server_error");
+    }
+  };
+}
+
+/** One try at committing some changes' rows and receipts, all or nothing. */
+export async function commitBatch(
+  context: MemberContext,
+  arrivals: readonly Arrival[],
+  stuck: readonly Dependencies[],
+): Promise<Committed> {
+  const ids = arrivals.filter((a) => !("refusal" in a)).map(({ id }) => id);
+  const { receipts, readTime } = await readReceipts(context, ids);
+  const view = new StoreView(context.db, context.workspace.id);
+  const run = runnerFor(context);
+  const ran = await view.resolve(() =>
+    runBatch({ arrivals, view, receipts, stuck, run }),
+  );
+
+  // A change that was sent twice may have been refused for its own first effect.
+  const refused = ran.results
+    .filter(({ id, status }) => status === "refused" && ids.includes(id))
+    .map(({ id }) => id);
+  const landed = await readReceipts(context, refused);
+  if (landed.receipts.size > 0) throw new Contention();
+  if (ran.receipts.size === 0) return { ...ran, serverTime: readTime };
+
+  const batch = context.db.batch();
+  stageEdits(batch, context, ran.edits, view);
+  for (const [changeId, notices] of ran.receipts) {
+    const receipt = { format: FORMAT, changeId, notices };
+    batch.create(receiptRef(context, changeId), receipt);
+  }
+  const written = (await batch.commit()).at(-1);
+  return { ...ran, serverTime: written?.writeTime.toMillis() ?? readTime };
+}

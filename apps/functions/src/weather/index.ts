@@ -1,0 +1,3 @@
+import type { Subject } from "../core";
+
+export const weather = { calls: {} } satisfies Subject;
