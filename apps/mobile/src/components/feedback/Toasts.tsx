@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { Snackbar } from "react-native-paper";
+import { Shingle, TOUCH_SIZE } from "../../constants";
+import { usePalette } from "../../hooks";
+import { useFeedback } from "../../stores";
+
+const SHOWN_MS = 3500;
+const SHOWN_WITH_ACTION_MS = 7000;
+
+export function Toasts(): ReactNode {
+  const palette = usePalette();
+  const { toast, clearance } = useFeedback();
+  if (!toast) return null;
+  const { count, text, action } = toast;
+  return (
+    <Snackbar
+      key={count}
+      visible
+      duration={action ? SHOWN_WITH_ACTION_MS : SHOWN_MS}
+      action={action && { ...action, contentStyle: { minHeight: TOUCH_SIZE } }}
+      wrapperStyle={{ bottom: clearance, paddingBottom: 0 }}
+      style={[Shingle, { borderColor: palette.outline }]}
+      // The action may have raised a toast of its own, which stays.
+      onDismiss={() =>
+        useFeedback.setState((now) =>
+          now.toast === toast ? { toast: null } : {},
+        )
+      }
+    >
+      {text}
+    </Snackbar>
+  );
+}

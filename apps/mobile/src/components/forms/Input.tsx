@@ -1,0 +1,44 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { useContext } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import type { TextInputProps } from "react-native";
+import { Fonts, Shingle, Space } from "../../constants";
+import { usePalette } from "../../hooks";
+import { InSheetContext } from "../layout/Sheet";
+
+type InputProps = TextInputProps & { invalid?: boolean };
+
+/** The bare text box. A form uses `TextField`, which brings the label. */
+export function Input({ invalid, style, ...props }: InputProps): ReactNode {
+  const palette = usePalette();
+  const Box = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  return (
+    <Box
+      placeholderTextColor={palette.muted}
+      cursorColor={palette.chalk}
+      {...props}
+      style={[
+        styles.box,
+        props.multiline && styles.lines,
+        {
+          color: palette.ink,
+          backgroundColor: palette.surface,
+          borderColor: invalid ? palette.bad : palette.outline,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...Shingle,
+    fontFamily: Fonts.regular,
+    fontSize: 17,
+    minHeight: 52,
+    padding: Space.m,
+  },
+  lines: { minHeight: 88, textAlignVertical: "top" },
+});

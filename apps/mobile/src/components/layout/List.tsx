@@ -1,0 +1,25 @@
+import { useIsFocused } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { Column } from "../../constants";
+
+/** A long list that fills a screen which does not scroll by itself. */
+export function List<Item>({
+  data,
+  ...props
+}: FlashListProps<Item>): ReactNode {
+  // In a browser a covered screen has no height, and would draw every row.
+  const isDrawn = useIsFocused() || Platform.OS !== "web";
+  return (
+    <View style={[Column, { flex: 1 }]}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+        data={isDrawn ? data : []}
+      />
+    </View>
+  );
+}

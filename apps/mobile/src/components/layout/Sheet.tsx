@@ -1,0 +1,108 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import type {
+  BottomSheetBackdropProps,
+  BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { createContext, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column, Space } from "../../constants";
+import { usePalette } from "../../hooks";
+import { t } from "../../i18n";
+import { IconButton } from "../forms/IconButton";
+import { Row } from "./Stack";
+import { Text } from "./Text";
+
+/** True under a sheet, whose text fields must tell it of the keyboard. */
+export const InSheetContext = createContext(false);
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel={t("common.dismiss")}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { ground: backgroundColor, chalk: borderColor } = usePalette();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor, borderColor }]}
+    />
+  );
+}
+
+type SheetProps = { title: string; onClose(): void; children: ReactNode };
+
+/** A bottom sheet that is open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const isRendered = useRef(true);
+
+  useEffect(() => {
+    isRendered.current = true;
+    modal.current?.present();
+    const back =
+      Platform.OS === "android"
+        ? BackHandler.addEventListener("hardwareBackPress", () => {
+            modal.current?.dismiss();
+            return true;
+          })
+        : undefined;
+    return () => {
+      isRendered.current = false;
+      back?.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + Space.xl}
+      handleComponent={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      keyboardBlurBehavior="restore"
+      // A sheet that is on its way out must not close the one that follows it.
+      onDismiss={() => isRendered.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: Space.l + insets.bottom }]}
+        >
+          <Row>
+            <Text fill role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </Row>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopWidth: 4, pointerEvents: "none" },
+  content: { ...Column, padding: Space.l, paddingTop: Space.m, gap: Space.m },
+});

@@ -1,0 +1,3 @@
+import type { AddressServices } from "../lib/addresses/Services";
+
+export const addressServices: AddressServices = {};

@@ -1,0 +1,3 @@
+import type { InboxServices } from "../lib/inbox/Services";
+
+export const inboxServices: InboxServices = {};

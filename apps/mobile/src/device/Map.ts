@@ -1,0 +1,3 @@
+import type { MapServices } from "../lib/map/Services";
+
+export const mapServices: MapServices = {};

@@ -1,0 +1,3 @@
+import type { PhotoServices } from "../lib/photos/Services";
+
+export const photoServices: PhotoServices = {};

@@ -1,0 +1,3 @@
+import type { ReminderServices } from "../lib/followUps/Services";
+
+export const reminderServices: ReminderServices = {};

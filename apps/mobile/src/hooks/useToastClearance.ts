@@ -1,0 +1,10 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useFeedback } from "../stores";
+
+/** Keeps toasts this far from the bottom while the screen is in front. */
+export function useToastClearance(clearance: number): void {
+  useFocusEffect(
+    useCallback(() => useFeedback.setState({ clearance }), [clearance]),
+  );
+}

@@ -1,0 +1,4 @@
+export const addresses = {
+  changes: {},
+  codes: {},
+};

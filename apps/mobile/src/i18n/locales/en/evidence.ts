@@ -1,0 +1,4 @@
+export const evidence = {
+  changes: {},
+  codes: {},
+};

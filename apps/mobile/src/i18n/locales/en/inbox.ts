@@ -1,0 +1,4 @@
+export const inbox = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,5 @@
+export const map = {
+  empty: { title: "No pins yet", message: "Long-press to add a pin" },
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,4 @@
+export const photos = {
+  changes: {},
+  codes: {},
+};

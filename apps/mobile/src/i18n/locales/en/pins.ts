@@ -1,0 +1,4 @@
+export const pins = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,4 @@
+export const sync = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,4 @@
+export const territories = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,4 @@
+export const visits = {
+  changes: {},
+  codes: {},
+};

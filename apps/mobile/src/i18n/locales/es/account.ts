@@ -1,0 +1,57 @@
+import type { account as english } from "../en/account";
+
+export const account: typeof english = {
+  tagline: "Encuentra la tormenta. Recorre la calle. No pierdas ni una puerta.",
+  signIn: {
+    title: "Entrar",
+    email: "Correo",
+    emailHint:
+      "Te enviaremos un código de 6 dígitos. Si es tu primera vez, se crea tu cuenta.",
+    sendCode: "Enviar código",
+    codeSent: "Enviamos un código a %{email}. Sirve por %{minutes} minutos.",
+    code: "Código de 6 dígitos",
+    sendAgain: "Enviar otro código",
+    sentAgain: "Va en camino otro código",
+    otherEmail: "Usar otro correo",
+    haveInvite: "Tengo un código de invitación",
+  },
+  name: {
+    title: "¿Cómo te llamas?",
+    label: "Tu nombre",
+    hint: "Tu equipo lo ve junto a tus visitas y rutas.",
+  },
+  workspaces: {
+    title: "Espacios",
+    yours: "Tus espacios",
+    open: "Abierto",
+    none: "Aún no tienes un espacio",
+    noneHint: "Crea uno para tu empresa o únete con un código de invitación.",
+    new: "Nuevo espacio",
+    name: "Nombre de la empresa",
+    create: "Crear espacio",
+    signedInAs: "Sesión de %{email}",
+  },
+  signOut: "Cerrar sesión",
+  menu: {
+    title: "Menú",
+    switchWorkspace: "%{role} · Cambiar de espacio",
+    you: "Tú",
+    company: "Empresa",
+    Inbox: "Avisos",
+    Reports: "Informes",
+    Sync: "Sincronización",
+    Settings: "Ajustes",
+    Team: "Equipo",
+    Territories: "Territorios",
+    Imports: "Importar",
+    EvidenceCases: "Expedientes",
+    WorkspaceSettings: "Ajustes del espacio",
+  },
+  changes: {},
+  codes: {
+    code_invalid: "Escribe los 6 dígitos del correo",
+    code_wrong: "El código no es correcto. Revisa el correo más reciente.",
+    code_expired: "El código venció o ya se usó. Pide otro.",
+    email_locked: "Demasiados códigos incorrectos. Reintenta en 15 minutos.",
+  },
+};

@@ -1,0 +1,6 @@
+import type { addresses as english } from "../en/addresses";
+
+export const addresses: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,6 @@
+import type { evidence as english } from "../en/evidence";
+
+export const evidence: typeof english = {
+  changes: {},
+  codes: {},
+};

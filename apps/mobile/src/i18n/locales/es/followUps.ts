@@ -1,0 +1,10 @@
+import type { followUps as english } from "../en/followUps";
+
+export const followUps: typeof english = {
+  empty: {
+    title: "No hay pendientes",
+    message: "Registra “Volver después” en una puerta para agregar uno.",
+  },
+  changes: {},
+  codes: {},
+};

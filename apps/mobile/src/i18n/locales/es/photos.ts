@@ -1,0 +1,6 @@
+import type { photos as english } from "../en/photos";
+
+export const photos: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,6 @@
+import type { pins as english } from "../en/pins";
+
+export const pins: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,6 @@
+import type { reports as english } from "../en/reports";
+
+export const reports: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,6 @@
+import type { settings as english } from "../en/settings";
+
+export const settings: typeof english = {
+  changes: {},
+  codes: {},
+};

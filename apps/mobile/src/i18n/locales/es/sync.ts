@@ -1,0 +1,6 @@
+import type { sync as english } from "../en/sync";
+
+export const sync: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,6 @@
+import type { team as english } from "../en/team";
+
+export const team: typeof english = {
+  changes: {},
+  codes: {},
+};

@@ -1,0 +1,24 @@
+import { hasCode, tCode } from "../i18n";
+
+/** Something that went wrong in a way that the app has words for. */
+export class Failure extends Error {
+  constructor(
+    readonly reason: string,
+    readonly values: Record<string, string | number> = {},
+  ) {
+    super(reason);
+  }
+}
+
+/** Whether the server never answered, as opposed to saying no. */
+export function isUnreachable(error: unknown): boolean {
+  return (
+    error instanceof Failure && ["offline", "timed_out"].includes(error.reason)
+  );
+}
+
+export function describeError(error: unknown): string {
+  return error instanceof Failure && hasCode(error.reason)
+    ? tCode(error.reason, error.values)
+    : tCode("unexpected");
+}

@@ -1,0 +1,1 @@
+export type AddressServices = Record<never, never>;

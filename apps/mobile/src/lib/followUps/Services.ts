@@ -1,0 +1,1 @@
+export type ReminderServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type InboxServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PhotoServices = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { KeyValueStore } from "@hailstep/sync";
+
+export type SyncServices = { store: KeyValueStore };

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton, Row, Text } from "../components";
+import { Space } from "../constants";
+import { usePalette } from "../hooks";
+import { t } from "../i18n";
+
+type HeaderProps = { title?: string; onBack?(): void; children?: ReactNode };
+
+export function Header({ title, onBack, children }: HeaderProps): ReactNode {
+  const palette = usePalette();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={{ backgroundColor: palette.slate, paddingTop: top }}>
+      <Row gap="xs" style={{ minHeight: 52, paddingHorizontal: Space.xs }}>
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            colour="onSlate"
+            label={t("common.back")}
+            onPress={onBack}
+          />
+        )}
+        <Text
+          fill
+          role="heading"
+          variant="title"
+          colour="onSlate"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={!onBack && { paddingLeft: Space.m }}
+        >
+          {title}
+        </Text>
+        {children}
+      </Row>
+    </View>
+  );
+}

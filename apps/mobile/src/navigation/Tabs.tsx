@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, IconButton, ScreenBoundary } from "../components";
+import type { IconName } from "../components";
+import { Fonts } from "../constants";
+import { usePalette } from "../hooks";
+import { t } from "../i18n";
+import { DealsScreen } from "../screens/DealsScreen";
+import { FollowUpsScreen } from "../screens/FollowUpsScreen";
+import { MapScreen } from "../screens/MapScreen";
+import { RoutesScreen } from "../screens/RoutesScreen";
+import { StormsScreen } from "../screens/StormsScreen";
+import { Header } from "./Header";
+import type { TabParams } from "./Routes";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Map: "map-outline",
+  Storms: "weather-hail",
+  Routes: "map-marker-path",
+  FollowUps: "calendar-clock",
+  Deals: "view-column-outline",
+};
+
+export function Tabs(): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => (
+        <ScreenBoundary>{children}</ScreenBoundary>
+      )}
+      screenOptions={({ route: { name } }) => ({
+        title: t(`common.tabs.${name}`),
+        header: ({ options, navigation }) => (
+          <Header title={options.title}>
+            {options.headerRight?.({ canGoBack: false })}
+            <IconButton
+              icon="menu"
+              colour="onSlate"
+              label={t("account.menu.title")}
+              onPress={() => navigation.navigate("Menu")}
+            />
+          </Header>
+        ),
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[name]} colour={focused ? "chalk" : "muted"} />
+        ),
+        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+        tabBarActiveTintColor: palette.chalk,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarActiveBackgroundColor: palette.chalkTint,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: { fontFamily: Fonts.semibold, fontSize: 11.5 },
+        tabBarStyle: { height: 58 + bottom, borderTopWidth: 2 },
+      })}
+    >
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Storms" component={StormsScreen} />
+      <Tab.Screen name="Routes" component={RoutesScreen} />
+      <Tab.Screen name="FollowUps" component={FollowUpsScreen} />
+      <Tab.Screen name="Deals" component={DealsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import { create } from "zustand";
+import { describeError } from "../lib/Failure";
+
+type ToastAction = { label: string; onPress(): void };
+
+type Question = {
+  title: string;
+  message: string;
+  /** The verb on the button that goes ahead. */
+  action: string;
+  destructive?: boolean;
+};
+
+type Feedback = {
+  toast: { count: number; text: string; action?: ToastAction } | null;
+  question: (Question & { answer(yes: boolean): void }) | null;
+  /** How much of the screen's bottom a toast must leave uncovered. */
+  clearance: number;
+};
+
+export const useFeedback = create<Feedback>(() => ({
+  toast: null,
+  question: null,
+  clearance: 0,
+}));
+
+export function toast(text: string, action?: ToastAction): void {
+  useFeedback.setState((shown) => ({
+    toast: { count: (shown.toast?.count ?? 0) + 1, text, action },
+  }));
+}
+
+export function toastError(error: unknown): void {
+  toast(describeError(error));
+}
+
+/** Asks in a dialog, and resolves with whether the user went ahead. */
+export function confirm(question: Question): Promise<boolean> {
+  useFeedback.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useFeedback.setState({ question: null });
+      resolve(yes);
+    };
+    useFeedback.setState({ question: { ...question, answer } });
+  });
+}

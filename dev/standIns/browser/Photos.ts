@@ -1,0 +1,3 @@
+import type { PhotoServices } from "@hailstep/mobile/src/lib/photos/Services";
+
+export const photoServices: PhotoServices = {};
