@@ -1,3 +1,5 @@
+export * from "./Activity";
+
 export type CompanyReason = never;
-export const companyServerTables = {};
+export const companyServerTables = { activity: { backup: "keep" } } as const;
 export const companyCalls = {};

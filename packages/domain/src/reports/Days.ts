@@ -1,0 +1,46 @@
+import { memoize } from "es-toolkit";
+
+// A day is a calendar date as YYYY-MM-DD. Sums on days are done in UTC, where
+// each has 24 hours, whatever zone this code runs in.
+
+const DAY_MS = 86_400_000;
+
+/** Both ends count. */
+export type DayRange = { from: string; to: string };
+export type LocalTime = { day: string; hour: number; minute: number };
+
+const clockIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+      hour12: false,
+    }),
+);
+
+export function localTime(time: string | Date, timeZone: string): LocalTime {
+  const shown = clockIn(timeZone).format(new Date(time));
+  const [month, day, year = "", hour, minute] = shown.split(/\D+/);
+  return {
+    day: `${year.padStart(4, "0")}-${month}-${day}`,
+    // Some engines call midnight 24.
+    hour: Number(hour) % 24,
+    minute: Number(minute),
+  };
+}
+
+export function daysAfter(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function mondayOf(day: string): string {
+  return daysAfter(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
+export function firstOfMonth(day: string): string {
+  return `${day.slice(0, 7)}-01`;
+}
