@@ -1,1 +1,4 @@
-export {};
+export * from "./Score";
+export * from "./Signal";
+export * from "./Storm";
+export * from "./StormDay";

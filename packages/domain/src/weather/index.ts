@@ -1,6 +1,13 @@
-export type WeatherRows = Record<never, never>;
-export type WeatherReason = never;
-export const weatherTables = {};
+import { removeWatchArea, saveWatchArea, watchAreas } from "./WatchArea";
+import type { WatchArea } from "./WatchArea";
+
+export * from "./SharedTables";
+export * from "./Tokens";
+export * from "./WatchArea";
+
+export type WeatherRows = { watchAreas: WatchArea };
+export type WeatherReason = "too_many_watch_areas";
+export const weatherTables = { watchAreas };
 export const weatherServerTables = {};
-export const weatherChanges = {};
+export const weatherChanges = { saveWatchArea, removeWatchArea };
 export const weatherCalls = {};

@@ -5,6 +5,11 @@ export const weather: typeof english = {
     title: "Aún no hay tormentas",
     message: "Aquí aparecen las tormentas cerca de tu equipo.",
   },
-  changes: {},
-  codes: {},
+  changes: {
+    saveWatchArea: "Zona de vigilancia guardada",
+    removeWatchArea: "Zona de vigilancia eliminada",
+  },
+  codes: {
+    too_many_watch_areas: "Un espacio admite hasta 8 zonas de vigilancia.",
+  },
 };

@@ -1,0 +1,65 @@
+import type { Geometry } from "@hailstep/geo";
+import {
+  boundsSchema,
+  feedSchema,
+  signalFieldsSchema,
+  stormSchema,
+} from "@hailstep/storms";
+import type { Signal, Storm } from "@hailstep/storms";
+import { z } from "zod";
+
+const storedSignalSchema = signalFieldsSchema.extend({
+  /** GeoJSON as text: Firestore nests no arrays. */
+  geometry: z.string(),
+  bounds: boundsSchema,
+  place: z.string().nullable(),
+  timeZone: z.string(),
+  stormId: z.string().nullable(),
+});
+export type StoredSignal = z.infer<typeof storedSignalSchema>;
+
+const sourceHealthSchema = z.object({
+  id: feedSchema,
+  /** When the source last answered as it should, with news or without. */
+  updatedAt: z.string().nullable(),
+  /** Past this time without another answer, the schedule has stopped. */
+  staleAt: z.string(),
+  isFailing: z.boolean(),
+});
+export type SourceHealth = z.infer<typeof sourceHealthSchema>;
+
+export type SharedRows = {
+  stormSignals: StoredSignal;
+  storms: Storm;
+  sourceHealth: SourceHealth;
+};
+export type SharedTableName = keyof SharedRows;
+
+/**
+ * Public weather: top-level collections that every signed-in user reads by
+ * token. A document is never deleted and never loses a token, so there are no
+ * tombstones. Each `sourceHealth` document carries `WHOLE_TOKEN`.
+ */
+export const sharedTables: {
+  [T in SharedTableName]: { schema: z.ZodType<SharedRows[T]> };
+} = {
+  stormSignals: { schema: storedSignalSchema },
+  storms: { schema: stormSchema },
+  sourceHealth: { schema: sourceHealthSchema },
+};
+
+const parsed = new WeakMap<StoredSignal, Signal>();
+
+/** A stored signal with its geometry parsed: the same object for the same row. */
+export function signalOf(row: StoredSignal): Signal {
+  const signal = parsed.get(row) ?? {
+    ...row,
+    geometry: JSON.parse(row.geometry) as Geometry,
+  };
+  parsed.set(row, signal);
+  return signal;
+}
+
+export function storedSignal(signal: Signal): StoredSignal {
+  return { ...signal, geometry: JSON.stringify(signal.geometry) };
+}

@@ -1,0 +1,28 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+/** How far back the map and the ranking of doors look. */
+export const HISTORY_DAYS = 365;
+
+/** A storm day runs from 12:00 UTC, which keeps an American evening whole. */
+export function stormDayOf(time: Date | string | number): string {
+  const shifted = new Date(time).getTime() - millisecondsInDay / 2;
+  return new Date(shifted).toISOString().slice(0, 10);
+}
+
+/** In milliseconds. */
+export function startOfStormDay(day: string): number {
+  return Date.parse(`${day}T12:00:00Z`);
+}
+
+export function addStormDays(day: string, days: number): string {
+  return stormDayOf(startOfStormDay(day) + days * millisecondsInDay);
+}
+
+/** Each storm day from `last` back to `first`. */
+export function stormDaysBack(last: string, first: string): string[] {
+  const days: string[] = [];
+  for (let day = last; day >= first; day = addStormDays(day, -1)) {
+    days.push(day);
+  }
+  return days;
+}
