@@ -1,3 +1,4 @@
 import type { MapServices } from "@hailstep/mobile/src/lib/map/Services";
+import { LeafletSurface } from "./leaflet/LeafletSurface";
 
-export const mapServices: MapServices = {};
+export const mapServices: MapServices = { MapSurface: LeafletSurface };

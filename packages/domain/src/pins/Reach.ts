@@ -1,4 +1,5 @@
-import { doorOf, maySee } from "../core";
+import type { Dependencies } from "@hailstep/sync";
+import { doorOf, isAdmin, maySee } from "../core";
 import type { Actor, ChangeContext, Door } from "../core";
 import { placementAt } from "../territories";
 import { housePinId, newPin } from "./NewPin";
@@ -73,4 +74,16 @@ export function pinAtDoor(
   }
   const joinedBy = [...pin.joinedBy, actor.userId];
   return { pin: { ...pin, joinedBy }, isVisible: false };
+}
+
+/** Whether someone may move, readdress or delete a pin. */
+export function mayCorrect(
+  actor: Pick<Actor, "userId" | "role">,
+  pin: Pin,
+): boolean {
+  return isAdmin(actor) || pin.createdBy === actor.userId;
+}
+
+export function altersPin({ pinId }: { pinId: string }): Dependencies {
+  return { alters: [pinId], needs: [] };
 }

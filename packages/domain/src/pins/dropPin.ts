@@ -2,7 +2,7 @@ import { doorSchema, idSchema, insert, refuse, update } from "../core";
 import type { Change } from "../core";
 import { housePinId } from "./NewPin";
 import { accuracySchema } from "./Pin";
-import { pinAtDoor } from "./Reach";
+import { altersPin, pinAtDoor } from "./Reach";
 
 const schema = doorSchema.extend({
   pinId: idSchema,
@@ -14,7 +14,7 @@ export const dropPin: Change<typeof schema> = {
   schema,
   table: "pins",
   op: "insert",
-  dependencies: ({ pinId }) => ({ alters: [pinId], needs: [] }),
+  dependencies: altersPin,
   apply({ pinId, ...door }, context) {
     const existing = context.view.get("pins", pinId);
     const { address } = door;

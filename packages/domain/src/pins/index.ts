@@ -2,7 +2,14 @@ import { cellTotals } from "./CellTotal";
 import type { CellTotal } from "./CellTotal";
 import { doNotKnockMarks } from "./DoNotKnockMark";
 import type { DoNotKnockMark } from "./DoNotKnockMark";
+import { clearDoNotKnock } from "./clearDoNotKnock";
+import { deletePin } from "./deletePin";
 import { dropPin } from "./dropPin";
+import { fillAddress } from "./fillAddress";
+import { markDoNotKnock } from "./markDoNotKnock";
+import { movePin } from "./movePin";
+import { setAddress } from "./setAddress";
+import { undoDrop } from "./undoDrop";
 import { pins } from "./Pin";
 import type { Pin } from "./Pin";
 
@@ -17,7 +24,16 @@ export type PinRows = {
   doNotKnockMarks: DoNotKnockMark;
   cellTotals: CellTotal;
 };
-export type PinReason = never;
-export type PinNotice = never;
+export type PinReason = "pin_marked";
+export type PinNotice = "pin_kept" | "address_kept";
 export const pinTables = { pins, doNotKnockMarks, cellTotals };
-export const pinChanges = { dropPin };
+export const pinChanges = {
+  clearDoNotKnock,
+  deletePin,
+  dropPin,
+  fillAddress,
+  markDoNotKnock,
+  movePin,
+  setAddress,
+  undoDrop,
+};

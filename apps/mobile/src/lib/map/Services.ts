@@ -1,1 +1,4 @@
-export type MapServices = Record<never, never>;
+import type { ComponentType } from "react";
+import type { SurfaceProps } from "./Surface";
+
+export type MapServices = { MapSurface: ComponentType<SurfaceProps> };

@@ -5,6 +5,7 @@ export const map: typeof english = {
     title: "Aún no hay pines",
     message: "Mantén presionado para agregar un pin",
   },
+  myPosition: "Mi ubicación",
   changes: {},
   codes: {},
 };

@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import type { ViewStyle } from "react-native";
+import { Fonts, Shingle, TOUCH_SIZE } from "../constants";
+import { MapColours } from "../lib/map/Marks";
+import type { MarkerLook } from "../lib/map/Surface";
+import { StatusMark } from "./StatusMark";
+
+const { chalk, white } = MapColours;
+
+function disc(size: number, fill: string, rim: string): ViewStyle {
+  return {
+    ...styles.centred,
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    borderWidth: 3,
+    backgroundColor: fill,
+    borderColor: rim,
+  };
+}
+
+type LabelProps = Extract<MarkerLook, { kind: "label" }>;
+
+function Label(props: LabelProps): ReactNode {
+  const { text, colour, ink = white, shape = "round", note } = props;
+  return (
+    <View style={[styles[shape], styles.label, { backgroundColor: colour }]}>
+      <Text maxFontSizeMultiplier={1.3} style={[styles.text, { color: ink }]}>
+        {text}
+      </Text>
+      {note ? (
+        <Text maxFontSizeMultiplier={1.3} style={[styles.text, styles.note]}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type MarkerFaceProps = { look: MarkerLook };
+
+/** What both surfaces draw for a marker, centred on its place. */
+export function MarkerFace({ look }: MarkerFaceProps): ReactNode {
+  switch (look.kind) {
+    case "pin":
+      return (
+        <View style={look.isSelected && disc(46, MapColours.line, chalk)}>
+          <StatusMark mark={look.mark} hasFollowUp={look.hasFollowUp} />
+        </View>
+      );
+    case "label":
+      return <Label {...look} />;
+    case "handle": {
+      const [fill, rim] = look.isSelected ? [chalk, white] : [white, chalk];
+      return (
+        <View collapsable={false} style={[styles.centred, styles.grip]}>
+          <View style={disc(look.isMinor ? 14 : 24, fill, rim)} />
+        </View>
+      );
+    }
+    case "position":
+      return <View style={disc(20, MapColours.position, white)} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: "center", justifyContent: "center" },
+  grip: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  round: { borderRadius: 20 },
+  tab: Shingle,
+  label: {
+    minWidth: 30,
+    overflow: "hidden",
+    borderColor: white,
+    borderWidth: 2,
+    borderBottomWidth: 2,
+  },
+  text: {
+    fontFamily: Fonts.bold,
+    fontSize: 15,
+    lineHeight: 26,
+    paddingHorizontal: 5,
+    textAlign: "center",
+  },
+  note: {
+    fontSize: 12,
+    lineHeight: 15,
+    paddingHorizontal: 3,
+    color: chalk,
+    backgroundColor: white,
+  },
+});
