@@ -1,0 +1,4 @@
+declare module "street-types" {
+  const types: { suffix: string; abbrs: string[]; standardAbbr: string }[];
+  export default types;
+}
