@@ -1,8 +1,9 @@
-import { doorOf, insert, remove, siteOf, update } from "../core";
+import { insert, remove, update } from "../core";
 import type { ChangeContext, Contact, Write } from "../core";
 import type { Pin } from "../pins";
 import type { Deal } from "./Deal";
-import type { Appointment } from "./DealNote";
+import { noteOn } from "./DealNote";
+import { newDeal } from "./NewDeal";
 
 type Booking = {
   /** The visit's id, which its Deal, or its alias and note, takes too. */
@@ -22,31 +23,6 @@ export function findDeal(
     .find((deal) => deal.id === dealId || deal.aliases.includes(dealId));
 }
 
-function openDeal(
-  id: string,
-  appointment: Appointment,
-  pin: Pin,
-  { actor, at }: ChangeContext,
-): Deal {
-  return {
-    id,
-    pinId: pin.id,
-    assigneeId: actor.userId,
-    requestedBy: null,
-    ...appointment,
-    stage: "appointment",
-    version: 0,
-    changedOn: null,
-    value: null,
-    aliases: [],
-    createdAt: at,
-    updatedAt: at,
-    closedAt: null,
-    door: doorOf(pin),
-    site: siteOf(pin),
-  };
-}
-
 /**
  * An appointment opens a Deal, or joins the pin's open one. Another rep's
  * details become a note, and are never written over the deal's.
@@ -64,8 +40,11 @@ export function book(
   };
   const deal = view.find("deals", pin.id).find((d) => d.closedAt === null);
   if (!deal) {
-    const writes = [insert("deals", openDeal(id, given, pin, context))];
-    return { writes, isAnothers: false };
+    const start = { id, assigneeId: actor.userId, createdAt: at, ...given };
+    return {
+      writes: [insert("deals", newDeal(pin, start))],
+      isAnothers: false,
+    };
   }
 
   const isAnothers = deal.assigneeId !== actor.userId;
@@ -78,21 +57,11 @@ export function book(
     updatedAt: at,
   };
   const aliases = [...deal.aliases, id];
-  const writes = [
-    update("deals", { ...deal, ...(isAnothers ? {} : newer), aliases }),
-    insert("dealNotes", {
-      id,
-      pinId: pin.id,
-      dealId: deal.id,
-      authorId: actor.userId,
-      readerId: deal.assigneeId,
-      text: "",
-      at,
-      appointment: given,
-      replaced: isAnothers ? null : held,
-      site: siteOf(pin),
-    }),
-  ];
+  const writes = noteOn(
+    { ...deal, ...(isAnothers ? {} : newer), aliases },
+    { id, details: given, replaced: isAnothers ? null : held },
+    context,
+  );
   return { writes, isAnothers };
 }
 

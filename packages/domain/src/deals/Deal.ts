@@ -1,16 +1,17 @@
 import { z } from "zod";
 import {
-  contactSchema,
   doorSchema,
   idSchema,
+  isAdmin,
   siteSchema,
   siteScopes,
   timeSchema,
   versionedShape,
   workToken,
 } from "../core";
-import type { Table } from "../core";
-import { withSiteAndDoor } from "../pins/Pin";
+import type { Actor, Table } from "../core";
+import { pinStatusSchema, withSiteAndDoor } from "../pins/Pin";
+import { NO_HOMEOWNER, dealDetailsSchema } from "./Details";
 
 export const stageSchema = z.enum([
   "appointment",
@@ -21,19 +22,29 @@ export const stageSchema = z.enum([
 ]);
 export type Stage = z.infer<typeof stageSchema>;
 
+export function isClosedStage(stage: Stage): boolean {
+  return stage === "won" || stage === "lost";
+}
+
 const dealSchema = z.object({
   id: idSchema,
   pinId: idSchema,
   assigneeId: idSchema,
   /** The admin who last made or moved it for someone else. */
   requestedBy: idSchema.nullable(),
-  contactName: contactSchema.shape.name,
-  contactPhone: contactSchema.shape.phone,
+  ...dealDetailsSchema.shape,
   stage: stageSchema,
   ...versionedShape,
-  /** In dollars. */
-  value: z.number().min(0).nullable(),
-  appointmentAt: timeSchema.nullable(),
+  /** Its place in its column: the lowest is on top. */
+  rank: z.number(),
+  /** Each stage that it entered, oldest first. */
+  history: z.array(
+    z.object({ stage: stageSchema, at: timeSchema, byId: idSchema }),
+  ),
+  /** The pin as it was before the win, for a win that is taken back. */
+  beforeWin: z
+    .object({ status: pinStatusSchema, wasCustomer: z.boolean() })
+    .nullable(),
   /** Ids made on devices for appointments that joined this deal. */
   aliases: z.array(idSchema),
   createdAt: timeSchema,
@@ -46,14 +57,22 @@ const dealSchema = z.object({
 });
 export type Deal = z.infer<typeof dealSchema>;
 
+/** Whether someone may edit or move a deal. Others can only add notes. */
+export function mayWorkDeal(
+  actor: Pick<Actor, "userId" | "role">,
+  deal: Deal,
+): boolean {
+  return isAdmin(actor) || deal.assigneeId === actor.userId;
+}
+
 const OWN_FIELDS = [
-  "contactName",
-  "contactPhone",
+  ...dealDetailsSchema.keyof().options,
   "stage",
   "version",
   "changedOn",
-  "value",
-  "appointmentAt",
+  "rank",
+  "history",
+  "beforeWin",
   "updatedAt",
   "closedAt",
 ] as const;
@@ -79,5 +98,5 @@ export const deals: Table<Deal> = {
   lookup: { field: "pinId" },
   onPin: { moved: withSiteAndDoor },
   backup: "restore",
-  erased: (deal) => ({ ...deal, contactName: "", contactPhone: "" }),
+  erased: (deal) => ({ ...deal, ...NO_HOMEOWNER }),
 };

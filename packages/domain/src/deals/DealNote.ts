@@ -2,21 +2,20 @@ import { uniq } from "es-toolkit";
 import { z } from "zod";
 import {
   idSchema,
+  insert,
   noteSchema,
   siteSchema,
   siteScopes,
   timeSchema,
+  update,
   userToken,
 } from "../core";
-import type { Table } from "../core";
+import type { ChangeContext, Table, Write } from "../core";
 import { withSite } from "../pins/Pin";
+import type { Deal } from "./Deal";
+import { dealDetailsSchema } from "./Details";
 
-const appointmentSchema = z.object({
-  contactName: z.string(),
-  contactPhone: z.string(),
-  appointmentAt: timeSchema.nullable(),
-});
-export type Appointment = z.infer<typeof appointmentSchema>;
+const someDetails = dealDetailsSchema.partial().nullable();
 
 const dealNoteSchema = z.object({
   id: idSchema,
@@ -27,10 +26,10 @@ const dealNoteSchema = z.object({
   readerId: idSchema,
   text: noteSchema,
   at: timeSchema,
-  /** The details of a later appointment that joined the deal. */
-  appointment: appointmentSchema.nullable(),
+  /** What was filled in for a later appointment that joined the deal. */
+  details: someDetails,
   /** What those details replaced, where the deal's own rep gave them. */
-  replaced: appointmentSchema.nullable(),
+  replaced: someDetails,
   site: siteSchema,
 });
 export type DealNote = z.infer<typeof dealNoteSchema>;
@@ -52,3 +51,26 @@ export const dealNotes: Table<DealNote> = {
   backup: "restore",
   erased: () => null,
 };
+
+/** The deal is written too, so that a note cannot cross with its hand-over. */
+export function noteOn(
+  deal: Deal,
+  content: Pick<DealNote, "id"> & Partial<DealNote>,
+  { actor, at }: ChangeContext,
+): Write[] {
+  return [
+    update("deals", { ...deal }),
+    insert("dealNotes", {
+      pinId: deal.pinId,
+      dealId: deal.id,
+      authorId: actor.userId,
+      readerId: deal.assigneeId,
+      text: "",
+      at,
+      details: null,
+      replaced: null,
+      site: deal.site,
+      ...content,
+    }),
+  ];
+}

@@ -1,3 +1,8 @@
-export type EvidenceRows = Record<never, never>;
-export const evidenceTables = {};
+import { evidenceCases } from "./EvidenceCase";
+import type { EvidenceCase } from "./EvidenceCase";
+
+export * from "./EvidenceCase";
+
+export type EvidenceRows = { evidenceCases: EvidenceCase };
+export const evidenceTables = { evidenceCases };
 export const evidenceChanges = {};

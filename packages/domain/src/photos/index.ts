@@ -1,6 +1,12 @@
-export type PhotoRows = Record<never, never>;
-export type PhotoReason = never;
-export const photoTables = {};
-export const photoServerTables = {};
-export const photoChanges = {};
-export const photoCalls = {};
+import { labelPhoto, removePhoto } from "./Changes";
+import { photos } from "./Photo";
+import type { Photo } from "./Photo";
+
+export * from "./Calls";
+export * from "./Photo";
+
+export type PhotoRows = { photos: Photo };
+export type PhotoReason = "photo_too_large" | "photo_unreadable" | "pin_full";
+export const photoTables = { photos };
+export const photoServerTables = { photoFiles: { backup: "skip" } } as const;
+export const photoChanges = { labelPhoto, removePhoto };

@@ -1,0 +1,22 @@
+import { idSchema, noteSchema, refuse } from "../core";
+import type { Change } from "../core";
+import { dealRefSchema, reachDeal } from "./DealChange";
+import { noteOn } from "./DealNote";
+
+const schema = dealRefSchema.extend({
+  noteId: idSchema,
+  text: noteSchema.trim().min(1, "required"),
+});
+
+/** Each note is a row of its own, so two devices never write over each other. */
+export const addDealNote: Change<typeof schema> = {
+  schema,
+  table: "dealNotes",
+  op: "insert",
+  dependencies: ({ dealId, noteId }) => ({ alters: [noteId], needs: [dealId] }),
+  apply({ noteId, text, ...ref }, context) {
+    const deal = reachDeal(context, ref);
+    if (!deal) return refuse("not_found");
+    return { writes: noteOn(deal, { id: noteId, text }, context) };
+  },
+};
