@@ -21,7 +21,7 @@ const followUpSchema = z.object({
   dueAt: timeSchema,
   status: z.enum(["open", "done"]),
   closedAt: timeSchema.nullable(),
-  /** When a person last altered it. */
+  /** When a person last altered it. A knock that meets it does not count. */
   updatedAt: timeSchema,
   note: noteSchema,
   contact: contactSchema.nullable(),
@@ -30,7 +30,13 @@ const followUpSchema = z.object({
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
 
-const OWN_FIELDS = ["dueAt", "status", "closedAt", "updatedAt"] as const;
+const OWN_FIELDS = [
+  "dueAt",
+  "note",
+  "status",
+  "closedAt",
+  "updatedAt",
+] as const;
 
 const countOpen = (row: FollowUp | null): number =>
   Number(row?.status === "open");

@@ -10,7 +10,7 @@ import {
   userToken,
   workToken,
 } from "../core";
-import type { Table } from "../core";
+import type { Door, Table } from "../core";
 
 export const MIN_STOPS = 2;
 export const MAX_STOPS = 60;
@@ -35,6 +35,9 @@ const routeSchema = z.object({
   updatedAt: timeSchema,
 });
 export type Route = z.infer<typeof routeSchema>;
+
+/** A door, with the id of its pin. */
+export type Stop = Door & { id: string };
 
 /** A route with its doors, progress, status and miles true to its stops. */
 export function tidyRoute(route: Route): Route {

@@ -17,6 +17,8 @@ import type { FollowUp } from "../followUps";
 import { accuracySchema } from "../pins/Pin";
 import type { Pin } from "../pins/Pin";
 import { pinAtDoor, reachPin } from "../pins/Reach";
+import type { Reached } from "../pins/Reach";
+import { isSentTo } from "../routes/Assignment";
 import { tidyRoute } from "../routes/Route";
 import type { Route } from "../routes/Route";
 import { knock } from "./Knock";
@@ -44,6 +46,21 @@ const schema = outcomeFormSchema.safeExtend({
 });
 type Payload = z.output<typeof schema>;
 
+/** Whoever was sent to a door may log it, though they do not see its pin. */
+function reachDoor(
+  { pinId, door }: Payload,
+  context: ChangeContext,
+): Reached | undefined {
+  const reached = door
+    ? pinAtDoor(context, pinId, door)
+    : reachPin(context, pinId);
+  if (reached) return reached;
+  const pin = context.view.get("pins", pinId);
+  return pin && isSentTo(context, pinId)
+    ? { pin, isVisible: false }
+    : undefined;
+}
+
 function tickedRoutes(pinId: string, { view, at }: ChangeContext): Route[] {
   return view
     .find("routes", pinId)
@@ -66,7 +83,8 @@ function metFollowUps(
   return view
     .find("followUps", pin.id)
     .filter((row) => row.status === "open" && row.assigneeId === actor.userId)
-    .map((row) => ({ ...row, status: "done", closedAt: at, updatedAt: at }));
+    .filter((row) => row.updatedAt <= at)
+    .map((row) => ({ ...row, status: "done", closedAt: at }));
 }
 
 /** Makes a Visit with its status, FollowUp, Deal and route progress. */
@@ -82,9 +100,7 @@ export const logOutcome: Change<typeof schema> = {
   apply(payload, context) {
     const { pinId, visitId: id, door, outcome, note, contact } = payload;
     const { view, actor, at } = context;
-    const reached = door
-      ? pinAtDoor(context, pinId, door)
-      : reachPin(context, pinId);
+    const reached = reachDoor(payload, context);
     if (!reached) return refuse("not_found");
 
     const { pin, effects, notices } = knock(payload, reached, context);
@@ -120,7 +136,7 @@ export const logOutcome: Change<typeof schema> = {
           status: "open",
           closedAt: null,
           updatedAt: at,
-          door: doorOf(pin),
+          door: doorOf(reached.isVisible ? pin : (door ?? pin)),
         }),
       );
     }

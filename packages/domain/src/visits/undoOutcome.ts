@@ -4,6 +4,7 @@ import { idSchema, nextVersion, refuse, remove, update } from "../core";
 import type { Change, ChangeContext, Write } from "../core";
 import { unbook } from "../deals/Booking";
 import type { Pin } from "../pins";
+import type { TableName } from "../registry";
 import { tidyRoute } from "../routes/Route";
 import { statusAfter } from "./Visit";
 import type { Visit } from "./Visit";
@@ -13,7 +14,7 @@ const schema = z.strictObject({ pinId: idSchema, visitId: idSchema });
 function followUpWrites(visit: Visit, { view }: ChangeContext): Write[] {
   return view
     .find("followUps", visit.pinId)
-    .filter((f) => f.updatedAt === visit.at && f.assigneeId === visit.repId)
+    .filter((f) => f.updatedAt <= visit.at && f.assigneeId === visit.repId)
     .flatMap((row) => {
       if (row.id === visit.id) return [remove("followUps", row)];
       if (!visit.effects.closedFollowUpIds.includes(row.id)) return [];
@@ -54,14 +55,16 @@ function isLatest(pin: Pin, visit: Visit): boolean {
 
 /** Whether nothing would be left on the pin but for these writes. */
 function isBare(pin: Pin, writes: Write[], { view }: ChangeContext): boolean {
-  const isLeftEmpty = (table: "deals" | "followUps" | "routes"): boolean =>
+  const isLeftEmpty = (table: TableName): boolean =>
     view.find(table, pin.id).length ===
     writes.filter((w) => w.op === "delete" && w.table === table).length;
   return (
     pin.knocks.length + pin.joinedBy.length + pin.photoCount === 0 &&
     !pin.doNotKnock &&
     !pin.lead &&
-    (["deals", "followUps", "routes"] as const).every(isLeftEmpty)
+    (["deals", "followUps", "routes", "evidenceCases"] as const).every(
+      isLeftEmpty,
+    )
   );
 }
 
@@ -77,15 +80,17 @@ export const undoOutcome: Change<typeof schema> = {
   apply({ pinId, visitId }, context) {
     const visit = context.view.get("visits", visitId);
     const pin = context.view.get("pins", pinId);
-    if (!pin || visit?.pinId !== pinId) return refuse("not_found");
+    // It has been undone already, or has gone with its pin.
+    if (visit?.pinId !== pinId) return { writes: [] };
     if (visit.repId !== context.actor.userId) return refuse("not_yours");
 
     const writes = [
       remove("visits", visit),
       ...followUpWrites(visit, context),
-      ...(isLatest(pin, visit) ? reopenedStops(visit, context) : []),
+      ...(!pin || isLatest(pin, visit) ? reopenedStops(visit, context) : []),
       ...(visit.outcome === "appointment" ? unbook(visit, context) : []),
     ];
+    if (!pin) return { writes };
     const after = unknocked(pin, visit, context);
     const goes = visit.effects.madePin && isBare(after, writes, context);
     return { writes: [...writes, (goes ? remove : update)("pins", after)] };

@@ -9,3 +9,11 @@ export function pathMiles(start: LatLng, stops: readonly LatLng[]): number {
     0,
   );
 }
+
+/** The stops at these indexes. */
+export function inOrder<Stop>(
+  stops: readonly Stop[],
+  order: readonly number[],
+): Stop[] {
+  return order.map((index) => stops[index] as Stop);
+}

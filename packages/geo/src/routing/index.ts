@@ -1,2 +1,5 @@
+export * from "./EvenShares";
 export * from "./NearestNeighbour";
 export * from "./PathLength";
+export * from "./ShortestOrder";
+export * from "./StreetOrder";

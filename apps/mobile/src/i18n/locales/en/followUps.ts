@@ -3,6 +3,11 @@ export const followUps = {
     title: "No follow-ups",
     message: "Log “Come back” at a door to add one.",
   },
-  changes: {},
+  changes: {
+    addFollowUp: "Follow-up added",
+    rescheduleFollowUp: "Follow-up rescheduled",
+    completeFollowUp: "Follow-up done",
+    reopenFollowUp: "Follow-up reopened",
+  },
   codes: {},
 };

@@ -5,6 +5,11 @@ export const followUps: typeof english = {
     title: "No hay pendientes",
     message: "Registra “Volver después” en una puerta para agregar uno.",
   },
-  changes: {},
+  changes: {
+    addFollowUp: "Pendiente agregado",
+    rescheduleFollowUp: "Pendiente reprogramado",
+    completeFollowUp: "Pendiente terminado",
+    reopenFollowUp: "Pendiente reabierto",
+  },
   codes: {},
 };

@@ -1,0 +1,99 @@
+import { z } from "zod";
+import {
+  doorOf,
+  idSchema,
+  insert,
+  noteSchema,
+  refuse,
+  siteOf,
+  timeSchema,
+  update,
+} from "../core";
+import type { Change, ChangeContext, Refused } from "../core";
+import { visiblePin } from "../pins/Reach";
+import { assignedTo, assignmentFault, mayManage } from "../routes/Assignment";
+import type { FollowUp } from "./FollowUp";
+
+export const followUpFormSchema = z.strictObject({
+  dueAt: timeSchema.nullable().pipe(z.string("follow_up_date_required")),
+  note: noteSchema,
+  assigneeId: idSchema,
+});
+
+const ofFollowUp = z.strictObject({ followUpId: idSchema, pinId: idSchema });
+const scheduled = ofFollowUp.extend(followUpFormSchema.shape);
+
+function followUpEdit<Schema extends z.ZodType<z.infer<typeof ofFollowUp>>>(
+  schema: Schema,
+  alter: (
+    row: FollowUp,
+    payload: z.output<Schema>,
+    context: ChangeContext,
+  ) => Partial<FollowUp> | Refused,
+): Change<Schema> {
+  return {
+    schema,
+    table: "followUps",
+    op: "update",
+    dependencies: ({ followUpId }) => ({ alters: [followUpId], needs: [] }),
+    apply(payload, context) {
+      const row = context.view.get("followUps", payload.followUpId);
+      if (!row || row.pinId !== payload.pinId) return refuse("not_found");
+      if (!mayManage(context.actor, row)) return refuse("not_yours");
+      const fields = alter(row, payload, context);
+      if ("refusal" in fields) return fields;
+      const altered = { ...row, ...fields, updatedAt: context.at };
+      return { writes: [update("followUps", altered)] };
+    },
+  };
+}
+
+/** A follow-up with no knock, such as after a phone call. */
+export const addFollowUp: Change<typeof scheduled> = {
+  schema: scheduled,
+  table: "followUps",
+  op: "insert",
+  dependencies: ({ followUpId, pinId }) => ({
+    alters: [followUpId],
+    needs: [pinId],
+  }),
+  apply({ followUpId: id, assigneeId, ...given }, context) {
+    const pin = visiblePin(context, given.pinId);
+    if (!pin) return refuse("not_found");
+    const fault = assignmentFault(context, assigneeId);
+    if (fault) return refuse(fault);
+    const row: FollowUp = {
+      id,
+      ...given,
+      ...assignedTo(assigneeId, context.actor),
+      status: "open",
+      closedAt: null,
+      updatedAt: context.at,
+      contact: pin.contact,
+      door: doorOf(pin),
+      site: siteOf(pin),
+    };
+    return { writes: [insert("followUps", row)] };
+  },
+};
+
+/** A new date opens it again, so one that was closed meanwhile is not missed. */
+export const rescheduleFollowUp = followUpEdit(
+  scheduled,
+  (_, { dueAt, note, assigneeId }, context) => {
+    const fault = assignmentFault(context, assigneeId);
+    if (fault) return refuse(fault);
+    const assigned = assignedTo(assigneeId, context.actor);
+    return { ...assigned, dueAt, note, status: "open", closedAt: null };
+  },
+);
+
+export const completeFollowUp = followUpEdit(ofFollowUp, (row, _, { at }) => ({
+  status: "done",
+  closedAt: row.closedAt ?? at,
+}));
+
+export const reopenFollowUp = followUpEdit(ofFollowUp, () => ({
+  status: "open",
+  closedAt: null,
+}));

@@ -1,0 +1,36 @@
+import { isAdmin } from "../core";
+import type { Actor, ChangeContext } from "../core";
+import type { Reason } from "../registry";
+
+type Assigned = { assigneeId: string; requestedBy: string | null };
+
+export function mayManage(actor: Actor, { assigneeId }: Assigned): boolean {
+  return isAdmin(actor) || assigneeId === actor.userId;
+}
+
+/** Why the actor cannot give work to this person, if they cannot. */
+export function assignmentFault(
+  { view, actor }: ChangeContext,
+  assigneeId: string,
+): Reason | null {
+  if (assigneeId === actor.userId) return null;
+  if (!isAdmin(actor)) return "admins_only";
+  return view.get("teammates", assigneeId)?.active ? null : "assignee_unknown";
+}
+
+export function assignedTo(assigneeId: string, { userId }: Actor): Assigned {
+  return { assigneeId, requestedBy: assigneeId === userId ? null : userId };
+}
+
+/**
+ * Whether a route, follow-up or deal of the actor's is at this pin. They then
+ * know the door, even where they do not see the pin or the phone lacks it.
+ */
+export function isSentTo(
+  { view, actor }: ChangeContext,
+  pinId: string,
+): boolean {
+  return (["routes", "followUps", "deals"] as const).some((table) =>
+    view.find(table, pinId).some((row) => mayManage(actor, row)),
+  );
+}

@@ -1,0 +1,80 @@
+import { difference, intersection, union } from "es-toolkit";
+import { z } from "zod";
+import { idSchema, refuse, remove, update } from "../core";
+import type { Change, ChangeContext, Refused, Verdict } from "../core";
+import { assignedTo, assignmentFault, mayManage } from "./Assignment";
+import { MAX_STOPS, tidyRoute } from "./Route";
+import type { Route } from "./Route";
+
+const ofRoute = z.strictObject({ routeId: idSchema });
+const ofStops = ofRoute.extend({ pinIds: z.array(idSchema).max(MAX_STOPS) });
+
+type RouteSchema = z.ZodType<{ routeId: string }>;
+type Act<Schema extends RouteSchema, Result> = (
+  route: Route,
+  payload: z.output<Schema>,
+  context: ChangeContext,
+) => Result;
+
+/**
+ * The gate lets anyone's knock alter a route's progress, so it is here that a
+ * change to a route is kept to its assignee and the admins.
+ */
+function routeChange<Schema extends RouteSchema>(
+  op: "update" | "delete",
+  schema: Schema,
+  act: Act<Schema, Verdict>,
+): Change<Schema> {
+  return {
+    schema,
+    table: "routes",
+    op,
+    dependencies: ({ routeId }) => ({ alters: [routeId], needs: [] }),
+    apply(payload, context) {
+      const route = context.view.get("routes", payload.routeId);
+      // Nothing that was queued for a deleted route is worth a retry.
+      if (!route) return { writes: [] };
+      if (!mayManage(context.actor, route)) return refuse("not_yours");
+      return act(route, payload, context);
+    },
+  };
+}
+
+function routeEdit<Schema extends RouteSchema>(
+  schema: Schema,
+  alter: Act<Schema, Partial<Route> | Refused>,
+): Change<Schema> {
+  return routeChange("update", schema, (route, payload, context) => {
+    const fields = alter(route, payload, context);
+    if ("refusal" in fields) return fields;
+    const altered = tidyRoute({ ...route, ...fields, updatedAt: context.at });
+    return { writes: [update("routes", altered)] };
+  });
+}
+
+export const startRoute = routeEdit(ofRoute, () => ({ status: "active" }));
+
+/** It adds and removes no stop. Any that are not named follow the others. */
+export const reorderRoute = routeEdit(ofStops, ({ stops }, { pinIds }) => ({
+  stops: union(intersection(pinIds, stops), stops),
+}));
+
+export const skipStops = routeEdit(ofStops, ({ skippedStops }, { pinIds }) => ({
+  skippedStops: union(skippedStops, pinIds),
+}));
+
+export const reopenStops = routeEdit(ofStops, (route, { pinIds }) => ({
+  skippedStops: difference(route.skippedStops, pinIds),
+}));
+
+export const reassignRoute = routeEdit(
+  ofRoute.extend({ assigneeId: idSchema }),
+  (_, { assigneeId }, context) => {
+    const fault = assignmentFault(context, assigneeId);
+    return fault ? refuse(fault) : assignedTo(assigneeId, context.actor);
+  },
+);
+
+export const deleteRoute = routeChange("delete", ofRoute, (route) => ({
+  writes: [remove("routes", route)],
+}));

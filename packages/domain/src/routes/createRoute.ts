@@ -1,0 +1,79 @@
+import { latLngSchema } from "@hailstep/geo";
+import { readAll } from "@hailstep/sync";
+import { compact, uniqBy } from "es-toolkit";
+import { z } from "zod";
+import {
+  doorOf,
+  doorSchema,
+  idSchema,
+  insert,
+  nameSchema,
+  refuse,
+} from "../core";
+import type { Change, ChangeContext } from "../core";
+import { reachPin, visiblePin } from "../pins/Reach";
+import { assignedTo, assignmentFault, isSentTo } from "./Assignment";
+import { MAX_STOPS, MIN_STOPS, tidyRoute } from "./Route";
+import type { Stop } from "./Route";
+
+const schema = z.strictObject({
+  routeId: idSchema,
+  name: nameSchema,
+  assigneeId: idSchema,
+  start: latLngSchema,
+  stops: z
+    .array(doorSchema.extend({ id: idSchema }))
+    .min(MIN_STOPS)
+    .max(MAX_STOPS)
+    .refine((stops) => uniqBy(stops, ({ id }) => id).length === stops.length),
+  isDraft: z.boolean().default(false),
+});
+
+/** A pin that the maker cannot see gives the route nothing of its own. */
+function admitted(stop: Stop, context: ChangeContext): Stop | undefined {
+  if (context.view.get("pins", stop.id)?.doNotKnock) return undefined;
+  const reached = reachPin(context, stop.id);
+  if (reached?.isVisible) return reached.pin;
+  return reached || isSentTo(context, stop.id) ? stop : undefined;
+}
+
+/** A pin that is deleted, out of reach or marked do-not-knock is left out. */
+export const createRoute: Change<typeof schema> = {
+  schema,
+  table: "routes",
+  op: "insert",
+  dependencies: ({ routeId, stops }) => ({
+    alters: [routeId],
+    needs: stops.map(({ id }) => id),
+  }),
+  apply({ routeId, name, assigneeId, start, isDraft, ...given }, context) {
+    const { actor, at } = context;
+    const fault = assignmentFault(context, assigneeId);
+    if (fault) return refuse(fault);
+
+    const kept = compact(readAll(given.stops, (s) => admitted(s, context)));
+    const stops = kept.map(({ id }) => id);
+    const route = tidyRoute({
+      id: routeId,
+      workspaceId: actor.workspaceId,
+      ...assignedTo(assigneeId, actor),
+      name,
+      start,
+      stops,
+      // These were knocked while the route waited in a queue.
+      doneStops: stops.filter((id) =>
+        visiblePin(context, id)?.knocks.some((knock) => knock.at > at),
+      ),
+      skippedStops: [],
+      doors: Object.fromEntries(kept.map((stop) => [stop.id, doorOf(stop)])),
+      status: isDraft ? "draft" : "active",
+      totalMiles: 0,
+      createdAt: at,
+      updatedAt: at,
+    });
+    return {
+      writes: stops.length > 0 ? [insert("routes", route)] : [],
+      notices: stops.length < given.stops.length ? ["stops_left_out"] : [],
+    };
+  },
+};
