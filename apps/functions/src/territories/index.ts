@@ -1,3 +1,9 @@
 import type { Subject } from "../core";
+import { deleteTerritory } from "./deleteTerritory";
+import { placePins } from "./placePins";
+import { saveTerritories } from "./saveTerritories";
 
-export const territories = { calls: {} } satisfies Subject;
+export const territories = {
+  calls: { saveTerritories, deleteTerritory },
+  jobs: [placePins],
+} satisfies Subject;

@@ -6,11 +6,30 @@ import type { Table } from "../core";
 
 const MAX_COVER_CELLS = 64;
 
+/** Bright enough to read on satellite imagery, and none is a weather colour. */
+export const TERRITORY_COLOURS = [
+  "#7C6CFF",
+  "#1FB6FF",
+  "#14C9A8",
+  "#7ED321",
+  "#E86BF5",
+  "#3D6BFF",
+  "#B8C4D9",
+  "#2E9E5B",
+] as const;
+
+/** Colours in turn, so that territories made together differ. */
+export function territoryColour(index: number): string {
+  return TERRITORY_COLOURS[index % TERRITORY_COLOURS.length] as string;
+}
+
+export const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+
 const territorySchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   name: nameSchema,
-  colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
+  colour: colourSchema,
   repIds: z.array(idSchema),
   /** A GeoJSON Polygon or MultiPolygon, as text: Firestore nests no arrays. */
   polygon: z.string(),

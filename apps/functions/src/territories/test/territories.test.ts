@@ -1,0 +1,179 @@
+import { insert, newPin } from "@hailstep/domain";
+import { randomUUID as newId } from "node:crypto";
+import { box, refusal, startTestServer } from "../../../test/TestServer";
+import { membershipRef, workspaceRef } from "../../core";
+import { jobRef } from "../../jobs";
+import { reviveJobs } from "../../jobs/reviveJobs";
+import { commitRows } from "../../rows";
+import { resetMemberScopes } from "../MemberScopes";
+
+const WEST = { lat: 35.45, lng: -97.58, address: null };
+const EAST = { lat: 35.45, lng: -97.52, address: null };
+const WHOLE = box(35.44, -97.6, 35.46, -97.5);
+const WEST_HALF = box(35.44, -97.6, 35.46, -97.55);
+let backend, company, owner, rep, id;
+beforeAll(async () => (backend = await startTestServer()));
+beforeEach(async () => {
+  company = await backend.addCompany();
+  owner = company.owner;
+  rep = await company.addMember();
+  id = newId();
+});
+afterAll(() => backend.stop());
+
+const send = (...given) =>
+  owner.call("saveTerritories", {
+    territories: given.map((fields) => ({ id, name: "Oak Hills", ...fields })),
+  });
+async function save(...given) {
+  const reply = await send(...given);
+  await backend.runJobs();
+  return reply;
+}
+async function addPins(...doors) {
+  const pins = doors.map((door) =>
+    newPin({
+      ...door,
+      id: newId(),
+      workspaceId: company.id,
+      createdBy: owner.id,
+      createdAt: new Date().toISOString(),
+      territoryId: null,
+      territoryIds: [],
+    }),
+  );
+  await commitRows(company.target, async () =>
+    pins.map((pin) => insert("pins", pin)),
+  );
+  return pins.map((pin) => pin.id);
+}
+const territoriesOf = async (pinId) =>
+  (await company.row("pins", pinId)).territoryIds;
+
+test("pins and the rows on them follow a territory as it is drawn, redrawn and deleted", async () => {
+  const [west, east] = await addPins(WEST, EAST);
+  const visitId = newId();
+  await owner.save("logOutcome", {
+    pinId: east,
+    visitId,
+    outcome: "appointment",
+  });
+
+  await save({ polygon: WHOLE, repIds: [rep.id] });
+  expect((await company.row("deals", visitId)).scopes).toContain(`t:${id}`);
+  expect(backend.pushes.at(-1)).toMatchObject({ userId: rep.id });
+  const { revision } = await company.row("pins", west);
+
+  await save({ polygon: WEST_HALF });
+  expect(await company.row("pins", east)).toMatchObject({
+    territoryId: null,
+    version: 1,
+  });
+  expect(await company.row("pins", west)).toMatchObject({ revision });
+  const gone = (await company.rows("tombstones")).map(({ table }) => table);
+  expect(gone.sort()).toEqual(["deals", "pins", "visits"]);
+
+  await owner.call("deleteTerritory", { territoryId: id });
+  await backend.runJobs();
+  expect(await territoriesOf(west)).toEqual([]);
+  expect(await company.row("memberships", rep.id)).toMatchObject({
+    scopes: [`u:${rep.id}`],
+    formerScopes: [`t:${id}`],
+  });
+});
+
+test("a hole leaves its pins out, a far part takes its pins in, and the smallest territory leads", async () => {
+  const far = { lat: 37.5, lng: -95.5, address: null };
+  const pins = await addPins(WEST, EAST, far);
+  const hole = box(35.445, -97.53, 35.455, -97.51).coordinates[0];
+  const coordinates = [
+    [...WHOLE.coordinates, hole],
+    box(37, -96, 38, -95).coordinates,
+  ];
+  const small = newId();
+  await save(
+    { polygon: { type: "MultiPolygon", coordinates } },
+    { id: small, polygon: WEST_HALF },
+  );
+  expect(await Promise.all(pins.map(territoriesOf))).toEqual([
+    [small, id],
+    [],
+    [id],
+  ]);
+});
+
+test("a territory that outgrows another gives up the lead on the pins that they share", async () => {
+  const [pinId] = await addPins(WEST);
+  const other = newId();
+  await save({ polygon: WEST_HALF }, { id: other, polygon: WHOLE });
+  await save({ polygon: box(35.44, -97.6, 35.46, -97.4) });
+  expect(await territoriesOf(pinId)).toEqual([other, id]);
+});
+
+test("a new name or rep starts no job", async () => {
+  await save({ polygon: WHOLE });
+  expect(await save({ name: "Elm", repIds: [rep.id] })).toEqual({
+    jobId: null,
+  });
+  expect((await company.row("memberships", rep.id)).scopes).toContain(
+    `t:${id}`,
+  );
+});
+
+test("the job goes on from where it stopped, and shows its progress", async () => {
+  await addPins(...Array(200).fill(WEST));
+  const job = jobRef(backend.db, (await send({ polygon: WHOLE })).jobId);
+  await backend.runJobs(1);
+  expect((await job.get()).get("progress")).toEqual({ done: 180, total: 200 });
+  await backend.runJobs();
+  expect((await job.get()).get("state")).toBe("done");
+  const pins = await company.rows("pins");
+  expect(pins.filter((pin) => pin.territoryId === id)).toHaveLength(200);
+});
+
+test("a second look finds a pin that was being written as the job began", async () => {
+  await save({ polygon: WHOLE });
+  const [late] = await addPins(WEST);
+  backend.advance(61_000);
+  await reviveJobs.run(backend.server);
+  await backend.runJobs();
+  expect(await territoriesOf(late)).toEqual([id]);
+});
+
+test("one bad outline or rep refuses the whole save, by name", async () => {
+  const [a, b, c, d] = WHOLE.coordinates[0];
+  const bowTie = { type: "Polygon", coordinates: [[a, c, b, d, a]] };
+  await expect(
+    send({ polygon: WHOLE }, { id: newId(), name: "Elm", polygon: bowTie }),
+  ).rejects.toMatchObject({
+    details: { reason: "outline_crosses", values: { name: "Elm" } },
+  });
+  await expect(
+    send({ polygon: WHOLE, repIds: [newId()] }),
+  ).rejects.toMatchObject(refusal("assignee_unknown"));
+  expect(await company.rows("territories")).toEqual([]);
+});
+
+test("nothing is written while the workspace is paused", async () => {
+  const [pinId] = await addPins(WEST);
+  await send({ polygon: WHOLE });
+  await workspaceRef(backend.db, company.id).update({ pausedBy: "restore" });
+  await backend.runJobs();
+  expect(await territoriesOf(pinId)).toEqual([]);
+  await expect(send({})).rejects.toMatchObject(refusal("paused"));
+});
+
+test("scopes can be set afresh from the territories", async () => {
+  const leaver = await company.addMember();
+  await save({ polygon: WHOLE, repIds: [rep.id, leaver.id] });
+  const member = (user) => membershipRef(backend.db, company.id, user.id);
+  await member(rep).update({ scopes: [`u:${rep.id}`, "t:gone"] });
+  await member(leaver).update({ active: false });
+
+  await resetMemberScopes(company.target);
+  expect(await company.row("memberships", rep.id)).toMatchObject({
+    scopes: [`u:${rep.id}`, `t:${id}`],
+    formerScopes: ["t:gone"],
+  });
+  expect((await company.row("territories", id)).repIds).toEqual([rep.id]);
+});
