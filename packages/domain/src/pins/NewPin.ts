@@ -30,6 +30,7 @@ export function newPin(start: PinStart & Partial<Pin>): Pin {
     contact: null,
     lead: null,
     knocks: [],
+    formerTerritoryIds: [],
     joinedBy: [],
     openFollowUps: 0,
     photoCount: 0,

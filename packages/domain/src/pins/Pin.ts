@@ -35,6 +35,8 @@ const pinSchema = z.object({
   /** The smallest of `territoryIds`. */
   territoryId: idSchema.nullable(),
   territoryIds: z.array(idSchema),
+  /** Territories that once held it, whose reps may still send late work. */
+  formerTerritoryIds: z.array(idSchema),
   createdBy: idSchema,
   createdAt: timeSchema,
   updatedAt: timeSchema,

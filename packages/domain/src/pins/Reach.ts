@@ -1,5 +1,5 @@
 import type { Dependencies } from "@hailstep/sync";
-import { doorOf, isAdmin, maySee } from "../core";
+import { doorOf, isAdmin, maySee, territoryToken } from "../core";
 import type { Actor, ChangeContext, Door } from "../core";
 import { placementAt } from "../territories";
 import { housePinId, newPin } from "./NewPin";
@@ -18,9 +18,12 @@ export type Reached = {
 function reach(actor: Actor, pin: Pin): Reached | undefined {
   const scopes = pins.scopes(pin);
   if (maySee(actor, scopes)) return { pin, isVisible: true };
+  const everHeld = [...actor.scopes, ...actor.formerScopes];
   const isLateWork =
     pin.joinedBy.includes(actor.userId) ||
-    scopes.some((token) => actor.formerScopes.includes(token));
+    [...scopes, ...pin.formerTerritoryIds.map(territoryToken)].some((token) =>
+      everHeld.includes(token),
+    );
   return isLateWork ? { pin, isVisible: false } : undefined;
 }
 

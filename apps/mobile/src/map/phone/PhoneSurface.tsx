@@ -55,9 +55,6 @@ export function PhoneSurface(props: PhoneSurfaceProps): ReactNode {
       onLongPress={({ nativeEvent }) =>
         props.onLongPress(fromCoordinate(nativeEvent.coordinate))
       }
-      onMarkerDragEnd={({ nativeEvent: { id = "", coordinate } }) =>
-        props.onDragEnd(id, fromCoordinate(coordinate))
-      }
     >
       {props.shapes.map((shape, index) => (
         <PhoneShape key={shape.id} {...shape} zIndex={index} />
@@ -69,7 +66,11 @@ export function PhoneSurface(props: PhoneSurfaceProps): ReactNode {
         <PhoneCircle key={circle.id} {...circle} />
       ))}
       {props.markers.map((marker) => (
-        <PhoneMarker key={marker.id} {...marker} />
+        <PhoneMarker
+          key={marker.id}
+          {...marker}
+          onDragEnd={marker.draggable ? props.onDragEnd : undefined}
+        />
       ))}
     </MapView>
   );
