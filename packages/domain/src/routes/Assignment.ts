@@ -27,7 +27,7 @@ export function assignedTo(assigneeId: string, { userId }: Actor): Assigned {
  * know the door, even where they do not see the pin or the phone lacks it.
  */
 export function isSentTo(
-  { view, actor }: ChangeContext,
+  { view, actor }: Pick<ChangeContext, "view" | "actor">,
   pinId: string,
 ): boolean {
   return (["routes", "followUps", "deals"] as const).some((table) =>

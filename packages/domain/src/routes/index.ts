@@ -3,6 +3,8 @@ import { routes } from "./Route";
 import type { Route } from "./Route";
 import * as routeEdits from "./RouteEdits";
 
+export * from "./BestDoors";
+export * from "./Planning";
 export * from "./Progress";
 export * from "./Route";
 
