@@ -1,10 +1,7 @@
-import type { Workspace } from "@hailstep/domain";
 import { sumBy } from "es-toolkit";
-import { workspaceRef } from "../core";
-import type { Server } from "../core";
-import { jobRef, stageJob } from "../jobs";
 import type { Job } from "../jobs";
 import type { RowTarget } from "../rows";
+import { runLater, workspaceToWrite } from "../team/Paused";
 import { cellsWithPins, placePage } from "./PinPages";
 
 type Params = {
@@ -35,8 +32,6 @@ const START: Cursor = {
 };
 const MAX_LISTED = 3000;
 const CELLS_PER_QUERY = 30;
-/** Longer than any write that read the territories before they changed. */
-const SECOND_LOOK_MS = 60_000;
 
 async function listCells(
   target: RowTarget,
@@ -69,17 +64,6 @@ async function placeNext(target: RowTarget, cursor: Cursor): Promise<Cursor> {
   };
 }
 
-/** A job under a lease that nobody holds waits for `reviveJobs` to queue it. */
-async function runLater(server: Server, params: Params): Promise<void> {
-  const { workspaceId } = params;
-  const batch = server.db.batch();
-  const id = stageJob(batch, server, placePins, { workspaceId, params });
-  const leaseUntil = server.now().getTime() + SECOND_LOOK_MS;
-  await batch
-    .update(jobRef(server.db, id), { state: "running", leaseUntil })
-    .commit();
-}
-
 /**
  * Moves pins, and the rows that hang on them, into and out of territories. A
  * pin written meanwhile may have been placed by the old outlines, so the job
@@ -88,13 +72,10 @@ async function runLater(server: Server, params: Params): Promise<void> {
 export const placePins: Job<Params, Cursor> = {
   kind: "placePins",
   async step(params, from, context) {
-    const { db } = context;
-    const held = await workspaceRef(db, params.workspaceId).get();
-    const workspace = held.data() as Workspace | undefined;
-    if (workspace?.pausedBy) await runLater(context, params);
-    if (!workspace || workspace.pausedBy) return { cursor: null };
+    const workspace = await workspaceToWrite(context, placePins, params);
+    if (!workspace) return { cursor: null };
 
-    const target = { db, workspace };
+    const target = { db: context.db, workspace };
     const listed = await listCells(target, params.cover, from ?? START);
     const cursor = await placeNext(target, listed);
     const { done, total } = cursor;
@@ -102,7 +83,7 @@ export const placePins: Job<Params, Cursor> = {
       return { cursor, progress: { done, total } };
     }
     if (!params.isSecondLook || cursor.hasMoved) {
-      await runLater(context, { ...params, isSecondLook: true });
+      await runLater(context, placePins, { ...params, isSecondLook: true });
     }
     return { cursor: null, progress: { done: total, total } };
   },

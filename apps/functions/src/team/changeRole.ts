@@ -1,0 +1,22 @@
+import { stageActivity } from "../company/Activity";
+import type { Handler } from "../core";
+import { alterable, asAdmin } from "./AsAdmin";
+import { openInvitesFrom, stageRevoked } from "./Invites";
+import { saveMemberships } from "./Memberships";
+import { refuseWhilePaused } from "./Paused";
+
+export const changeRole: Handler<"changeRole"> = async (
+  { userId, role },
+  context,
+) => {
+  refuseWhilePaused(context.workspace);
+  await asAdmin(context, [userId], async (transaction, [held]) => {
+    const member = alterable(held);
+    if (member.role === role) return;
+    const invites = await openInvitesFrom(transaction, context, userId);
+    await saveMemberships(transaction, context, [{ ...member, role }]);
+    stageRevoked(transaction, invites);
+    stageActivity(transaction, context, { kind: "role_changed", userId, role });
+  });
+  return {};
+};
