@@ -1,0 +1,37 @@
+import { build } from "esbuild";
+import { pick } from "es-toolkit";
+import { writeFile } from "node:fs/promises";
+import path from "node:path";
+import manifest from "../package.json";
+
+/** The Functions runtime has to share these two with the bundle. */
+const INSTALLED = ["firebase-admin", "firebase-functions"] as const;
+
+/**
+ * Makes a folder that deploys by itself. Only that folder is uploaded, so the
+ * workspace's packages are bundled in, and left out of its manifest.
+ */
+export async function bundleFunctions(
+  entry: string,
+  folder: string,
+): Promise<void> {
+  await build({
+    entryPoints: [entry],
+    outfile: path.join(folder, "index.js"),
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    external: [...INSTALLED],
+    logLevel: "error",
+  });
+  const deployed = {
+    name: "hailstep-functions",
+    main: "index.js",
+    ...pick(manifest, ["private", "version", "engines"]),
+    dependencies: pick(manifest.dependencies, INSTALLED),
+  };
+  await writeFile(
+    path.join(folder, "package.json"),
+    JSON.stringify(deployed, null, 2),
+  );
+}

@@ -1,0 +1,3 @@
+export * from "./Company";
+export * from "./Driver";
+export * from "./Phone";

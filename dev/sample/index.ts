@@ -1,0 +1,15 @@
+import { accountRef } from "@hailstep/functions/src/accounts/Users";
+import type { Driver } from "../drive";
+import { LOGINS, seedCrew } from "./Crew";
+import { seedKnocks } from "./Knocks";
+
+export { LOGINS } from "./Crew";
+
+const PARTS = [seedKnocks];
+
+/** Makes the sample company through the server's real code, once. */
+export async function seedSampleCompany(driver: Driver): Promise<void> {
+  if ((await accountRef(driver.db, LOGINS[0].email).get()).exists) return;
+  const sample = await seedCrew(driver);
+  for (const seed of PARTS) await seed(sample);
+}
