@@ -6,7 +6,14 @@ import {
 } from "@hailstep/domain";
 import type { CellCount, Pin, Placement, Write } from "@hailstep/domain";
 import { CELL_LENGTH, cellOf, enclosingCells } from "@hailstep/geo";
-import { isEqual, partition, uniq, uniqBy } from "es-toolkit";
+import {
+  difference,
+  isEqual,
+  partition,
+  union,
+  uniq,
+  uniqBy,
+} from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
 import { tableRef } from "../core";
 import { commitRows, rowOf } from "../rows";
@@ -41,7 +48,11 @@ export async function cellsWithPins(
 
 function placed(pin: Pin, placement: Placement): Write[] {
   if (isEqual(placement.territoryIds, pin.territoryIds)) return [];
-  return [update("pins", { ...pin, ...placement })];
+  const formerTerritoryIds = difference(
+    union(pin.formerTerritoryIds, pin.territoryIds),
+    placement.territoryIds,
+  );
+  return [update("pins", { ...pin, ...placement, formerTerritoryIds })];
 }
 
 type Page = {

@@ -21,9 +21,11 @@ function namedEdges(area: Area | null): Map<string, Edge> {
   return named;
 }
 
-function lieFinder(area: Area | null, edges: Edge[]): (box: Bounds) => Lie {
-  const near = edgeFinder(edges);
-  const isInside = area ? insideTest(area) : () => false;
+/** Tells whether a box lies wholly in an area, wholly outside, or on its edge. */
+export function lieFinder(area: Area | null): (box: Bounds) => Lie {
+  if (!area) return () => "outside";
+  const near = edgeFinder(partsOf(area).flat().flatMap(edgesOf));
+  const isInside = insideTest(area);
   return (box) => {
     const corners = cornersOfBox(box);
     const isCut = near([
@@ -50,8 +52,8 @@ export function cellsThatDiffer(
     .flatMap(([, edge]) => edge.map(toLatLng));
   if (moved.length === 0) return [];
 
-  const lieBefore = lieFinder(before, [...old.values()]);
-  const lieAfter = lieFinder(after, [...next.values()]);
+  const lieBefore = lieFinder(before);
+  const lieAfter = lieFinder(after);
   return coverOf(boundsOfPoints(moved), most).filter((cell) => {
     const box = cellBounds(cell);
     const lie = lieBefore(box);

@@ -5,4 +5,5 @@ export * from "./Inside";
 export * from "./Shapes";
 export * from "./Simplify";
 export * from "./Size";
+export * from "./Sketch";
 export * from "./Split";

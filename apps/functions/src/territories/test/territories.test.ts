@@ -110,6 +110,41 @@ test("a territory that outgrows another gives up the lead on the pins that they 
   expect(await territoriesOf(pinId)).toEqual([other, id]);
 });
 
+test.each([
+  ["reassigned", () => save({ repIds: [] })],
+  ["redrawn", () => save({ polygon: WEST_HALF })],
+  ["deleted", () => owner.call("deleteTerritory", { territoryId: id })],
+])(
+  "work logged before a territory was %s is recorded, and opens nothing",
+  async (_, lose) => {
+    const [pinId] = await addPins(EAST);
+    await save({ polygon: WHOLE, repIds: [rep.id] });
+    const knock = (outcome, more) => ({
+      pinId,
+      visitId: newId(),
+      outcome,
+      ...more,
+    });
+    const late = knock("come_back", { followUpAt: "2030-01-01T15:00:00.000Z" });
+    const queued = rep.change("logOutcome", late);
+    await lose();
+    await backend.runJobs();
+    const contact = { name: "Sample Homeowner", phone: "" };
+    await owner.save("logOutcome", knock("appointment", { contact }));
+
+    expect(await rep.push([queued])).toMatchObject([
+      { notices: ["late_work"] },
+    ]);
+    const { scopes } = await company.row("memberships", rep.id);
+    const tables = ["pins", "visits", "followUps", "deals"];
+    const readable = (await Promise.all(tables.map(company.rows)))
+      .flat()
+      .filter((row) => row.scopes.some((token) => scopes.includes(token)));
+    expect(readable.map((row) => row.id)).toEqual([late.visitId, late.visitId]);
+    expect(JSON.stringify(readable)).not.toContain(contact.name);
+  },
+);
+
 test("a new name or rep starts no job", async () => {
   await save({ polygon: WHOLE });
   expect(await save({ name: "Elm", repIds: [rep.id] })).toEqual({

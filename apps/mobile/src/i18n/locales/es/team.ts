@@ -8,16 +8,16 @@ export const team: typeof english = {
   unnamed: "Miembro nuevo",
   you: "%{name} (tú)",
   alone:
-    "Por ahora solo estás tú. Invita a tus vendedores y dale a cada uno un territorio.",
+    "Por ahora solo estás tú. Invita a tus representantes y dale a cada uno un territorio.",
   territories: { one: "1 territorio", other: "%{count} territorios" },
   noTerritory: "Aún sin territorio",
   role: {
     label: "Rol",
-    rep: "Un vendedor ve los pines de sus territorios y los que agrega.",
+    rep: "Un representante ve los pines de sus territorios y los que agrega.",
     admin:
-      "Un administrador ve todo y gestiona el equipo, los territorios y los respaldos.",
+      "Un admin ve todo y gestiona el equipo, los territorios y los respaldos.",
     changeTitle: "¿Cambiar el rol de %{name}?",
-    change: { admin: "Hacer administrador", rep: "Hacer vendedor" },
+    change: { admin: "Hacer admin", rep: "Hacer representante" },
     changed: "Rol cambiado",
     invitesEnd: "Se revocan las invitaciones que envió y que siguen abiertas.",
   },
@@ -53,7 +53,7 @@ export const team: typeof english = {
     title: "¿Quitar a %{name}?",
     message:
       "Pierde el acceso de inmediato y su teléfono borra su copia al conectarse. Sus visitas y tratos cerrados quedan a su nombre.",
-    heir: "¿Quién se queda con sus rutas, seguimientos y tratos?",
+    heir: "¿Quién se queda con sus rutas, pendientes y tratos?",
     withTerritories: "Pasar también sus territorios",
     action: "Quitar",
     done: "Se quitó a %{name}",
@@ -79,6 +79,6 @@ export const team: typeof english = {
     invite_accepted: "Esa invitación ya se aceptó. Quita al miembro.",
     invite_code_invalid: "Escribe las 20 letras y dígitos del correo",
     too_many_invites: "Invita hasta 50 personas a la vez",
-    owner_stays: "No se puede quitar al propietario ni cambiar su rol.",
+    owner_stays: "No se puede quitar al titular ni cambiar su rol.",
   },
 };

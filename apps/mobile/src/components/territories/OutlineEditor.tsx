@@ -1,0 +1,181 @@
+import {
+  addCorner,
+  crossingOf,
+  insertCorner,
+  moveCorner,
+  removeCorner,
+  sketchOf,
+  startRing,
+  toLatLng,
+  traceRing,
+} from "@hailstep/geo";
+import type { Area, Bounds, LatLng, Sketch } from "@hailstep/geo";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Callout, Row } from "..";
+import { Column, Palettes, Space } from "../../constants";
+import { usePalette } from "../../hooks";
+import { useSketch } from "../../hooks/territories/useSketch";
+import { t, tCode } from "../../i18n";
+import { handlesOf } from "../../lib/territories/Handles";
+import { MapCanvas, MapColours } from "../../map";
+import type { MapDot, MapHit, MapMarker, MapShape, Viewport } from "../../map";
+import { ToolButton } from "./ToolButton";
+
+function crossingMarkers(area: Area | null): MapMarker[] {
+  const crossing = area && crossingOf(area);
+  if (!crossing) return [];
+  const label = t("territories.editor.crossing");
+  const look = {
+    kind: "label",
+    text: "!",
+    colour: Palettes.light.bad,
+  } as const;
+  return [{ ...crossing, id: "crossing", label, look }];
+}
+
+type OutlineEditorProps = {
+  fit: Bounds;
+  initial?: Area | null;
+  colour?: string;
+  /** What to draw under the outline, to go by. */
+  shapes?: readonly MapShape[];
+  dots?: readonly MapDot[];
+  /** Null while the outline is unfinished or has a fault, which the editor shows. */
+  onChange(area: Area | null): void;
+  onViewportChange?(viewport: Viewport): void;
+};
+
+/** Draws an area by taps or by finger. It fills its parent. */
+export function OutlineEditor(props: OutlineEditorProps): ReactNode {
+  const { initial = null, colour = MapColours.line, shapes = [] } = props;
+  const { sketch, area, fault, ...history } = useSketch(
+    initial,
+    props.onChange,
+  );
+  const backgroundColor = usePalette().surface;
+  const [viewport, setViewport] = useState<Viewport>();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isTracing, setIsTracing] = useState(false);
+  const handles = viewport ? handlesOf(sketch, viewport, selectedId) : [];
+  const selected = handles?.find(({ id }) => id === selectedId);
+  const lastRing = (sketch.rings.at(-1) ?? []).map(toLatLng);
+  const isStarting = lastRing.length < 3;
+
+  function draw(next: Sketch): void {
+    setSelectedId(null);
+    setIsTracing(false);
+    history.draw(next);
+  }
+
+  function drag(handleId: string, to: LatLng): void {
+    const handle = handles?.find(({ id }) => id === handleId);
+    if (!handle) return;
+    draw(
+      (handle.isMiddle ? insertCorner : moveCorner)(sketch, handle.corner, to),
+    );
+  }
+
+  function press({ point, markerIds }: MapHit): void {
+    const [handle] = markerIds.flatMap(
+      (id) => handles?.find((h) => h.id === id) ?? [],
+    );
+    if (handle?.isMiddle === false)
+      setSelectedId(handle === selected ? null : handle.id);
+    else if (selected) drag(selected.id, point);
+    else if (handle) drag(handle.id, point);
+    else draw(addCorner(sketch, point));
+  }
+
+  function hint(): string {
+    if (isTracing) return t("territories.editor.hint.trace");
+    if (selected) return t("territories.editor.hint.selected");
+    if (isStarting)
+      return t(`territories.editor.hint.${area ? "another" : "start"}`);
+    if (!handles) return t("territories.editor.hint.zoom");
+    return t("territories.editor.hint.adjust");
+  }
+
+  const paint = { colour: fault ? Palettes.dark.bad : colour, width: 3 };
+  const drawn = area
+    ? [{ id: "outline", area, fillOpacity: 0.25, ...paint }]
+    : [];
+  return (
+    <>
+      <MapCanvas
+        fit={props.fit}
+        shapes={[...shapes, ...drawn]}
+        lines={
+          lastRing.length === 2
+            ? [{ id: "start", points: lastRing, ...paint }]
+            : []
+        }
+        dots={props.dots}
+        markers={[...(handles ?? []), ...(fault ? crossingMarkers(area) : [])]}
+        onPress={press}
+        onDragEnd={drag}
+        onTrace={
+          isTracing ? (path) => draw(traceRing(sketch, path)) : undefined
+        }
+        onViewportChange={(now) => {
+          setViewport(now);
+          props.onViewportChange?.(now);
+        }}
+      >
+        <View style={styles.hint}>
+          <Callout
+            tone={fault ? "bad" : "chalk"}
+            text={fault ? tCode(fault) : hint()}
+          />
+        </View>
+      </MapCanvas>
+      <View style={{ backgroundColor }}>
+        <Row style={[Column, { gap: 0, alignItems: "stretch" }]}>
+          <ToolButton
+            icon="gesture"
+            label={t("territories.editor.trace")}
+            isOn={isTracing}
+            onPress={() => setIsTracing(!isTracing)}
+          />
+          <ToolButton
+            icon="shape-polygon-plus"
+            label={t("territories.editor.another")}
+            disabled={isStarting}
+            onPress={() => draw(startRing(sketch))}
+          />
+          <ToolButton
+            icon={selected ? "vector-point-minus" : "eraser"}
+            label={t(selected ? "territories.editor.remove" : "common.clear")}
+            disabled={!area && lastRing.length === 0}
+            onPress={() =>
+              draw(
+                selected
+                  ? removeCorner(sketch, selected.corner)
+                  : sketchOf(null),
+              )
+            }
+          />
+          <ToolButton
+            icon="undo"
+            label={t("common.undo")}
+            disabled={!history.canUndo}
+            onPress={() => {
+              setSelectedId(null);
+              history.undo();
+            }}
+          />
+        </Row>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    ...Column,
+    position: "absolute",
+    padding: Space.s,
+    pointerEvents: "none",
+  },
+});

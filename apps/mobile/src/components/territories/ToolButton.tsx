@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Icon, Text, Touchable } from "..";
+import type { IconName } from "..";
+import { Space } from "../../constants";
+import { usePalette } from "../../hooks";
+
+type ToolButtonProps = {
+  icon: IconName;
+  label: string;
+  /** Given for a tool that is switched on and off. */
+  isOn?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+};
+
+export function ToolButton(props: ToolButtonProps): ReactNode {
+  const { icon, label, isOn, disabled } = props;
+  const backgroundColor = usePalette().chalkTint;
+  const colour = disabled ? "outline" : "chalk";
+  return (
+    <Touchable
+      role={isOn === undefined ? "button" : "switch"}
+      aria-label={label}
+      aria-checked={isOn}
+      disabled={disabled}
+      style={[styles.tool, isOn && { backgroundColor }]}
+      onPress={() => props.onPress()}
+    >
+      <Icon name={icon} colour={colour} />
+      <Text centred variant="label" colour={colour} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    paddingVertical: Space.s,
+    paddingHorizontal: Space.xs,
+  },
+});
