@@ -1,6 +1,7 @@
 import type { Dependencies } from "@hailstep/sync";
 import { doorOf, isAdmin, maySee, territoryToken } from "../core";
 import type { Actor, ChangeContext, Door } from "../core";
+import { isSentTo } from "../routes/Assignment";
 import { placementAt } from "../territories";
 import { housePinId, newPin } from "./NewPin";
 import { pins } from "./Pin";
@@ -9,13 +10,16 @@ import type { Pin } from "./Pin";
 export type Reached = {
   pin: Pin;
   /**
-   * False in a territory that the actor has lost, or at a house that someone
-   * else pinned first. They may then add rows of their own, and nothing more.
+   * False in a territory that the actor has lost, at a house that someone else
+   * pinned first, or at a hidden door that they were sent to. They may then add
+   * rows of their own, and nothing more.
    */
   isVisible: boolean;
 };
 
-function reach(actor: Actor, pin: Pin): Reached | undefined {
+type Reacher = Pick<ChangeContext, "view" | "actor">;
+
+function reach({ view, actor }: Reacher, pin: Pin): Reached | undefined {
   const scopes = pins.scopes(pin);
   if (maySee(actor, scopes)) return { pin, isVisible: true };
   const everHeld = [...actor.scopes, ...actor.formerScopes];
@@ -23,24 +27,19 @@ function reach(actor: Actor, pin: Pin): Reached | undefined {
     pin.joinedBy.includes(actor.userId) ||
     [...scopes, ...pin.formerTerritoryIds.map(territoryToken)].some((token) =>
       everHeld.includes(token),
-    );
+    ) ||
+    isSentTo({ view, actor }, pin.id);
   return isLateWork ? { pin, isVisible: false } : undefined;
 }
 
 /** The pin, if the actor may add rows to it. Any other seems not to exist. */
-export function reachPin(
-  { view, actor }: Pick<ChangeContext, "view" | "actor">,
-  pinId: string,
-): Reached | undefined {
-  const pin = view.get("pins", pinId);
-  return pin && reach(actor, pin);
+export function reachPin(context: Reacher, pinId: string): Reached | undefined {
+  const pin = context.view.get("pins", pinId);
+  return pin && reach(context, pin);
 }
 
 /** The pin, if the actor may read it. */
-export function visiblePin(
-  context: Pick<ChangeContext, "view" | "actor">,
-  pinId: string,
-): Pin | undefined {
+export function visiblePin(context: Reacher, pinId: string): Pin | undefined {
   const reached = reachPin(context, pinId);
   return reached?.isVisible ? reached.pin : undefined;
 }
@@ -70,7 +69,7 @@ export function pinAtDoor(
     return { pin: made, isVisible: true };
   }
 
-  const reached = reach(actor, pin);
+  const reached = reach({ view, actor }, pin);
   const { address } = door;
   if (reached || !address || housePinId({ ...door, address }) !== pinId) {
     return reached;

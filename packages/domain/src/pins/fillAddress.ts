@@ -1,11 +1,21 @@
 import { z } from "zod";
 import { addressSchema, idSchema, update } from "../core";
-import type { Change } from "../core";
-import { visiblePin } from "./Reach";
+import type { Actor, Change } from "../core";
+import type { Pin } from "./Pin";
+import { mayCorrect, visiblePin } from "./Reach";
 
 const schema = z.strictObject({ pinId: idSchema, address: addressSchema });
 
-/** A looked-up address. It does nothing where the pin has one, or has gone. */
+/** Whether a look-up may add to a pin: it has no address, or only a number. */
+export function wantsAddress(
+  actor: Pick<Actor, "userId" | "role">,
+  pin: Pin,
+): boolean {
+  if (pin.address === null) return true;
+  return /^\d\S*$/.test(pin.address) && mayCorrect(actor, pin);
+}
+
+/** A looked-up address. It never goes against what a person has typed. */
 export const fillAddress: Change<typeof schema> = {
   schema,
   table: "pins",
@@ -14,7 +24,10 @@ export const fillAddress: Change<typeof schema> = {
   dependencies: ({ pinId }) => ({ alters: [], needs: [pinId] }),
   apply({ pinId, address }, context) {
     const pin = visiblePin(context, pinId);
-    if (pin?.address !== null) return { writes: [] };
+    const agrees = !pin?.address || address.startsWith(`${pin.address} `);
+    if (!pin || !agrees || !wantsAddress(context.actor, pin)) {
+      return { writes: [] };
+    }
     const filled = { ...pin, address, updatedAt: context.at };
     return { writes: [update("pins", filled)] };
   },

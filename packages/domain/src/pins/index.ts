@@ -15,6 +15,7 @@ import type { Pin } from "./Pin";
 
 export * from "./CellTotal";
 export * from "./DoNotKnockMark";
+export { wantsAddress } from "./fillAddress";
 export * from "./NewPin";
 export * from "./Pin";
 export * from "./Reach";

@@ -60,6 +60,11 @@ export function metresPerPoint({ bounds, width }: Viewport): number {
   return degrees * shrink * MILES_PER_DEGREE * METRES_PER_MILE;
 }
 
+/** Whether the view is near enough to tell one house from the next. */
+export function isAtRoofs(viewport: Viewport): boolean {
+  return metresPerPoint(viewport) <= 1.5;
+}
+
 /** What a map of this size shows once it holds a box, with a margin. */
 export function framed(box: Bounds, { width, height }: Size): Bounds {
   const from = toWorld({ lat: box.north, lng: box.west });

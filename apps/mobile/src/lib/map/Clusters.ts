@@ -1,0 +1,66 @@
+import type { LatLng } from "@hailstep/geo";
+import { compact, sumBy } from "es-toolkit";
+import type { ClusterIndex, Weigh } from "./ClusterIndex";
+import { groupOf, joined } from "./Group";
+import type { Group } from "./Group";
+import { isAtRoofs, worldWidth } from "./Viewport";
+import type { Viewport } from "./Viewport";
+
+/** The pins' share of a surface's markers. The rest are for the weather. */
+export const MAX_PIN_MARKERS = 240;
+/** In points: the least side of a cluster's square, and gap between two. */
+const SQUARE = 56;
+const GAP = 52;
+
+/** Puts each item with the first before it that lies within `gap` points. */
+export function gather<Item extends LatLng>(
+  items: readonly Item[],
+  { bounds, width, height }: Viewport,
+  gap: number,
+): [Item, ...Item[]][] {
+  const across = (gap * (bounds.east - bounds.west)) / width;
+  const down = (gap * (bounds.north - bounds.south)) / height;
+  const heaps: [Item, ...Item[]][] = [];
+  for (const item of items) {
+    const heap = heaps.find(
+      (near) =>
+        Math.abs(near[0].lat - item.lat) < down &&
+        Math.abs(near[0].lng - item.lng) < across,
+    );
+    if (heap) heap.push(item);
+    else heaps.push([item]);
+  }
+  return heaps;
+}
+
+/** The side of squares of which a view touches `most` at most. */
+export function sideFor(
+  most: number,
+  { width, height }: Viewport,
+  least: number,
+): number {
+  let side = least;
+  while ((width / side + 2) * (height / side + 2) > most) side *= 1.1;
+  return side;
+}
+
+/** Each pin by itself among the roofs, and clusters from farther out. */
+export function clustersIn<Item extends LatLng>(
+  index: ClusterIndex<Item>,
+  viewport: Viewport,
+  weigh: Weigh<Item>,
+): Group<Item>[] {
+  const { bounds } = viewport;
+  const side = sideFor(MAX_PIN_MARKERS, viewport, SQUARE);
+  const depth = Math.floor(Math.log2(worldWidth(viewport) / side));
+  const groups = index.groupsIn(bounds, depth, weigh);
+  if (isAtRoofs(viewport) && sumBy(groups, (g) => g.count) <= MAX_PIN_MARKERS) {
+    return compact(index.itemsIn(bounds).map((it) => groupOf(it, weigh(it))));
+  }
+  groups.sort((a, b) => b.count - a.count);
+  return compact(
+    gather(groups, viewport, GAP).map((heap) =>
+      heap.reduce<Group<Item> | null>(joined, null),
+    ),
+  );
+}
