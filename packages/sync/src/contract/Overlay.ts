@@ -32,16 +32,38 @@ export class Overlay<Rows extends RowTypes> implements RowView<Rows> {
     table: T,
     key: string,
   ): readonly Rows[T][] {
-    const found = this.base.find(table, key);
+    return this.over(table, this.base.find(table, key), (row) =>
+      this.lookupKeys(table, row).includes(key),
+    );
+  }
+
+  /** Rows found underneath, as the writes leave them and add to them. */
+  over<T extends keyof Rows & string>(
+    table: T,
+    found: readonly Rows[T][],
+    belongs: (row: Row) => boolean,
+  ): readonly Rows[T][] {
     const written = this.written.get(table);
     if (!written) return found;
     const rows = found.filter((row) => !written.has(row.id));
     written.forEach((row) => {
-      if (row && this.lookupKeys(table, row).includes(key)) {
-        rows.push(row as Rows[T]);
-      }
+      if (row && belongs(row)) rows.push(row as Rows[T]);
     });
     return rows;
+  }
+
+  /** Reports each row that the two overlays do not write alike. */
+  differences(
+    other: Overlay<Rows>,
+    report: (table: string, id: string) => void,
+  ): void {
+    const compare = (one: Overlay<Rows>, another: Overlay<Rows>): void =>
+      one.written.forEach((rows, table) => {
+        const others = another.written.get(table);
+        rows.forEach((row, id) => others?.get(id) === row || report(table, id));
+      });
+    compare(this, other);
+    compare(other, this);
   }
 
   /** Each written row once, beside the row that lies under it. */

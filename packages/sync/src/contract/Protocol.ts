@@ -2,6 +2,7 @@ import { z } from "zod";
 
 /** The most changes that one push carries. */
 export const MAX_PUSH = 200;
+export const PUSH_TIMEOUT_MS = 30_000;
 
 /** A change as it travels. The server checks its name and payload by itself. */
 export const sentChangeSchema = z.strictObject({

@@ -55,3 +55,9 @@ export function readAll<Item, Result>(
   if (thrown.length > 0) throw thrown[0];
   return results;
 }
+
+/** Whether two lists hold the very same things in the same order. */
+export function isSameList<T>(a: readonly T[], b: readonly T[]): boolean {
+  if (a === b) return true;
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}

@@ -1,1 +1,5 @@
+export { useFollow, useFollowDoors } from "./useFollow";
 export * from "./useMember";
+export { useReplica, useSave, useSyncStatus } from "./useReplica";
+export * from "./useRows";
+export * from "./useTeam";

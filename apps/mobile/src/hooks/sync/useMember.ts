@@ -1,8 +1,10 @@
 import { isAdmin } from "@hailstep/domain";
 import type { Role } from "@hailstep/domain";
-import { useSession } from "../../stores";
+import { useMemo } from "react";
+import type { Standing } from "../../lib/sync/Model";
+import { useReplicaState } from "./useReplica";
 
-type Member = {
+type Member = Standing & {
   userId: string;
   workspaceId: string;
   workspaceName: string;
@@ -12,14 +14,17 @@ type Member = {
 
 /** The signed-in user in the open workspace. */
 export function useMember(): Member {
-  const { user, workspaces, workspaceId } = useSession();
-  const workspace = workspaces.find(({ id }) => id === workspaceId);
-  if (!user || !workspace) throw new Error("No workspace is open");
-  return {
-    userId: user.id,
-    workspaceId: workspace.id,
-    workspaceName: workspace.name,
-    role: workspace.role,
-    isAdmin: isAdmin(workspace),
-  };
+  const { membership, workspace } = useReplicaState(({ standing }) => standing);
+  return useMemo(
+    () => ({
+      membership,
+      workspace,
+      userId: membership.userId,
+      workspaceId: workspace.id,
+      workspaceName: workspace.name,
+      role: membership.role,
+      isAdmin: isAdmin(membership),
+    }),
+    [membership, workspace],
+  );
 }

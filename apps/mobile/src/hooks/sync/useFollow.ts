@@ -1,0 +1,35 @@
+import { cellToken } from "@hailstep/domain";
+import { cellOf } from "@hailstep/geo";
+import type { LatLng } from "@hailstep/geo";
+import { uniq } from "es-toolkit";
+import { useEffect, useMemo } from "react";
+import { doorTables } from "../../lib/sync/Following";
+import type { DeviceTable } from "../../lib/sync/Model";
+import { useReplica } from "./useReplica";
+
+const AT_A_DOOR: DeviceTable[] = [...doorTables, "deals", "followUps"];
+
+/** The same list for as long as it holds the same texts. */
+export function useSameTexts<T extends string>(texts: readonly T[]): T[] {
+  const key = JSON.stringify(texts);
+  return useMemo(() => JSON.parse(key) as T[], [key]);
+}
+
+/** Keeps these tokens current while mounted, as far as the member may. */
+export function useFollow(
+  tables: readonly DeviceTable[],
+  tokens: readonly string[],
+): void {
+  const replica = useReplica();
+  const sameTables = useSameTexts(tables);
+  const sameTokens = useSameTexts(tokens);
+  useEffect(() => {
+    if (sameTokens.length > 0) return replica.follow(sameTables, sameTokens);
+  }, [replica, sameTables, sameTokens]);
+}
+
+/** Has an admin's device follow the pins at these doors, with their rows. */
+export function useFollowDoors(points: readonly LatLng[]): void {
+  const cells = uniq(points.map((point) => cellOf(point)));
+  useFollow(AT_A_DOOR, cells.sort().map(cellToken));
+}

@@ -1,0 +1,84 @@
+import {
+  addressBlocksIn,
+  cellCountsOf,
+  cellToken,
+  districtTokens,
+  isAdmin,
+  regionTokens,
+  userToken,
+} from "@hailstep/domain";
+import type { Membership } from "@hailstep/domain";
+import { countCellsIn, padBounds } from "@hailstep/geo";
+import type { Bounds } from "@hailstep/geo";
+import { isEqual, sortBy, sumBy, uniq } from "es-toolkit";
+import { doorTables } from "./Following";
+import type { AppReplica, AppView, DeviceTable } from "./Model";
+
+/** An admin's phone holds every door of a company with no more pins than this. */
+const SMALL_COMPANY_PINS = 5000;
+/** Weather is fetched this far beyond a territory. */
+const MARGIN_MILES = 5;
+const MOST_WEATHER_TOKENS = 60;
+const MOST_ADDRESS_BLOCKS = 120;
+/** A territory of more map cells than this, about a state, is left to the map. */
+const MOST_CELLS = 200_000;
+
+type Ahead = { tables: readonly DeviceTable[]; tokens: string[] }[];
+
+function aheadOf(view: AppView, member: Membership): Ahead {
+  const boxes = sortBy(view.all("territories"), ["squareMiles", "id"])
+    .map(({ bounds }) => bounds)
+    .filter((box) => countCellsIn(box) <= MOST_CELLS);
+  const tokensOf = (most: number, of: (box: Bounds) => string[]): string[] => {
+    let tokens: string[] = [];
+    for (const box of boxes) {
+      if (tokens.length < most) tokens = uniq([...tokens, ...of(box)]);
+    }
+    return tokens.slice(0, most);
+  };
+  const near = (of: (box: Bounds) => string[]): string[] =>
+    tokensOf(MOST_WEATHER_TOKENS, (box) => of(padBounds(box, MARGIN_MILES)));
+  const weather: Ahead = [
+    { tables: ["stormSignals"], tokens: near(districtTokens) },
+    { tables: ["storms"], tokens: near(regionTokens) },
+  ];
+
+  if (!isAdmin(member)) {
+    const tokens = tokensOf(MOST_ADDRESS_BLOCKS, addressBlocksIn).map(
+      cellToken,
+    );
+    return [...weather, { tables: ["addressCells"], tokens }];
+  }
+  const cells = view.all("cellTotals").flatMap(cellCountsOf);
+  const pins = sumBy(cells, (cell) => cell.pins);
+  if (pins === 0 || pins > SMALL_COMPANY_PINS) return [];
+  // Every row carries its author's token, so the team's tokens bring them all.
+  const team = view.all("teammates").map(({ id }) => userToken(id));
+  return [...weather, { tables: doorTables, tokens: team }];
+}
+
+/**
+ * Follows, unasked, what a day without signal needs beyond the member's own
+ * rows: the storms and houses of their territories, or a small company's doors.
+ */
+export function fetchAhead(replica: AppReplica): () => void {
+  let followed: Ahead = [];
+  let releases: (() => void)[] = [];
+  async function renew(): Promise<void> {
+    const ahead = await replica.read((view) =>
+      aheadOf(view, replica.standing.membership),
+    );
+    if (isEqual(ahead, followed)) return;
+    followed = ahead;
+    releases.forEach((release) => release());
+    releases = ahead.map(({ tables, tokens }) =>
+      replica.follow(tables, tokens),
+    );
+  }
+
+  const stops = (["territories", "cellTotals", "teammates"] as const).map(
+    (table) => replica.subscribe(table, () => void renew()),
+  );
+  void renew();
+  return () => [...stops, ...releases].forEach((stop) => stop());
+}

@@ -1,0 +1,60 @@
+import {
+  OPEN_TOKEN,
+  WHOLE_TOKEN,
+  cellToken,
+  isAdmin,
+  tableNames,
+  tables,
+} from "@hailstep/domain";
+import type { Following, Membership, TableName } from "@hailstep/domain";
+
+type Tokens = readonly string[];
+
+const NONE: Tokens = [];
+const WHOLE: Tokens = [WHOLE_TOKEN];
+const OPEN: Tokens = [OPEN_TOKEN];
+const CELL_PREFIX = cellToken("");
+
+/** What is followed unasked. `own` stands for the Membership's tokens. */
+const FOLLOWED: Record<Following, { rep: Tokens | "own"; admin: Tokens }> = {
+  doors: { rep: "own", admin: NONE },
+  work: { rep: "own", admin: OPEN },
+  assigned: { rep: "own", admin: WHOLE },
+  admins: { rep: NONE, admin: WHOLE },
+  members: { rep: WHOLE, admin: WHOLE },
+  cells: { rep: NONE, admin: NONE },
+};
+
+/** Undefined for public weather, which is in no workspace. */
+export function followingOf(table: string): Following | undefined {
+  return table in tables ? tables[table as TableName].following : undefined;
+}
+
+export const doorTables = tableNames.filter(
+  (table) => followingOf(table) === "doors",
+);
+
+/** The cell that one of these tokens names. */
+export function cellIn(tokens: Tokens): string | undefined {
+  const token = tokens.find((one) => one.startsWith(CELL_PREFIX));
+  return token?.slice(CELL_PREFIX.length);
+}
+
+export function ownTokens(table: string, member: Membership): Tokens {
+  const following = followingOf(table);
+  if (!following) return table === "sourceHealth" ? WHOLE : NONE;
+  const tokens = FOLLOWED[following][isAdmin(member) ? "admin" : "rep"];
+  return tokens === "own" ? member.scopes : tokens;
+}
+
+/** Whether the rules admit a query that names this token. */
+export function mayFollow(
+  table: string,
+  token: string,
+  member: Membership,
+): boolean {
+  const isOpenToAll = (followingOf(table) ?? "cells") === "cells";
+  return (
+    isOpenToAll || isAdmin(member) || ownTokens(table, member).includes(token)
+  );
+}

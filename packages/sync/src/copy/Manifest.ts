@@ -1,0 +1,117 @@
+import { attempt } from "es-toolkit";
+import { Shard } from "./Shard";
+
+/** What a device remembers beside its rows. */
+type Facts<Standing> = {
+  standing: Standing | null;
+  /** The latest reading of the server's clock. */
+  serverTime: number;
+  /** The copy holds the effect of each own change that landed by then. */
+  settledAt: number;
+  /** When the copy was last known to be current, by the device's clock. */
+  syncedAt: number | null;
+};
+
+type Stored<Standing> = {
+  format: number;
+  facts: Facts<Standing>;
+  cursors: [source: string, cursors: [token: string, time: number][]][];
+  shards: [
+    table: string,
+    place: string,
+    tokens: string[],
+    usedAt: number,
+    pages: [name: number, size: number][],
+  ][];
+};
+
+function inner<V>(
+  outer: Map<string, Map<string, V>>,
+  key: string,
+): Map<string, V> {
+  let found = outer.get(key);
+  if (!found) outer.set(key, (found = new Map()));
+  return found;
+}
+
+/**
+ * The list of a copy's shards, with the cursors that they are current to. It is
+ * one stored value, so rows and cursors change together or not at all.
+ */
+export class Manifest<Standing = unknown> {
+  facts: Facts<Standing> = {
+    standing: null,
+    serverTime: 0,
+    settledAt: 0,
+    syncedAt: null,
+  };
+  private readonly shards = new Map<string, Map<string, Shard>>();
+  private readonly cursors = new Map<string, Map<string, number>>();
+
+  /** A manifest that is damaged, or in another format, is an empty copy. */
+  static read<S>(text: string | null, format: number): Manifest<S> {
+    const [, read] = attempt(() => {
+      const stored = JSON.parse(text ?? "") as Stored<S>;
+      return stored.format === format ? new Manifest<S>().fill(stored) : null;
+    });
+    return read ?? new Manifest();
+  }
+
+  get sources(): string[] {
+    return [...this.cursors.keys()];
+  }
+
+  /** By token: the server's time up to which its documents are held. */
+  cursorsOf(source: string): Map<string, number> {
+    return inner(this.cursors, source);
+  }
+
+  shardsOf(table: string): Map<string, Shard> {
+    return inner(this.shards, table);
+  }
+
+  allShards(): Shard[] {
+    return [...this.shards.values()].flatMap((places) => [...places.values()]);
+  }
+
+  /** Drops a shard. Its tokens start over when they are next followed. */
+  forget({ table, place, tokens }: Shard): void {
+    this.shardsOf(table).delete(place);
+    tokens.forEach((token) => this.cursorsOf(table).delete(token));
+  }
+
+  toText(format: number): string {
+    const cursors = new Map(
+      [...this.cursors].map(([source, times]) => [source, new Map(times)]),
+    );
+    const shards: Stored<Standing>["shards"] = [];
+    for (const shard of this.allShards()) {
+      const { table, place, tokens, usedAt, refs } = shard;
+      if (shard.isInMemoryOnly) {
+        tokens.forEach((token) => cursors.get(table)?.delete(token));
+      } else {
+        const pages = refs.map((p): [number, number] => [p.name, p.size]);
+        shards.push([table, place, [...tokens], usedAt, pages]);
+      }
+    }
+    return JSON.stringify({
+      format,
+      facts: this.facts,
+      cursors: [...cursors].map(([source, times]) => [source, [...times]]),
+      shards,
+    } satisfies Stored<Standing>);
+  }
+
+  private fill({ facts, cursors, shards }: Stored<Standing>): this {
+    Object.assign(this.facts, facts);
+    for (const [source, times] of cursors) {
+      this.cursors.set(source, new Map(times));
+    }
+    for (const [table, place, tokens, usedAt, pages] of shards) {
+      const refs = pages.map(([name, size]) => ({ name, size }));
+      const shard = new Shard(table, place, new Set(tokens), usedAt, refs);
+      this.shardsOf(table).set(place, shard);
+    }
+    return this;
+  }
+}
