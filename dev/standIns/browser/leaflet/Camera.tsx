@@ -12,7 +12,7 @@ export function cornersOf(box: Bounds): LatLngBoundsLiteral {
   ];
 }
 
-function boundsInView(map: LeafletMap): Bounds {
+export function boundsInView(map: LeafletMap): Bounds {
   const view = map.getBounds();
   return {
     south: view.getSouth(),

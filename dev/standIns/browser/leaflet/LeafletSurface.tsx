@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { MapContainer, Pane, ScaleControl } from "react-leaflet";
 import { Camera, cornersOf } from "./Camera";
 import { Gestures } from "./Gestures";
+import { Ground } from "./Ground";
 import {
   BrowserCircle,
   BrowserLine,
@@ -47,6 +48,7 @@ export function LeafletSurface(props: SurfaceProps): ReactNode {
       >
         <Camera camera={camera} onBoundsChange={props.onBoundsChange} />
         <Gestures onPress={onPress} onLongPress={props.onLongPress} />
+        <Ground />
         <ScaleControl position="bottomleft" metric={false} maxWidth={80} />
         {props.shapes.map((shape) => (
           <BrowserShape key={shape.id} {...shape} />

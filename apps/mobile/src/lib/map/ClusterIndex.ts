@@ -1,48 +1,57 @@
-import { boundsOverlap, isInBounds } from "@hailstep/geo";
 import type { Bounds, LatLng } from "@hailstep/geo";
 import { quadtree } from "d3-quadtree";
 import type { QuadtreeInternalNode, QuadtreeLeaf } from "d3-quadtree";
 import { groupOf, joined } from "./Group";
-import type { Group, Weight } from "./Group";
+import type { Group, Weigh } from "./Group";
 import { toWorld } from "./Viewport";
 import type { XY } from "./Viewport";
 
 type Entry<Item> = XY & { item: Item };
 type Leaf<Item> = QuadtreeLeaf<Entry<Item>>;
-type Node<Item> = QuadtreeInternalNode<Entry<Item>> | Leaf<Item>;
+type Square<Item> = (QuadtreeInternalNode<Entry<Item>> | Leaf<Item>) & {
+  sum?: Group<Item>;
+  summedBy?: Weigh<Item>;
+};
 
-export type Weigh<Item> = (item: Item) => Weight;
-
-function itemsOf<Item>(first: Leaf<Item>): Item[] {
-  const items: Item[] = [];
+/** A leaf holds all the items at one exact place. */
+function singlesOf<Item extends LatLng>(
+  first: Leaf<Item>,
+  weigh: Weigh<Item>,
+): Group<Item>[] {
+  const singles: Group<Item>[] = [];
   for (let leaf: Leaf<Item> | undefined = first; leaf; leaf = leaf.next) {
-    items.push(leaf.data.item);
+    const weight = weigh(leaf.data.item);
+    if (weight.count > 0) singles.push(groupOf(leaf.data.item, weight));
   }
-  return items;
+  return singles;
 }
 
-function encloses(outer: Bounds, inner: Bounds): boolean {
-  return (
-    outer.south <= inner.south &&
-    outer.west <= inner.west &&
-    outer.north >= inner.north &&
-    outer.east >= inner.east
-  );
+function sumOf<Item extends LatLng>(
+  square: Square<Item>,
+  weigh: Weigh<Item>,
+): Group<Item> | undefined {
+  if (square.summedBy === weigh) return square.sum;
+  const parts = square.length ? [] : singlesOf(square, weigh);
+  for (let quarter = 0; square.length && quarter < 4; quarter++) {
+    const child = square[quarter];
+    const part = child && sumOf(child, weigh);
+    if (part) parts.push(part);
+  }
+  square.summedBy = weigh;
+  square.sum = joined(parts);
+  return square.sum;
 }
 
 /**
  * Items in a quadtree whose squares remember their sums. A changed item clears
- * only the sums above it, and a changed filter none of the tree itself.
+ * only the sums above it, and a changed filter leaves the tree as it is.
  */
 export class ClusterIndex<Item extends LatLng> {
   private readonly entries = new Map<string, Entry<Item>>();
-  private readonly tree = quadtree<Entry<Item>>(
-    [],
-    ({ x }) => x,
-    ({ y }) => y,
-  ).cover(0, 0);
-  private sums = new WeakMap<Node<Item>, Group<Item> | null>();
-  private summedBy: Weigh<Item> | null = null;
+  private readonly tree = quadtree<Entry<Item>>()
+    .x(({ x }) => x)
+    .y(({ y }) => y)
+    .cover(0, 0);
 
   /** Adds, replaces or, given null, removes an item. */
   put(id: string, item: Item | null): void {
@@ -59,83 +68,61 @@ export class ClusterIndex<Item extends LatLng> {
     }
     if (!item) return;
     const { x, y } = toWorld(item);
-    const entry = { x, y, item };
+    const entry = { x: x % 1, y, item };
     this.entries.set(id, entry);
     this.tree.add(entry);
     this.clearSumsAbove(entry);
   }
 
-  get(id: string): Item | undefined {
-    return this.entries.get(id)?.item;
-  }
-
-  itemsIn(box: Bounds): Item[] {
-    const from = toWorld({ lat: box.north, lng: box.west });
-    const to = toWorld({ lat: box.south, lng: box.east });
-    const found: Item[] = [];
-    this.tree.visit((node, left, top, right, bottom) => {
-      if (!node.length && isInBounds(box, node.data.item)) {
-        itemsOf(node).forEach((item) => found.push(item));
-      }
-      return left > to.x || top > to.y || right < from.x || bottom < from.y;
-    });
-    return found;
-  }
-
-  /** The items in a box, by squares that are 2^-depth of the world wide. */
+  /** Just what is in a box, by squares that are 2^-depth of the world wide. */
   groupsIn(box: Bounds, depth: number, weigh: Weigh<Item>): Group<Item>[] {
-    if (weigh !== this.summedBy) this.sums = new WeakMap();
-    this.summedBy = weigh;
-    const groups: Group<Item>[] = [];
+    const { south, west, north, east } = box;
 
-    const collect = (node: Node<Item> | undefined, left: number): void => {
-      const sum = node && this.sumOf(node, weigh);
-      if (!sum || !boundsOverlap(box, sum)) return;
-      if (left > 0 && node.length) {
-        node.forEach((child) => collect(child, left - 1));
-        return;
+    function collect(
+      square: Square<Item>,
+      left: number,
+      into: Group<Item>[],
+    ): void {
+      const sum = square.summedBy === weigh ? square.sum : sumOf(square, weigh);
+      if (!sum || sum.south > north || sum.north < south) return;
+      if (sum.west > east || sum.east < west) return;
+      const isInside =
+        sum.south >= south &&
+        sum.north <= north &&
+        sum.west >= west &&
+        sum.east <= east;
+      if (sum.only || (isInside && left <= 0)) {
+        into.push(sum);
+      } else if (!square.length) {
+        into.push(...(left === Infinity ? singlesOf(square, weigh) : [sum]));
+      } else {
+        const parts = left === 0 ? [] : into;
+        for (let quarter = 0; quarter < 4; quarter++) {
+          const child = square[quarter];
+          if (child) collect(child, left - 1, parts);
+        }
+        const part = left === 0 && joined(parts);
+        if (part) into.push(part);
       }
-      const part = this.partIn(box, node, weigh);
-      if (part) groups.push(part);
-    };
-    collect(this.tree.root(), depth);
+    }
+
+    const groups: Group<Item>[] = [];
+    if (this.entries.size > 0) collect(this.tree.root(), depth, groups);
     return groups;
   }
 
-  private partIn(
-    box: Bounds,
-    node: Node<Item> | undefined,
-    weigh: Weigh<Item>,
-  ): Group<Item> | null {
-    const sum = node && this.sumOf(node, weigh);
-    if (!sum || !boundsOverlap(box, sum)) return null;
-    if (!node.length || encloses(box, sum)) return sum;
-    let part: Group<Item> | null = null;
-    for (let quarter = 0; quarter < 4; quarter++) {
-      part = joined(part, this.partIn(box, node[quarter], weigh));
-    }
-    return part;
-  }
-
-  private sumOf(node: Node<Item>, weigh: Weigh<Item>): Group<Item> | null {
-    const known = this.sums.get(node);
-    if (known !== undefined) return known;
-    const parts = node.length
-      ? node.map((child) => (child ? this.sumOf(child, weigh) : null))
-      : itemsOf(node).map((item) => groupOf(item, weigh(item)));
-    const sum = parts.reduce<Group<Item> | null>(joined, null);
-    this.sums.set(node, sum);
-    return sum;
+  itemsIn(box: Bounds, weigh: Weigh<Item>): Item[] {
+    return this.groupsIn(box, Infinity, weigh).flatMap((it) => it.only ?? []);
   }
 
   private clearSumsAbove({ x, y }: XY): void {
-    if (!this.summedBy) return;
-    let node: Node<Item> | undefined = this.tree.root();
-    for (let squares = 2; node; squares *= 2) {
-      this.sums.delete(node);
-      const quarter =
-        2 * (Math.floor(y * squares) % 2) + (Math.floor(x * squares) % 2);
-      node = node.length ? node[quarter] : undefined;
+    let square: Square<Item> | undefined = this.tree.root();
+    while (square) {
+      square.summedBy = undefined;
+      const quarter: number = (y >= 0.5 ? 2 : 0) + (x >= 0.5 ? 1 : 0);
+      square = square.length ? square[quarter] : undefined;
+      x = (x * 2) % 1;
+      y = (y * 2) % 1;
     }
   }
 }

@@ -1,8 +1,8 @@
 import type { LatLng } from "@hailstep/geo";
 import { compact, sumBy } from "es-toolkit";
-import type { ClusterIndex, Weigh } from "./ClusterIndex";
-import { groupOf, joined } from "./Group";
-import type { Group } from "./Group";
+import type { ClusterIndex } from "./ClusterIndex";
+import { joined } from "./Group";
+import type { Group, Weigh } from "./Group";
 import { isAtRoofs, worldWidth } from "./Viewport";
 import type { Viewport } from "./Viewport";
 
@@ -55,12 +55,8 @@ export function clustersIn<Item extends LatLng>(
   const depth = Math.floor(Math.log2(worldWidth(viewport) / side));
   const groups = index.groupsIn(bounds, depth, weigh);
   if (isAtRoofs(viewport) && sumBy(groups, (g) => g.count) <= MAX_PIN_MARKERS) {
-    return compact(index.itemsIn(bounds).map((it) => groupOf(it, weigh(it))));
+    return index.groupsIn(bounds, Infinity, weigh);
   }
   groups.sort((a, b) => b.count - a.count);
-  return compact(
-    gather(groups, viewport, GAP).map((heap) =>
-      heap.reduce<Group<Item> | null>(joined, null),
-    ),
-  );
+  return compact(gather(groups, viewport, GAP).map(joined));
 }

@@ -6,7 +6,7 @@ import { max } from "date-fns/max";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
-import type { Weigh } from "./ClusterIndex";
+import type { Weigh } from "./Group";
 import { markOf } from "./Marks";
 import type { PinMark } from "./Surface";
 

@@ -2,6 +2,60 @@ import type { pins as english } from "../en/pins";
 
 export const pins: typeof english = {
   doNotKnock: "No tocar",
+  title: "Pin",
+  noAddress: "Aún sin dirección",
+  pastCustomer: "Cliente anterior",
+  followUp: "Seguimiento abierto",
+  logOutcome: "Anotar resultado",
+  createAppointment: "Crear cita",
+  addedBy: "Agregado por %{name}, %{date}",
+  fromList: "De la lista importada",
+  manage: "Este pin",
+  rough:
+    "Colocado donde estaba el teléfono, con un margen de unos %{feet} pies.",
+  moveOntoRoof: "Moverlo al techo",
+  gone: {
+    title: "Este pin no está aquí",
+    message: "Se eliminó o ya no se comparte contigo.",
+    offline: "No está en este teléfono. Inténtalo cuando tengas señal.",
+  },
+  address: {
+    label: "Dirección",
+    add: "Agregar la dirección",
+    edit: "Editar la dirección",
+  },
+  move: {
+    title: "Mover pin",
+    hint: "Arrastra o toca el mapa hasta que el pin quede sobre el techo.",
+    save: "Poner el pin aquí",
+  },
+  mark: {
+    action: "Marcar como no tocar",
+    title: "¿No volver a tocar aquí?",
+    message:
+      "Esta puerta sale de todas las rutas y solo un administrador puede quitar la marca.",
+    confirm: "Marcar",
+    warning: "No toques en esta puerta.",
+    by: "Marcada por %{name}, %{date}.",
+  },
+  clear: {
+    action: "Quitar la marca de no tocar",
+    title: "¿Permitir tocar aquí otra vez?",
+    message: "Hazlo solo si el propietario aceptó o si la marca fue un error.",
+    confirm: "Permitir",
+  },
+  delete: {
+    action: "Eliminar pin",
+    title: "¿Eliminar este pin?",
+    takes: "Se elimina también: %{list}.",
+    leaves: "Sale de la ruta “%{name}”.",
+    final: "No se puede deshacer.",
+    visits: { one: "1 visita", other: "%{count} visitas" },
+    followUps: { one: "1 seguimiento", other: "%{count} seguimientos" },
+    deals: { one: "1 trato", other: "%{count} tratos" },
+    photos: { one: "1 foto", other: "%{count} fotos" },
+    evidenceCases: { one: "1 expediente", other: "%{count} expedientes" },
+  },
   changes: {
     movePin: "Pin movido",
     deletePin: "Pin eliminado",

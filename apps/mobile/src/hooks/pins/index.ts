@@ -1,0 +1,2 @@
+export * from "./usePinActions";
+export * from "./usePinsIn";

@@ -1,0 +1,51 @@
+import { boundsOfPoints, boundsOverlap, toLatLng } from "@hailstep/geo";
+import type { Bounds, LatLng, Position } from "@hailstep/geo";
+import { once } from "es-toolkit";
+import { readFileSync } from "node:fs";
+import type { RequestListener } from "node:http";
+import { mesh } from "topojson-client";
+
+export type Basemap = {
+  borders: Position[][];
+  towns: (LatLng & { name: string })[];
+};
+
+/** A wider view than this, in degrees, shows states and not counties. */
+const COUNTIES_WITHIN = 8;
+
+function bordersOf(layer: string): { line: Position[]; bounds: Bounds }[] {
+  const file = require.resolve(`us-atlas/${layer}-10m.json`);
+  const atlas = JSON.parse(readFileSync(file, "utf8"));
+  const lines = mesh(atlas, atlas.objects[layer]).coordinates as Position[][];
+  return lines.map((line) => ({
+    line,
+    bounds: boundsOfPoints(line.map(toLatLng)),
+  }));
+}
+
+/** Answers `?box=south,west,north,east` with the borders and towns in it. */
+export function serveBasemap(): RequestListener {
+  const counties = once(() => bordersOf("counties"));
+  const states = once(() => bordersOf("states"));
+
+  return ({ url = "" }, response) => {
+    const asked = new URLSearchParams(url.split("?")[1]).get("box") ?? "";
+    const [south = NaN, west = NaN, north = NaN, east = NaN] = asked
+      .split(",")
+      .map(Number);
+    const box = { south, west, north, east };
+    response.setHeader("Access-Control-Allow-Origin", "*");
+    if (!Object.values(box).every((degrees) => Math.abs(degrees) <= 180)) {
+      response.writeHead(400).end("Ask for ?box=south,west,north,east");
+      return;
+    }
+    const basemap: Basemap = {
+      borders: (east - west > COUNTIES_WITHIN ? states : counties)()
+        .filter(({ bounds }) => boundsOverlap(bounds, box))
+        .map(({ line }) => line),
+      towns: [],
+    };
+    response.setHeader("Content-Type", "application/json");
+    response.end(JSON.stringify(basemap));
+  };
+}
