@@ -17,8 +17,6 @@ import type { FollowUp } from "../followUps";
 import { accuracySchema } from "../pins/Pin";
 import type { Pin } from "../pins/Pin";
 import { pinAtDoor, reachPin } from "../pins/Reach";
-import type { Reached } from "../pins/Reach";
-import { isSentTo } from "../routes/Assignment";
 import { tidyRoute } from "../routes/Route";
 import type { Route } from "../routes/Route";
 import { knock } from "./Knock";
@@ -45,21 +43,6 @@ const schema = outcomeFormSchema.safeExtend({
   door: doorSchema.extend({ accuracy: accuracySchema.optional() }).nullish(),
 });
 type Payload = z.output<typeof schema>;
-
-/** Whoever was sent to a door may log it, though they do not see its pin. */
-function reachDoor(
-  { pinId, door }: Payload,
-  context: ChangeContext,
-): Reached | undefined {
-  const reached = door
-    ? pinAtDoor(context, pinId, door)
-    : reachPin(context, pinId);
-  if (reached) return reached;
-  const pin = context.view.get("pins", pinId);
-  return pin && isSentTo(context, pinId)
-    ? { pin, isVisible: false }
-    : undefined;
-}
 
 function tickedRoutes(pinId: string, { view, at }: ChangeContext): Route[] {
   return view
@@ -100,7 +83,9 @@ export const logOutcome: Change<typeof schema> = {
   apply(payload, context) {
     const { pinId, visitId: id, door, outcome, note, contact } = payload;
     const { view, actor, at } = context;
-    const reached = reachDoor(payload, context);
+    const reached = door
+      ? pinAtDoor(context, pinId, door)
+      : reachPin(context, pinId);
     if (!reached) return refuse("not_found");
 
     const { pin, effects, notices } = knock(payload, reached, context);

@@ -1,3 +1,6 @@
+import { Reminders } from "../../components/followUps";
+import { UnfinishedOutcome } from "../../components/visits";
+import { MEMBERS } from "../Routes";
 import type { ScreenList, Watcher } from "../Routes";
 
 export type RoutesParams = {
@@ -8,4 +11,7 @@ export type RoutesParams = {
 
 export const routesScreens: ScreenList = {};
 
-export const routesWatchers: Watcher[] = [];
+export const routesWatchers: Watcher[] = [
+  { component: Reminders, shownTo: MEMBERS },
+  { component: UnfinishedOutcome, shownTo: MEMBERS },
+];

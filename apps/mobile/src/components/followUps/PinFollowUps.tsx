@@ -1,0 +1,56 @@
+import { errandsOf } from "@hailstep/domain";
+import type { Errand } from "@hailstep/domain";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { IconButton, ListGroup, Section, Text } from "..";
+import { useNow, usePinRows } from "../../hooks";
+import { t } from "../../i18n";
+import { ErrandRow } from "./ErrandRow";
+import { FollowUpSheet } from "./FollowUpSheet";
+
+type PinFollowUpsProps = { pinId: string };
+
+/** A pin's open follow-ups, and a way to add one without a knock. */
+export function PinFollowUps({ pinId }: PinFollowUpsProps): ReactNode {
+  const { rows, isLoading } = usePinRows("followUps", pinId);
+  const now = useNow();
+  const [sheet, setSheet] = useState<{ followUp?: Errand } | null>(null);
+  const open = errandsOf(rows, []);
+  return (
+    <Section
+      title={t("common.tabs.FollowUps")}
+      aside={
+        <IconButton
+          icon="plus"
+          label={t("followUps.add")}
+          onPress={() => setSheet({})}
+        />
+      }
+    >
+      {open.length > 0 ? (
+        <ListGroup>
+          {open.map((followUp) => (
+            <ErrandRow
+              key={followUp.id}
+              errand={followUp}
+              now={now}
+              onPress={() => setSheet({ followUp })}
+              onReschedule={() => setSheet({ followUp })}
+            />
+          ))}
+        </ListGroup>
+      ) : (
+        <Text colour="muted">
+          {t(isLoading ? "common.loading" : "followUps.empty.title")}
+        </Text>
+      )}
+      {sheet && (
+        <FollowUpSheet
+          {...sheet}
+          pinId={pinId}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Section>
+  );
+}

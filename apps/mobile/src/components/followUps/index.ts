@@ -1,0 +1,4 @@
+export * from "./ErrandRow";
+export * from "./FollowUpSheet";
+export * from "./PinFollowUps";
+export * from "./Reminders";

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { DateTimeField, Row, Stack, TextField } from "..";
+import { useNow } from "../../hooks";
+import type { OutcomeForm } from "../../hooks/visits";
+import { t } from "../../i18n";
+import { quickDateOptions } from "../../lib/followUps/Wording";
+import { hasContact } from "../../lib/visits/Draft";
+import { ClashNotice } from "./ClashNotice";
+
+type OutcomeFieldsProps = {
+  form: OutcomeForm;
+  pinId: string;
+  isDetailed: boolean;
+};
+
+export function OutcomeFields(props: OutcomeFieldsProps): ReactNode {
+  const { control, values } = props.form;
+  const { isDetailed } = props;
+  const now = useNow();
+  const date =
+    values.outcome === "appointment" ? "appointmentAt" : "followUpAt";
+  return (
+    <>
+      <DateTimeField
+        key={date}
+        clearable
+        control={control}
+        name={date}
+        label={t(`visits.fields.${date}`)}
+        quick={isDetailed ? quickDateOptions(now) : undefined}
+        earliest={now}
+      />
+      {date === "appointmentAt" && values.appointmentAt && (
+        <ClashNotice pinId={props.pinId} at={values.appointmentAt} />
+      )}
+      {(isDetailed || hasContact(values)) && (
+        <Row style={{ alignItems: "flex-start" }}>
+          {(["name", "phone"] as const).map((part) => (
+            <Stack key={part} fill>
+              <TextField
+                control={control}
+                name={`contact.${part}`}
+                keypad={part}
+                autoComplete="off"
+                label={t(`visits.fields.${part}`)}
+              />
+            </Stack>
+          ))}
+        </Row>
+      )}
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label={t("visits.fields.note")}
+        style={{ minHeight: 52, maxHeight: 160 }}
+      />
+    </>
+  );
+}

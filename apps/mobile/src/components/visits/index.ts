@@ -1,0 +1,5 @@
+export * from "./GuardedSheet";
+export * from "./OutcomeButtons";
+export * from "./OutcomeSheet";
+export * from "./UnfinishedOutcome";
+export * from "./VisitHistory";

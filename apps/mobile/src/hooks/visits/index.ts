@@ -1,0 +1,2 @@
+export * from "./useLogOutcome";
+export * from "./useOutcomeForm";

@@ -1,0 +1,39 @@
+import { noop } from "es-toolkit";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { v4 as newId } from "uuid";
+import { useSave } from "..";
+import { t } from "../../i18n";
+import { placeOf } from "../../lib/visits/Draft";
+import type { KnockedDoor, OutcomeValues } from "../../lib/visits/Draft";
+import { shortDoor } from "../../lib/visits/Wording";
+import { toast, toastError } from "../../stores";
+
+type Entry = OutcomeValues & {
+  pinId: string;
+  door: KnockedDoor;
+  /** A form gives one of its own, so that it cannot be saved twice. */
+  visitId?: string;
+};
+
+/** Saves a knock and offers Undo. It rejects where the knock was not stored. */
+export function useLogOutcome(): (entry: Entry) => Promise<void> {
+  const save = useSave();
+  return async ({ pinId, visitId = newId(), door, ...values }) => {
+    const visit = { pinId, visitId };
+    await save("logOutcome", {
+      ...values,
+      ...visit,
+      door: placeOf(door),
+    });
+    // In the sun, a buzz is noticed before a toast is.
+    notificationAsync(NotificationFeedbackType.Success).catch(noop);
+    toast(`${t(`common.outcome.${values.outcome}`)} · ${shortDoor(door)}`, {
+      label: t("common.undo"),
+      onPress: () =>
+        save("undoOutcome", visit).then(
+          () => toast(t("changes.undoOutcome")),
+          toastError,
+        ),
+    });
+  };
+}

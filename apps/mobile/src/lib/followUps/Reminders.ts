@@ -1,0 +1,30 @@
+import type { Errand } from "@hailstep/domain";
+import { compact } from "es-toolkit";
+import { t } from "../../i18n";
+import { formatTime } from "../Format";
+import { shortDoor } from "../visits/Wording";
+import type { Reminder } from "./Services";
+
+const MINUTES_AHEAD = { followUp: 15, appointment: 30 };
+/** iOS holds 64 for the whole app. Later ones are set as these pass. */
+const MOST_SET = 50;
+
+/** A reminder shortly before each of the next errands, given soonest first. */
+export function remindersFor(
+  errands: readonly Errand[],
+  now: Date,
+): Reminder[] {
+  const ringsAt = ({ at, kind }: Errand): number =>
+    Date.parse(at) - MINUTES_AHEAD[kind] * 60_000;
+  return errands
+    .filter((errand) => ringsAt(errand) > now.getTime())
+    .slice(0, MOST_SET)
+    .map((errand) => ({
+      id: `${errand.kind}:${errand.id}`,
+      at: ringsAt(errand),
+      title: t(`followUps.reminder.${errand.kind}`, {
+        time: formatTime(errand.at),
+      }),
+      body: compact([shortDoor(errand.door), errand.contact?.name]).join(" · "),
+    }));
+}
