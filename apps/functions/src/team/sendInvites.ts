@@ -85,6 +85,7 @@ export const sendInvites: Handler<"sendInvites"> = async (input, context) => {
           workspaceId,
           email,
           role,
+          language,
           codeHash: hashOfCode(context, code),
           expiresAt: addHours(context.now(), 24 * INVITE_DAYS).toISOString(),
           status: "pending",

@@ -1,16 +1,15 @@
 import { remove, update } from "@hailstep/domain";
-import type { Territory, Write } from "@hailstep/domain";
+import type { Edit, Territory, Workspace, Write } from "@hailstep/domain";
 import { readAll } from "@hailstep/sync";
 import { compact, isEqual, uniq } from "es-toolkit";
 import { Refusal } from "../core";
-import type { MemberContext } from "../core";
-import { announce } from "../inbox";
+import type { Server } from "../core";
 import { stageJob } from "../jobs";
 import { commitRows } from "../rows";
 import { refuseWhilePaused } from "../team/Paused";
 import { affectedCells } from "./AffectedCells";
 import type { Revision } from "./AffectedCells";
-import { activeIds, readMembers, stageScopes } from "./MemberScopes";
+import { readMembers, stageScopes } from "./MemberScopes";
 import { placePins } from "./placePins";
 
 type Wish = {
@@ -38,9 +37,9 @@ function writeOf({ before, after }: Revision): Write | null {
 
 /** Commits territories, their reps' tokens and the job for their pins as one. */
 export async function editTerritories(
-  context: MemberContext,
+  context: Server & { workspace: Workspace },
   wishes: readonly Wish[],
-): Promise<{ jobId: string | null }> {
+): Promise<{ jobId: string | null; edits: Edit[] }> {
   refuseWhilePaused(context.workspace);
   const workspaceId = context.workspace.id;
   let jobId: string | null = null;
@@ -59,7 +58,9 @@ export async function editTerritories(
         compact([before, after]).flatMap(({ repIds }) => repIds),
       ),
     );
-    const active = activeIds(members);
+    const active = new Set(
+      members.filter((m) => m.get("active")).map(({ id }) => id),
+    );
     const revisions = wished.map((wish) => withActiveReps(wish, active));
     stageScopes(
       batch,
@@ -75,7 +76,5 @@ export async function editTerritories(
         : null;
     return compact(revisions.map(writeOf));
   });
-
-  await announce(context, edits);
-  return { jobId };
+  return { jobId, edits };
 }

@@ -8,6 +8,7 @@ import { countCorners } from "@hailstep/geo";
 import { sumBy } from "es-toolkit";
 import { Refusal } from "../core";
 import type { Handler } from "../core";
+import { announce } from "../inbox";
 import { editTerritories } from "./EditTerritories";
 
 /** Makes or alters several territories: all of them, or none. */
@@ -24,7 +25,7 @@ export const saveTerritories: Handler<"saveTerritories"> = async (
     if (fault) throw new Refusal(fault, { name });
   }
 
-  return editTerritories(
+  const { jobId, edits } = await editTerritories(
     context,
     territories.map(({ id, name, polygon, colour, repIds }, index) => ({
       id,
@@ -42,4 +43,6 @@ export const saveTerritories: Handler<"saveTerritories"> = async (
       },
     })),
   );
+  await announce(context, edits);
+  return { jobId };
 };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { languageSchema } from "../accounts";
 import { idSchema, roleSchema, timeSchema } from "../core";
 
 export const INVITE_DAYS = 7;
@@ -18,6 +19,8 @@ export const inviteSchema = z.object({
   workspaceId: idSchema,
   email: z.string(),
   role: givenRoleSchema,
+  /** Of its mail. */
+  language: languageSchema,
   expiresAt: timeSchema,
   status: z.enum(["pending", "accepted", "revoked", "expired"]),
 });

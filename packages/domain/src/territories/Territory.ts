@@ -8,19 +8,20 @@ const MAX_COVER_CELLS = 64;
 
 /** Bright enough to read on satellite imagery, and none is a weather colour. */
 export const TERRITORY_COLOURS = [
-  "#7C6CFF",
-  "#1FB6FF",
-  "#14C9A8",
-  "#7ED321",
-  "#E86BF5",
-  "#3D6BFF",
-  "#B8C4D9",
-  "#2E9E5B",
+  { name: "violet", value: "#7C6CFF" },
+  { name: "sky", value: "#1FB6FF" },
+  { name: "teal", value: "#14C9A8" },
+  { name: "lime", value: "#7ED321" },
+  { name: "orchid", value: "#E86BF5" },
+  { name: "blue", value: "#3D6BFF" },
+  { name: "silver", value: "#B8C4D9" },
+  { name: "green", value: "#2E9E5B" },
 ] as const;
 
 /** Colours in turn, so that territories made together differ. */
 export function territoryColour(index: number): string {
-  return TERRITORY_COLOURS[index % TERRITORY_COLOURS.length] as string;
+  const inTurn = TERRITORY_COLOURS[index % TERRITORY_COLOURS.length];
+  return (inTurn ?? TERRITORY_COLOURS[0]).value;
 }
 
 export const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);

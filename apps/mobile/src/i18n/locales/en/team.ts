@@ -2,7 +2,8 @@ export const team = {
   members: "Members",
   invites: "Invites",
   search: "Find a person",
-  nobodyFound: "Nobody by that name",
+  searchAll: "Search all %{total} people",
+  nobodyFound: "No member matches",
   unnamed: "New member",
   you: "%{name} (you)",
   alone: "It's just you so far. Invite your reps, then give each a territory.",
@@ -13,6 +14,9 @@ export const team = {
     rep: "A rep sees the pins in their territories, and those that they add.",
     admin:
       "An admin sees everything, and manages the team, territories and backups.",
+    owner:
+      "The owner is an admin who can also restore, transfer or delete the workspace.",
+    changeAction: "Change role",
     changeTitle: "Change the role of %{name}?",
     change: { admin: "Make admin", rep: "Make rep" },
     changed: "Role changed",
@@ -20,6 +24,7 @@ export const team = {
   },
   invite: {
     title: "Invite people",
+    single: "Invite",
     emails: "E-mail addresses",
     emailsHint:
       "Type or paste up to %{most}. Each gets a code that works once, for %{days} days.",
@@ -59,6 +64,8 @@ export const team = {
     code: "Invite code",
     codeHint: "Paste the code or its link.",
     action: "Join the team",
+    invalidHint:
+      "It has expired, been used or been revoked. Ask your admin for a new one. If you have joined already, sign in with your e-mail.",
     joined: "You joined %{name}",
     switchTitle: "Switch account?",
     switchMessage:

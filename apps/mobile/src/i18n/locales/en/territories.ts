@@ -28,6 +28,8 @@ export const territories = {
   reps: "Reps",
   repsHint: "They see every pin inside it, and are told when you save.",
   editOutline: "Edit outline",
+  unfinished: "No finished outline",
+  showOnMap: "Show on the map",
   saved: "Territory saved",
   gone: "This territory was deleted",
   goneHint: "Its pins are still on the map.",

@@ -4,7 +4,8 @@ export const team: typeof english = {
   members: "Miembros",
   invites: "Invitaciones",
   search: "Buscar a una persona",
-  nobodyFound: "Nadie con ese nombre",
+  searchAll: "Buscar entre %{total} personas",
+  nobodyFound: "Ningún miembro coincide",
   unnamed: "Miembro nuevo",
   you: "%{name} (tú)",
   alone:
@@ -16,6 +17,9 @@ export const team: typeof english = {
     rep: "Un representante ve los pines de sus territorios y los que agrega.",
     admin:
       "Un admin ve todo y gestiona el equipo, los territorios y los respaldos.",
+    owner:
+      "El titular es un admin que también puede restaurar, transferir o eliminar el espacio.",
+    changeAction: "Cambiar rol",
     changeTitle: "¿Cambiar el rol de %{name}?",
     change: { admin: "Hacer admin", rep: "Hacer representante" },
     changed: "Rol cambiado",
@@ -23,6 +27,7 @@ export const team: typeof english = {
   },
   invite: {
     title: "Invitar personas",
+    single: "Invitación",
     emails: "Correos",
     emailsHint:
       "Escribe o pega hasta %{most}. Cada uno recibe un código que sirve una vez, por %{days} días.",
@@ -66,6 +71,8 @@ export const team: typeof english = {
     code: "Código de invitación",
     codeHint: "Pega el código o su enlace.",
     action: "Unirme al equipo",
+    invalidHint:
+      "Venció, ya se usó o fue revocada. Pide otra a tu admin. Si ya te uniste, entra con tu correo.",
     joined: "Te uniste a %{name}",
     switchTitle: "¿Cambiar de cuenta?",
     switchMessage:

@@ -30,6 +30,8 @@ export const territories: typeof english = {
   reps: "Representantes",
   repsHint: "Ven todos los pines que contiene y reciben un aviso al guardar.",
   editOutline: "Editar contorno",
+  unfinished: "Contorno sin terminar",
+  showOnMap: "Ver en el mapa",
   saved: "Territorio guardado",
   gone: "Este territorio se eliminó",
   goneHint: "Sus pines siguen en el mapa.",

@@ -1,0 +1,127 @@
+import { groupBy } from "es-toolkit";
+import { useEffect, useState } from "react";
+import type { ReactNode } from "react";
+import {
+  Button,
+  Callout,
+  JobProgress,
+  List,
+  Loading,
+  Screen,
+  SearchBox,
+  Section,
+  Stack,
+  Text,
+} from "../components";
+import { MemberRow } from "../components/team/MemberRow";
+import { MemberSheet } from "../components/team/MemberSheet";
+import type { Colleague } from "../components/team/MemberSheet";
+import { OpenInvites } from "../components/team/OpenInvites";
+import { Space } from "../constants";
+import { useCallQuery, useJob, useMember, useRows } from "../hooks";
+import { usePeople } from "../hooks/team/usePeople";
+import { t } from "../i18n";
+import { describeError } from "../lib/Failure";
+import { FEW, matches } from "../lib/team/Search";
+import type { ScreenProps } from "../navigation/Routes";
+
+export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
+  const { workspaceId } = useMember();
+  const { data, error, isFetching, refetch } = useCallQuery("listTeam", {
+    workspaceId,
+  });
+  const [typed, setTyped] = useState("");
+  const [opened, setOpened] = useState<Colleague | null>(null);
+  const [jobId, setJobId] = useState<string>();
+  const job = useJob(jobId);
+
+  const assigned = groupBy(
+    useRows("territories").rows.flatMap(({ name, repIds }) =>
+      repIds.map((repId) => ({ name, repId })),
+    ),
+    ({ repId }) => repId,
+  );
+  const people = usePeople().map((person) => ({
+    ...person,
+    email: data?.emails[person.id],
+    territories: assigned[person.id]?.map(({ name }) => name) ?? [],
+  }));
+  const invites = data?.invites ?? [];
+  // Someone who joins has used an invite up, and brings an address to show.
+  useEffect(
+    () => void refetch({ cancelRefetch: false }),
+    [people.length, refetch],
+  );
+
+  const header = (
+    <Stack gap="m" style={{ padding: Space.l, paddingBottom: Space.m }}>
+      {error && (
+        <Callout tone="caution" text={describeError(error)}>
+          <Button
+            kind="secondary"
+            label={t("common.retry")}
+            busy={isFetching}
+            onPress={refetch}
+          />
+        </Callout>
+      )}
+      {data && people.length + invites.length === 1 && (
+        <Callout text={t("team.alone")} />
+      )}
+      {jobId && <JobProgress label={t("team.remove.handingOver")} job={job} />}
+      {(typed !== "" || people.length + invites.length > FEW) && (
+        <SearchBox label={t("team.search")} value={typed} onChange={setTyped} />
+      )}
+      <OpenInvites
+        invites={invites.filter(({ email }) => matches(typed, email))}
+      />
+      <Section
+        title={t("team.members")}
+        aside={<Text variant="strong">{people.length}</Text>}
+      />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      footer={
+        <Button
+          icon="account-plus-outline"
+          label={t("team.invite.title")}
+          onPress={() => navigation.navigate("Invite")}
+        />
+      }
+    >
+      <List
+        data={people.filter(({ name, email = "" }) =>
+          matches(typed, name, email),
+        )}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          typed ? (
+            <Text centred colour="muted">
+              {t("team.nobodyFound")}
+            </Text>
+          ) : (
+            <Loading />
+          )
+        }
+        renderItem={({ item }) => (
+          <MemberRow person={item} onPress={() => setOpened(item)} />
+        )}
+      />
+      {opened && (
+        <MemberSheet
+          person={opened}
+          onClose={() => setOpened(null)}
+          onRemoved={(started) => {
+            setJobId(started);
+            setOpened(null);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

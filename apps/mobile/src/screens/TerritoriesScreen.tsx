@@ -1,0 +1,124 @@
+import { coverageOf } from "@hailstep/domain";
+import type { Territory } from "@hailstep/domain";
+import { useMemo, useState } from "react";
+import type { ReactNode } from "react";
+import {
+  Button,
+  EmptyState,
+  JobProgress,
+  List,
+  Loading,
+  Screen,
+  SearchBox,
+  Stack,
+  Text,
+} from "../components";
+import { TerritoryRow } from "../components/territories/TerritoryRow";
+import { Space } from "../constants";
+import { useJob, useRows, useTeam } from "../hooks";
+import { useTerritoryShapes } from "../hooks/territories/useTerritoryShapes";
+import { t } from "../i18n";
+import { FEW, matches } from "../lib/team/Search";
+import { extentOf } from "../lib/territories/Extent";
+import { MapCanvas } from "../map";
+import type { ScreenProps } from "../navigation/Routes";
+
+const BY_NAME = new Intl.Collator("en", { numeric: true });
+/** A phone's map slows down with more outlines than this. */
+const MAX_DRAWN = 200;
+
+export function TerritoriesScreen({
+  navigation,
+  route,
+}: ScreenProps<"Territories">): ReactNode {
+  const { rows, isLoading } = useRows("territories");
+  const { rows: totals } = useRows("cellTotals");
+  const { nameOf } = useTeam();
+  const [typed, setTyped] = useState("");
+  const job = useJob(route.params?.jobId);
+  const shapes = useTerritoryShapes(rows);
+  const coverage = useMemo(() => coverageOf(totals), [totals]);
+  const sorted = useMemo(
+    () => [...rows].sort((a, b) => BY_NAME.compare(a.name, b.name)),
+    [rows],
+  );
+
+  const repsOf = ({ repIds }: Territory): string =>
+    repIds.map(nameOf).join(", ");
+  const found = sorted.filter((row) => matches(typed, row.name, repsOf(row)));
+  const isSearchable = typed !== "" || rows.length > FEW;
+  const isMoving = job !== undefined && job.state !== "done";
+  const open = (territoryId?: string): void =>
+    navigation.navigate("Territory", { territoryId });
+  const footer = (
+    <Button
+      icon="vector-polygon"
+      label={t("territories.draw")}
+      onPress={open}
+    />
+  );
+
+  if (rows.length === 0) {
+    return (
+      <Screen footer={footer}>
+        {isLoading ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            title={t("territories.none")}
+            message={t("territories.noneHint")}
+          />
+        )}
+      </Screen>
+    );
+  }
+  const header = (
+    <>
+      {(isSearchable || isMoving) && (
+        <Stack gap="m" style={{ padding: Space.l }}>
+          {isMoving && (
+            <JobProgress label={t("territories.movingPins")} job={job} />
+          )}
+          {isSearchable && (
+            <SearchBox
+              label={t("territories.search")}
+              value={typed}
+              onChange={setTyped}
+            />
+          )}
+        </Stack>
+      )}
+      {typed === "" && (
+        <MapCanvas
+          height={220}
+          movable={false}
+          fit={extentOf(found)}
+          shapes={shapes.slice(0, MAX_DRAWN)}
+          onPress={({ shapeIds: [id] }) => id && open(id)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen scrolls={false} footer={footer}>
+      <List
+        data={found}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Text centred colour="muted">
+            {t("territories.noneFound")}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <TerritoryRow
+            territory={item}
+            reps={repsOf(item)}
+            coverage={coverage.get(item.id)}
+            onPress={() => open(item.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

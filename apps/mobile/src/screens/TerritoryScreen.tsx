@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { EmptyState, Loading, Screen } from "../components";
+import { TerritoryEditor } from "../components/territories/TerritoryEditor";
+import { useRow } from "../hooks";
+import { t } from "../i18n";
+import type { ScreenProps } from "../navigation/Routes";
+
+export function TerritoryScreen({
+  navigation,
+  route,
+}: ScreenProps<"Territory">): ReactNode {
+  const territoryId = route.params?.territoryId;
+  const { row, isLoading } = useRow("territories", territoryId);
+  if (territoryId && !row) {
+    return (
+      <Screen>
+        {isLoading ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            title={t("territories.gone")}
+            message={t("territories.goneHint")}
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <TerritoryEditor
+      key={territoryId}
+      territory={row}
+      onFinished={(jobId) => navigation.popTo("Territories", { jobId })}
+    />
+  );
+}
