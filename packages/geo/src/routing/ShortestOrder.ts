@@ -4,7 +4,7 @@ import { inOrder } from "./PathLength";
 import { Walk } from "./Walk";
 
 const KICKS_PER_STOP = 10;
-const KICKS_PER_SLICE = 40;
+const KICKS_PER_SLICE = 25;
 /** A walk this little longer than the best is kept, as a way out of a rut. */
 const SLACK = 1.02;
 
