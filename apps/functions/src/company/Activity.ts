@@ -22,3 +22,10 @@ export function stageActivity(
   const ref = tableRef(db, workspace.id, "activity").doc(id);
   writer.create(ref, { ...entry, format: FORMAT });
 }
+
+/** Logs a deed that writes nothing else. */
+export async function logActivity(doer: Doer, deed: Deed): Promise<void> {
+  const batch = doer.db.batch();
+  stageActivity(batch, doer, deed);
+  await batch.commit();
+}

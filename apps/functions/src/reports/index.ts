@@ -1,3 +1,8 @@
 import type { Subject } from "../core";
+import { exportReport } from "./exportReport";
+import { exportRows } from "./exportRows";
+import { getReport } from "./getReport";
 
-export const reports = { calls: {} } satisfies Subject;
+export const reports = {
+  calls: { exportReport, exportRows, getReport },
+} satisfies Subject;

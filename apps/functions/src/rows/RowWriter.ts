@@ -38,7 +38,8 @@ export type Originals = {
   snapshotOf(table: TableName, id: string): DocumentSnapshot | undefined;
 };
 
-function stageEdit(
+/** One row without its totals, for a caller that counts them all again. */
+export function stageEdit(
   writer: Writer,
   { db, workspace }: RowTarget,
   { table, id, after }: Edit,

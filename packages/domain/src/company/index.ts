@@ -1,5 +1,21 @@
 export * from "./Activity";
+export * from "./Backup";
+export * from "./Calls";
+export * from "./Deletion";
 
-export type CompanyReason = never;
-export const companyServerTables = { activity: { backup: "keep" } } as const;
-export const companyCalls = {};
+export type CompanyReason =
+  | "backup_damaged"
+  | "backup_missing"
+  | "backup_newer"
+  | "backup_foreign"
+  | "backup_being_erased"
+  | "workspace_busy"
+  | "heir_not_admin"
+  | "typed_wrong"
+  | "take_back_over"
+  | "owns_workspace";
+export const companyServerTables = {
+  activity: { backup: "keep" },
+  erasures: { backup: "keep" },
+  backups: { backup: "skip" },
+} as const;

@@ -1,12 +1,11 @@
 import { uniqBy } from "es-toolkit";
 import type { Deal, Stage } from "../deals";
-import type { Pin } from "../pins";
 import type { Outcome, Visit } from "../visits";
 import { localTime } from "./Days";
 
 export type Measure =
   | "doors"
-  | `outcome:${Outcome}`
+  | `outcomes:${Outcome}`
   | `${"opened" | "shut"}:${number}`
   | `${"deals" | "cents"}:${Stage}`;
 
@@ -18,9 +17,13 @@ export type Fact = {
   counts: Partial<Record<Measure, number>>;
 };
 
+type Knocked = Pick<Fact, "territoryIds"> & {
+  knocks: readonly { repId: string; at: string }[];
+};
+
 /** A door counts once for each rep and day, however often it was knocked. */
 export function doorFacts(
-  { knocks, territoryIds }: Pick<Pin, "knocks" | "territoryIds">,
+  { knocks, territoryIds }: Knocked,
   timeZone: string,
 ): Fact[] {
   const facts = knocks.map(({ repId, at }) => {
@@ -36,7 +39,7 @@ export function visitFact(
 ): Fact {
   const { day, hour } = localTime(at, timeZone);
   const door = outcome === "no_answer" ? "shut" : "opened";
-  const counts = { [`outcome:${outcome}`]: 1, [`${door}:${hour}`]: 1 };
+  const counts = { [`outcomes:${outcome}`]: 1, [`${door}:${hour}`]: 1 };
   return { repId, day, territoryIds: site.territoryIds, counts };
 }
 

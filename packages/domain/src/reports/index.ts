@@ -1,6 +1,12 @@
+export * from "./Calls";
 export { coverageOf } from "./Coverage";
 export type { Coverage } from "./Coverage";
 export * from "./Days";
+export * from "./Figures";
+export { periodsOf, readingsIn } from "./Readings";
+export type { PeriodTotal } from "./Readings";
+export type { Figures, Report, ReportFilter } from "./Report";
+export * from "./ReportOf";
 export * from "./ReportTally";
 
 export type ReportReason = never;
@@ -8,4 +14,3 @@ export const reportServerTables = {
   weekTotals: { backup: "recount" },
   monthTotals: { backup: "recount" },
 } as const;
-export const reportCalls = {};

@@ -1,0 +1,183 @@
+import { FORMAT, tables } from "@hailstep/domain";
+import type { AnyRow, Backup } from "@hailstep/domain";
+import { sum } from "es-toolkit";
+import { FieldPath } from "firebase-admin/firestore";
+import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
+import { Refusal, tableRef, workspaceRef } from "../../core";
+import type { Server } from "../../core";
+import type { JobContext } from "../../jobs";
+import { rowOf } from "../../rows";
+import type { Phase } from "../Phases";
+import { putBackup, putText, rowsAt } from "./BackupFile";
+import {
+  backedUpTables,
+  backupRef,
+  heldBackup,
+  partKey,
+  removeParts,
+} from "./Backups";
+import type { StoredBackup } from "./Backups";
+
+const PAGE = 1000;
+const PAGES_IN_PART = 10;
+/** Firestore answers for a past moment for an hour. */
+const MOMENT_MS = 50 * 60_000;
+const MAX_STARTS = 3;
+
+export type CopyParams = {
+  workspaceId: string;
+  userId: string;
+  purpose: Backup["purpose"];
+};
+
+type Copying = {
+  starts: number;
+  /** The tables still to read, and the last row read of the first of them. */
+  left: string[];
+  after: string | null;
+  /** The table of each temporary file written. */
+  parts: string[];
+  done: number;
+  total: number;
+};
+export type CopyState = { copying: Copying };
+
+function atMoment<T>(
+  { db }: Server,
+  { moment }: StoredBackup,
+  read: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  return db.runTransaction(read, { readOnly: true, readTime: moment });
+}
+
+function savedRow(table: string, stored: DocumentSnapshot): AnyRow {
+  if (table in tables) return { ...rowOf(stored), id: stored.id };
+  // Admins download backups, and nothing of an invite's code is shown to them.
+  const { codeHash, ...fields } = stored.data() ?? {};
+  return { ...fields, id: stored.id };
+}
+
+async function begin(
+  { db, now, jobId }: JobContext,
+  { workspaceId, userId, purpose }: CopyParams,
+  parts: number,
+): Promise<Omit<Copying, "starts">> {
+  const { readTime: moment } = await workspaceRef(db, workspaceId).get();
+  await backupRef(db, { workspaceId, backupId: jobId }).set({
+    format: FORMAT,
+    id: jobId,
+    workspaceId,
+    fileKey: `workspaces/${workspaceId}/backups/${jobId}.json`,
+    createdAt: now().toISOString(),
+    createdBy: userId,
+    purpose,
+    sizeBytes: 0,
+    rows: {},
+    isReady: false,
+    parts,
+    moment,
+    erasedUpTo: moment,
+  } satisfies StoredBackup);
+  const counts = await Promise.all(
+    backedUpTables.map((name) => tableRef(db, workspaceId, name).count().get()),
+  );
+  const total = sum(counts.map((counted) => counted.data().count));
+  return { left: backedUpTables, after: null, parts: [], done: 0, total };
+}
+
+async function copyPart(
+  server: Server,
+  backup: StoredBackup,
+  copying: Copying,
+): Promise<Copying> {
+  const { workspaceId, id: backupId } = backup;
+  const [table = "", ...others] = copying.left;
+  let { after, done } = copying;
+
+  async function nextPage(): Promise<string[]> {
+    const byId = tableRef(server.db, workspaceId, table)
+      .orderBy(FieldPath.documentId())
+      .limit(PAGE);
+    const page = after === null ? byId : byId.startAfter(after);
+    const { docs } = await atMoment(server, backup, (at) => at.get(page));
+    after = docs[PAGE - 1]?.id ?? null;
+    done += docs.length;
+    return docs.map((stored) => `${JSON.stringify(savedRow(table, stored))}\n`);
+  }
+  async function* pages(first: string[]): AsyncGenerator<string> {
+    yield* first;
+    for (let count = 1; after !== null && count < PAGES_IN_PART; count++) {
+      yield* await nextPage();
+    }
+  }
+
+  const parts = [...copying.parts];
+  const first = await nextPage();
+  if (first.length > 0) {
+    const key = partKey(backup, parts.length);
+    parts.push(table);
+    await backupRef(server.db, { workspaceId, backupId }).update({
+      parts: Math.max(backup.parts, parts.length),
+    });
+    await putText(server, key, pages(first));
+  }
+  const left = after === null ? others : copying.left;
+  return { ...copying, left, after, parts, done };
+}
+
+/** Reads every table as of one moment into temporary files, one a step. */
+export const copyTables: Phase<CopyParams, CopyState> = async (
+  context,
+  params,
+  state,
+) => {
+  const { db, now, jobId: backupId } = context;
+  const held = await heldBackup(db, { ...params, backupId });
+  const age = held && now().getTime() - Date.parse(held.createdAt);
+  let { copying } = state;
+  if (copying && held && Number(age) < MOMENT_MS) {
+    copying = await copyPart(context, held, copying);
+  } else {
+    const starts = (copying?.starts ?? 0) + 1;
+    if (starts > MAX_STARTS) throw new Refusal("server_error");
+    copying = { ...(await begin(context, params, held?.parts ?? 0)), starts };
+  }
+  const { left, done, total } = copying;
+  const progress = { done, total };
+  return { state: { copying }, again: left.length > 0, progress };
+};
+
+/** Joins the temporary files into the backup, which is then ready. */
+export const joinParts: Phase<CopyParams, CopyState> = async (
+  context,
+  { workspaceId },
+  { copying },
+) => {
+  const { db, jobId: backupId } = context;
+  const backup = await heldBackup(db, { workspaceId, backupId });
+  if (!backup || !copying) throw new Refusal("backup_missing");
+  const keys = copying.parts.map((_, part) => partKey(backup, part));
+
+  async function* rowsOf(table: string): AsyncGenerator<AnyRow> {
+    for (const key of keys.filter((_, at) => copying?.parts[at] === table)) {
+      for await (const { row } of rowsAt(context, key, 0)) yield row;
+    }
+  }
+
+  const ref = backupRef(db, { workspaceId, backupId });
+  if (!backup.isReady) {
+    const home = workspaceRef(db, workspaceId);
+    const stored = await atMoment(context, backup, (at) => at.get(home));
+    const workspace = { ...stored.data(), id: workspaceId };
+    const written = await putBackup(
+      context,
+      backup.fileKey,
+      { createdAt: backup.createdAt, workspace },
+      backedUpTables.map((table) => ({ table, rows: rowsOf(table) })),
+    );
+    await ref.update({ ...written, isReady: true });
+  }
+  await removeParts(context, backup);
+  await ref.update({ parts: 0 });
+  return {};
+};

@@ -1,0 +1,38 @@
+import { Refusal, workspaceRef } from "../../core";
+import type { Handler } from "../../core";
+import { stageJob } from "../../jobs";
+import type { Job } from "../../jobs";
+import { stageActivity } from "../Activity";
+import { inPhases } from "../Phases";
+import type { PhaseCursor } from "../Phases";
+import { removeBackup, unfinishedJobs } from "./Backups";
+import { copyTables, joinParts } from "./CopyTables";
+import type { CopyParams, CopyState } from "./CopyTables";
+import { startTidying } from "./TidyBackups";
+
+export const backUp: Job<CopyParams, PhaseCursor<CopyState>> = {
+  kind: "backUp",
+  step: inPhases(copyTables, joinParts, async (context, { workspaceId }) => {
+    await startTidying(context, { workspaceId });
+    return {};
+  }),
+  abandon: ({ workspaceId }, _, context) =>
+    removeBackup(context, { workspaceId, backupId: context.jobId }),
+};
+
+/** A second call joins the backup that is under way. */
+export const backUpNow: Handler<"backUpNow"> = ({ workspaceId }, context) => {
+  const { db, userId } = context;
+  return db.runTransaction(async (transaction) => {
+    const workspace = await transaction.get(workspaceRef(db, workspaceId));
+    if (workspace.get("pausedBy")) throw new Refusal("paused");
+    const { docs } = await transaction.get(unfinishedJobs(db, workspaceId));
+    const running = docs.find((job) => job.get("kind") === backUp.kind);
+    if (running) return { jobId: running.id };
+
+    stageActivity(transaction, context, { kind: "backed_up" });
+    const params: CopyParams = { workspaceId, userId, purpose: "asked" };
+    const start = { workspaceId, params };
+    return { jobId: stageJob(transaction, context, backUp, start) };
+  });
+};

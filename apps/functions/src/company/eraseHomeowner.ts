@@ -1,0 +1,41 @@
+import { anyTable, hangingTables, remove, update } from "@hailstep/domain";
+import type { Rows, TableName, View, Write } from "@hailstep/domain";
+import { Refusal } from "../core";
+import type { Handler } from "../core";
+import { removePhotoFiles } from "../photos";
+import { commitRows } from "../rows";
+import { refuseWhilePaused } from "../team/Paused";
+import { stageActivity } from "./Activity";
+import { startTidying } from "./backups/TidyBackups";
+import { stageErasure } from "./Erasures";
+
+function erase<T extends TableName>(table: T, row: Rows[T]): Write[] {
+  const left = anyTable(table).erased?.(row);
+  if (left === undefined) return [];
+  return [left ? update(table, left as Rows[T]) : remove(table, row)];
+}
+
+function erasingWrites(view: View, pinId: string): Write[] {
+  const pin = view.get("pins", pinId);
+  if (!pin) throw new Refusal("not_found");
+  const hanging = hangingTables.flatMap((table) =>
+    view.find(table, pinId).flatMap((row) => erase(table, row)),
+  );
+  return [...erase("pins", pin), ...hanging];
+}
+
+/** The door and what was counted there stay. The person and the photos go. */
+export const eraseHomeowner: Handler<"eraseHomeowner"> = async (
+  { workspaceId, pinId },
+  context,
+) => {
+  refuseWhilePaused(context.workspace);
+  await commitRows(context, (view, batch) => {
+    stageErasure(batch, context.db, workspaceId, { pinIds: [pinId] });
+    stageActivity(batch, context, { kind: "homeowner_erased", pinId });
+    return view.resolve(() => erasingWrites(view, pinId));
+  });
+  await startTidying(context, { workspaceId });
+  while (await removePhotoFiles(context, workspaceId, pinId));
+  return {};
+};

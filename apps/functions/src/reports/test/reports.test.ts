@@ -1,0 +1,171 @@
+import { insert, newPin } from "@hailstep/domain";
+import { parse } from "csv-parse/sync";
+import { range } from "es-toolkit";
+import { ALWAYS, DOOR, openOffice } from "../../../test/TestOffice";
+import { box, refusal, startTestServer } from "../../../test/TestServer";
+import { commitRows } from "../../rows";
+
+let server, office, rep, territory;
+const TOWN = box(35.4, -97.6, 35.5, -97.5);
+
+beforeAll(async () => {
+  server = await startTestServer();
+  server.setClock("2026-06-10T15:00:00Z");
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  office = await openOffice(server);
+  rep = await office.addMember();
+  territory = await office.addTerritory(TOWN, [rep.id]);
+});
+
+const onDay = (day) => ({ ...ALWAYS, from: day, to: day });
+const exported = async (what) =>
+  (await office.owner.call("exportRows", { what, after: null })).text;
+const lines = async (what) =>
+  parse(await exported(what), { bom: true, columns: true });
+
+test("F25: work sent weeks late counts on the day that it happened", async () => {
+  const evening = { madeAt: "2026-05-01T02:30:00.000Z" };
+  const { pinId } = await office.knock(rep, {}, evening);
+  await office.knock(rep, { pinId, outcome: "appointment" }, evening);
+
+  const report = await office.checkedReport({ ...ALWAYS, repId: rep.id });
+  expect(report.doorsByDay).toEqual({ "2026-04-30": 1 });
+  expect(report.hours).toEqual({ opened: { 21: 1 }, shut: { 21: 1 } });
+  expect(report.territories[territory.id].outcomes.appointment).toBe(1);
+  expect((await office.checkedReport(onDay("2026-05-01"))).reps).toEqual({});
+});
+
+test("F22: an undone appointment and a deleted pin are not counted", async () => {
+  await rep.save(
+    "undoOutcome",
+    await office.knock(rep, { outcome: "appointment" }),
+  );
+  const { pinId } = await office.knock(rep, { outcome: "appointment" });
+  expect((await office.checkedReport()).totals.doors).toBe(1);
+
+  await office.owner.save("deletePin", { pinId });
+  expect((await office.checkedReport()).reps).toEqual({});
+});
+
+test("a new time zone moves a knock to its day there, and leaves no backup", async () => {
+  await office.knock(rep, {}, { madeAt: "2026-06-01T04:30:00.000Z" });
+  const timeZone = "America/New_York";
+  const started = await office.owner.call("changeTimeZone", { timeZone });
+  await expect(office.knock(rep)).rejects.toMatchObject(refusal("paused"));
+
+  expect(await office.finish(started)).toMatchObject({ state: "done" });
+  expect(await office.workspace()).toMatchObject({ timeZone, pausedBy: null });
+  expect((await office.checkedReport()).doorsByDay).toEqual({
+    "2026-06-01": 1,
+  });
+  expect((await office.checkedReport(onDay("2026-05-31"))).reps).toEqual({});
+  expect(await office.rows("backups")).toEqual([]);
+});
+
+test("a spreadsheet opens an export as UTF-8, and runs no formula from it", async () => {
+  const note = '=HYPERLINK("http://example.com")\nsecond line, "quoted"';
+  const contact = { name: "@Peña", phone: "+1 405 555 0101" };
+  await office.knock(rep, { outcome: "interested", note, contact });
+
+  expect(await exported("visits")).toMatch(/^\uFEFFVisit Id,.*\r\n/);
+  expect(await lines("visits")).toEqual([
+    expect.objectContaining({
+      Time: expect.stringMatching(/^2026-06-10 10:0\d$/),
+      Rep: "Sample rep",
+      Address: DOOR.address,
+      Longitude: "-97.516428",
+      Name: "'@Peña",
+      Phone: "'+1 405 555 0101",
+      Notes: `'${note}`,
+      Territory: "Sample territory",
+    }),
+  ]);
+});
+
+test("an appointment is exported as a deal, a contact and a calendar event", async () => {
+  const { visitId } = await office.knock(rep, {
+    outcome: "appointment",
+    contact: { name: "Sample de la Cruz", phone: "+1 405 555 0101" },
+    appointmentAt: "2026-06-12T19:30:00.000Z",
+  });
+  await office.knock(rep);
+
+  expect(await lines("deals")).toMatchObject([
+    { Stage: "appointment", Value: "", Appointment: "2026-06-12 14:30" },
+  ]);
+  expect(await lines("contacts")).toMatchObject([
+    {
+      "First Name": "Sample",
+      "Last Name": "de la Cruz",
+      Phone: "405 555 0101",
+      "Address 1": "412 N Sample St",
+      "Address 2": "Apt 2",
+      City: "Moore",
+      State: "OK",
+      "Postal Code": "73160",
+    },
+  ]);
+  expect((await exported("appointments")).split("\r\n")).toEqual(
+    expect.arrayContaining([
+      `UID:${visitId}@hailstep`,
+      "DTSTART:20260612T193000Z",
+      "SUMMARY:Sample Roofing: Sample de la Cruz",
+      "LOCATION:412 N Sample St Apt 2\\, Moore\\, OK 73160",
+    ]),
+  );
+  expect(JSON.parse(await exported("territories")).features).toMatchObject([
+    {
+      properties: { name: territory.name, reps: "Sample rep" },
+      geometry: TOWN,
+    },
+  ]);
+});
+
+test("a long export comes in parts that make one file, and is logged once", async () => {
+  const start = {
+    ...DOOR,
+    territoryId: null,
+    territoryIds: [],
+    createdBy: rep.id,
+  };
+  const createdAt = server.server.now().toISOString();
+  await commitRows(office.target, async () =>
+    range(2001).map((n) =>
+      insert("pins", newPin({ ...start, createdAt, id: `pin-${n}` })),
+    ),
+  );
+  const part = (after) =>
+    office.owner.call("exportRows", { what: "pins", after });
+  const first = await part(null);
+  const last = await part(first.next);
+
+  expect(last.next).toBeNull();
+  const rows = parse(first.text + last.text, { bom: true, columns: true });
+  expect(new Set(rows.map((row) => row["Pin Id"])).size).toBe(2001);
+  expect(await office.deeds()).toEqual(["exported"]);
+});
+
+test("an exported report has its figures and the disclaimer", async () => {
+  const ids = await office.knock(rep, { outcome: "appointment" });
+  await rep.save("moveDeal", {
+    pinId: ids.pinId,
+    dealId: ids.visitId,
+    stage: "won",
+  });
+  const asked = {
+    filter: onDay("2026-06-10"),
+    disclaimer: "Not proof of damage.",
+  };
+  const { text } = await office.owner.call("exportReport", asked);
+
+  expect(text.split("\r\n")).toEqual(
+    expect.arrayContaining([
+      "Rep,Sample rep,2026-06-10,2026-06-10,1,0,0,0,0,1,1,0,100.0%,0",
+      "2026-06-10,1",
+      "10:00,1,0",
+      "Not proof of damage.",
+    ]),
+  );
+});
