@@ -17,7 +17,7 @@ export * from "./NewDeal";
 export { handOverDeal } from "./reassignDeal";
 
 export type DealRows = { deals: Deal; dealNotes: DealNote };
-export type DealReason = "deal_open_already";
+export type DealReason = "deal_open_already" | "case_too_large";
 export type DealNotice =
   "deal_joined" | "details_noted" | "stage_conflict" | "stage_not_yours";
 export const dealTables = { deals, dealNotes };

@@ -8,18 +8,19 @@ import {
   timeSchema,
 } from "../core";
 import type { Table } from "../core";
+import { keptSignalSchema } from "./KeptSignal";
 
 /** A PDF holds its photos inline, and a phone has to keep it all in memory. */
 export const MAX_CASE_PHOTOS = 60;
 export const MAX_CASE_SIGNALS = 30;
 
-const evidenceCaseSchema = z.object({
+export const evidenceCaseSchema = z.object({
   id: idSchema,
   pinId: idSchema,
   title: textSchema(120).min(1, "required"),
   signalIds: z.array(z.string()).max(MAX_CASE_SIGNALS, "case_signals_full"),
-  /** Those signals as they were when chosen, in JSON. */
-  signals: z.string(),
+  /** Those signals as they were when chosen. */
+  signals: z.array(keptSignalSchema).max(MAX_CASE_SIGNALS),
   photoIds: z.array(idSchema).max(MAX_CASE_PHOTOS, "case_photos_full"),
   createdBy: idSchema,
   createdAt: timeSchema,

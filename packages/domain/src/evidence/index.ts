@@ -1,8 +1,10 @@
+import { deleteCase, saveCase } from "./Changes";
 import { evidenceCases } from "./EvidenceCase";
 import type { EvidenceCase } from "./EvidenceCase";
 
 export * from "./EvidenceCase";
+export * from "./KeptSignal";
 
 export type EvidenceRows = { evidenceCases: EvidenceCase };
 export const evidenceTables = { evidenceCases };
-export const evidenceChanges = {};
+export const evidenceChanges = { saveCase, deleteCase };

@@ -1,6 +1,6 @@
 import type { Dependencies } from "@hailstep/sync";
 import { z } from "zod";
-import { idSchema, maySee, refuse, remove, update } from "../core";
+import { idSchema, maySee, remove, update } from "../core";
 import type { Change, ChangeContext } from "../core";
 import { photoLabelSchema, photos } from "./Photo";
 import type { Photo } from "./Photo";
@@ -12,6 +12,7 @@ function dependencies({ photoId }: PhotoRef): Dependencies {
   return { alters: [photoId], needs: [] };
 }
 
+/** Neither change is refused without it: it is gone, or yet to reach the device. */
 function visiblePhoto(
   { view, actor }: ChangeContext,
   { photoId }: PhotoRef,
@@ -29,12 +30,11 @@ export const labelPhoto: Change<typeof labelSchema> = {
   dependencies,
   apply({ tag, caption, ...ref }, context) {
     const photo = visiblePhoto(context, ref);
-    if (!photo) return refuse("not_found");
-    return { writes: [update("photos", { ...photo, tag, caption })] };
+    const labelled = photo && { ...photo, tag, caption };
+    return { writes: labelled ? [update("photos", labelled)] : [] };
   },
 };
 
-/** A photo that is gone already needs nothing more. */
 export const removePhoto: Change<typeof refSchema> = {
   schema: refSchema,
   table: "photos",

@@ -9,10 +9,9 @@ export const photos = {
   take: "Take photo",
   choose: "Library",
   all: "All",
-  seeAll: { one: "See 1 photo", other: "See all %{count} photos" },
+  seeAll: "See all (%{count})",
   added: { one: "1 photo added", other: "%{count} photos added" },
   partlyAdded: "%{added} of %{count} added. %{why}",
-  takeAnother: "Take another",
   cameraDenied: {
     title: "The camera is not available",
     message:
@@ -25,14 +24,18 @@ export const photos = {
     lost: "Your last photo was not saved",
     lostMessage:
       "Hailstep was closed before it got the photo. Please take it again.",
-    action: "Open photos",
+    action: "Go back there",
   },
-  tags: { roof: "Roof", gutter: "Gutter", siding: "Siding", other: "Other" },
+  tag_roof: "Roof",
+  tag_gutter: "Gutter",
+  tag_siding: "Siding",
+  tag_other: "Other",
   states: { queued: "Queued", uploaded: "Uploaded", failed: "Failed" },
   tile: "Photo: %{name}. %{state}",
   taken: "Taken %{time}",
   undated: "Added %{time}, date taken unknown",
   noSignal: "No signal. Photos that you have opened before still show.",
+  waiting: { one: "1 photo queued", other: "%{count} photos queued" },
   failed: {
     one: "1 photo failed to upload.",
     other: "%{count} photos failed to upload.",
@@ -41,8 +44,7 @@ export const photos = {
     title: "Photo",
     previous: "Previous photo",
     next: "Next photo",
-    zoomIn: "Zoom in",
-    zoomOut: "Zoom out",
+    gone: "This photo is not here",
   },
   label: { title: "Tag and caption", tag: "Tag", caption: "Caption" },
   remove: {

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Space } from "../../constants";
+import { usePalette } from "../../hooks";
+import { t } from "../../i18n";
+import { photoName } from "../../lib/photos/ShownPhoto";
+import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
+import { Tag } from "../feedback";
+import { Touchable } from "../layout";
+import { Icon } from "../media";
+import { PhotoImage } from "./PhotoImage";
+import { UploadTag } from "./UploadTag";
+
+type PhotoTileProps = {
+  photo: ShownPhoto;
+  /** Given where photos are being chosen, and not opened. */
+  chosen?: boolean;
+  onPress(): void;
+};
+
+/** A square of a grid, as wide as its parent. */
+export function PhotoTile(props: PhotoTileProps): ReactNode {
+  const { photo, chosen, onPress } = props;
+  const palette = usePalette();
+  const state = t(`photos.states.${photo.uploadState}`);
+  return (
+    <Touchable
+      role={chosen === undefined ? "button" : "checkbox"}
+      aria-checked={chosen}
+      aria-label={t("photos.tile", { name: photoName(photo), state })}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: palette.mutedTint }]}
+    >
+      <Icon name="image-outline" colour="outline" size={32} />
+      <PhotoImage photo={photo} size="thumbnail" />
+      <View style={styles.badge}>
+        {photo.uploadState === "uploaded" ? (
+          <Tag label={t(`photos.tag_${photo.tag}`)} />
+        ) : (
+          <UploadTag photo={photo} />
+        )}
+      </View>
+      {chosen !== undefined && (
+        <View style={[styles.box, { backgroundColor: palette.surface }]}>
+          <Icon
+            name={chosen ? "checkbox-marked" : "checkbox-blank-outline"}
+            colour="chalk"
+          />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    aspectRatio: 1,
+    margin: 2,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 3,
+    overflow: "hidden",
+  },
+  badge: { position: "absolute", top: 0, left: 0, maxWidth: "100%" },
+  box: {
+    position: "absolute",
+    right: Space.xs,
+    bottom: Space.xs,
+    borderRadius: 3,
+  },
+});

@@ -1,0 +1,6 @@
+export * from "./useAddPhotos";
+export * from "./useInterruptedPick";
+export * from "./usePhotoActions";
+export * from "./usePhotoQueue";
+export * from "./usePhotoUploads";
+export * from "./usePinPhotos";

@@ -1,0 +1,2 @@
+export * from "./PhotoLane";
+export * from "./PhotoQueue";
