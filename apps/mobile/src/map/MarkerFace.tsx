@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import type { ViewStyle } from "react-native";
 import { Fonts, Shingle, TOUCH_SIZE } from "../constants";
 import { MapColours } from "../lib/map/Marks";
-import type { MarkerLook } from "../lib/map/Surface";
+import type { LabelLook, MarkerLook } from "../lib/map/Surface";
 import { StatusMark } from "./StatusMark";
 
 const { chalk, white } = MapColours;
@@ -20,9 +20,7 @@ function disc(size: number, fill: string, rim: string): ViewStyle {
   };
 }
 
-type LabelProps = Extract<MarkerLook, { kind: "label" }>;
-
-function Label(props: LabelProps): ReactNode {
+function Label(props: LabelLook): ReactNode {
   const { text, colour, ink = white, shape = "round", note } = props;
   return (
     <View style={[styles[shape], styles.label, { backgroundColor: colour }]}>

@@ -41,7 +41,7 @@ export function LeafletSurface(props: SurfaceProps): ReactNode {
         zoomControl={false}
         attributionControl={false}
         dragging={movable}
-        keyboard={movable}
+        keyboard={false}
         touchZoom={movable}
         scrollWheelZoom={movable}
         doubleClickZoom={movable}

@@ -1,2 +1,3 @@
+export * from "./usePin";
 export * from "./usePinActions";
 export * from "./usePinsIn";

@@ -1,7 +1,7 @@
 import type { Bounds, LatLng } from "@hailstep/geo";
 
 /** The doors that something stands for, and how many of them to point out. */
-type Weight = { count: number; flagged: number };
+export type Weight = { count: number; flagged: number };
 export type Weigh<Item> = (item: Item) => Weight;
 
 /** Some items, placed at their mean. `only` is set where there is just one. */

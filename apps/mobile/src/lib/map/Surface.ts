@@ -7,19 +7,21 @@ export const MAX_MARKERS = 300;
 /** What a pin is drawn as. "Do not knock" hides its status. */
 export type PinMark = PinStatus | "do_not_knock";
 
+export type LabelLook = {
+  kind: "label";
+  /** A few characters: a stop's number, a count, a hail size. */
+  text: string;
+  colour: string;
+  /** The text's colour. White by default. */
+  ink?: string;
+  shape?: "round" | "tab";
+  /** A second, smaller line. */
+  note?: string;
+};
+
 export type MarkerLook =
   | { kind: "pin"; mark: PinMark; hasFollowUp?: boolean; isSelected?: boolean }
-  | {
-      kind: "label";
-      /** A few characters: a stop's number, a count, a hail size. */
-      text: string;
-      colour: string;
-      /** The text's colour. White by default. */
-      ink?: string;
-      shape?: "round" | "tab";
-      /** A second, smaller line. */
-      note?: string;
-    }
+  | LabelLook
   | { kind: "handle"; isMinor?: boolean; isSelected?: boolean }
   | { kind: "position" };
 

@@ -1,8 +1,10 @@
 import type { Pin } from "@hailstep/domain";
 import { t } from "../../i18n";
-import { formatDoor } from "../Format";
+import { formatCount, formatDoor } from "../Format";
 import { markOf } from "../map/Marks";
 import type { MapMarker, PinMark } from "../map/Surface";
+
+const FEET_PER_METRE = 3.28084;
 
 export function markName(mark: PinMark): string {
   return t(
@@ -21,4 +23,10 @@ export function pinMarker(pin: Pin, isSelected = false): MapMarker {
     look: { kind: "pin", mark, hasFollowUp: pin.openFollowUps > 0, isSelected },
     zIndex: mark === "new" ? 3 : 2,
   };
+}
+
+/** How far off a pin may be that was set where a phone stood. */
+export function describeAccuracy(metres: number | null): string | undefined {
+  if (metres === null) return undefined;
+  return t("pins.rough", { feet: formatCount(metres * FEET_PER_METRE) });
 }

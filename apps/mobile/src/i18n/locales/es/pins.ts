@@ -6,13 +6,16 @@ export const pins: typeof english = {
   noAddress: "Aún sin dirección",
   pastCustomer: "Cliente anterior",
   followUp: "Seguimiento abierto",
-  logOutcome: "Anotar resultado",
   createAppointment: "Crear cita",
-  addedBy: "Agregado por %{name}, %{date}",
-  fromList: "De la lista importada",
+  addedBy: "Agregado por %{name}, %{date}.",
+  notYours: "Solo esa persona o un administrador puede moverlo o eliminarlo.",
+  roof: "El techo",
+  showOnMap: "Ver en el mapa",
+  contact: "Contacto",
+  email: "Enviar un correo",
+  fromList: "De la lista importada: %{note}",
   manage: "Este pin",
-  rough:
-    "Colocado donde estaba el teléfono, con un margen de unos %{feet} pies.",
+  rough: "En la posición del teléfono, con un margen de unos %{feet} pies.",
   moveOntoRoof: "Moverlo al techo",
   gone: {
     title: "Este pin no está aquí",
@@ -26,7 +29,7 @@ export const pins: typeof english = {
   },
   move: {
     title: "Mover pin",
-    hint: "Arrastra o toca el mapa hasta que el pin quede sobre el techo.",
+    hint: "Toca el techo o arrastra el pin hasta él.",
     save: "Poner el pin aquí",
   },
   mark: {

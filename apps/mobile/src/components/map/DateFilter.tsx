@@ -1,0 +1,74 @@
+import { parseISO } from "date-fns/parseISO";
+import { mapValues } from "es-toolkit";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { useServices } from "../../hooks";
+import { t } from "../../i18n";
+import { formatDate } from "../../lib/Format";
+import { MAX_DAYS_BACK, periodOf } from "../../lib/map/Filters";
+import type { Days } from "../../lib/map/Filters";
+import { filterWeather, useFilters } from "../../stores/Filters";
+import { Button, Choice, DayPicker, localDay } from "../forms";
+import { Row } from "../layout";
+
+const SPANS = [7, 30, 90, MAX_DAYS_BACK];
+const CHOSEN = 0;
+
+export function DateFilter(): ReactNode {
+  const { now } = useServices();
+  const dates = useFilters(({ weather }) => weather.dates);
+  const [picking, setPicking] = useState<keyof Days | null>(null);
+  const days = mapValues(periodOf(dates, now()), localDay);
+  const limits = mapValues(periodOf(MAX_DAYS_BACK, now()), localDay);
+  const isChosen = typeof dates !== "number";
+
+  function pick(day: string): void {
+    const picked = { ...days, [picking ?? "from"]: day };
+    const isInOrder = picked.from <= picked.to;
+    filterWeather({ dates: isInOrder ? picked : { from: day, to: day } });
+    setPicking(null);
+  }
+
+  return (
+    <>
+      <Choice
+        label={t("map.filters.dates")}
+        options={[
+          ...SPANS.map((value) => ({
+            value,
+            label: t("map.filters.days", { count: value }),
+          })),
+          { value: CHOSEN, label: t("map.filters.chooseDates") },
+        ]}
+        value={isChosen ? CHOSEN : dates}
+        onChange={(span) =>
+          filterWeather({ dates: span === CHOSEN ? days : span })
+        }
+      />
+      {isChosen && (
+        <Row>
+          {(["from", "to"] as const).map((end) => (
+            <Button
+              key={end}
+              fill
+              kind={picking === end ? "primary" : "secondary"}
+              label={t(`map.filters.${end}`, {
+                date: formatDate(parseISO(days[end])),
+              })}
+              onPress={() => setPicking(picking === end ? null : end)}
+            />
+          ))}
+        </Row>
+      )}
+      {isChosen && picking && (
+        <DayPicker
+          key={picking}
+          day={days[picking]}
+          earliest={limits.from}
+          latest={limits.to}
+          onChange={pick}
+        />
+      )}
+    </>
+  );
+}

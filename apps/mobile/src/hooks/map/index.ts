@@ -1,0 +1,6 @@
+export * from "./useOpening";
+export * from "./usePinLayer";
+export * from "./usePosition";
+export * from "./useSelecting";
+export * from "./useShowOnMap";
+export * from "./useTerritoryLayer";

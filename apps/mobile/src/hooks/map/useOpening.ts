@@ -1,0 +1,48 @@
+import { boundsAround } from "@hailstep/geo";
+import type { Bounds, LatLng } from "@hailstep/geo";
+import { useState } from "react";
+import { UNITED_STATES, metresPerPoint } from "../../lib/map/Viewport";
+import type { Viewport } from "../../lib/map/Viewport";
+import { boundsOfWork, currentRoute } from "../../lib/map/Work";
+import { usePinsIn } from "../pins";
+import { useMember, useRows } from "../sync";
+
+const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
+const COUNTRYWIDE_METRES_PER_POINT = 3000;
+const AROUND_ME_MILES = 5;
+
+/**
+ * Where the map opens: the whole country until some work is known, and then
+ * that work. It moves once at most, and never after the person has zoomed in.
+ */
+export function useOpening(
+  viewport: Viewport | null,
+  position: LatLng | null,
+): Bounds {
+  const { userId, isAdmin } = useMember();
+  const [opening, setOpening] = useState<Bounds | null>(null);
+  const routes = useRows("routes");
+  const territories = useRows("territories");
+  const totals = useRows("cellTotals");
+  const watchAreas = useRows("watchAreas");
+  const isFreelance =
+    !isAdmin && !territories.isLoading && !territories.rows[0];
+  const pins = usePinsIn(!opening && isFreelance ? WORLD : null);
+  if (opening) return opening;
+
+  const sources = [routes, territories, totals, watchAreas, pins];
+  if (viewport && metresPerPoint(viewport) < COUNTRYWIDE_METRES_PER_POINT) {
+    setOpening(UNITED_STATES);
+  } else if (!sources.some(({ isLoading }) => isLoading)) {
+    const work = boundsOfWork({
+      route: currentRoute(routes.rows, userId),
+      territories: territories.rows,
+      totals: totals.rows,
+      pins: pins.rows,
+      watchAreas: watchAreas.rows,
+    });
+    const found = work ?? (position && boundsAround(position, AROUND_ME_MILES));
+    if (found) setOpening(found);
+  }
+  return UNITED_STATES;
+}

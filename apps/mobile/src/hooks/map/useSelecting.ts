@@ -1,0 +1,56 @@
+import type { Pin } from "@hailstep/domain";
+import { useNavigation } from "@react-navigation/native";
+import { union } from "es-toolkit";
+import { useMemo, useState } from "react";
+import { t } from "../../i18n";
+import { selectPins, toast, togglePin, useSelection } from "../../stores";
+
+export type Selecting = {
+  /** Null unless pins are being selected. */
+  chosen: ReadonlySet<string> | null;
+  /** With the lasso a finger draws. By hand it moves the map and taps pins. */
+  isLasso: boolean;
+  takeUp(tool: "lasso" | "hand"): void;
+  add(pins: readonly Pin[]): void;
+  toggle(pin: Pin): void;
+  buildRoute(): void;
+  stop(): void;
+};
+
+/** Choosing the doors of a route. A do-not-knock pin is never among them. */
+export function useSelecting(): Selecting {
+  const navigation = useNavigation();
+  const { pinIds } = useSelection();
+  const [tool, takeUp] = useState<"lasso" | "hand" | null>(null);
+  const isOn = tool !== null || pinIds.length > 0;
+
+  return {
+    chosen: useMemo(() => (isOn ? new Set(pinIds) : null), [isOn, pinIds]),
+    isLasso: tool === "lasso",
+    takeUp,
+    add(pins) {
+      const allowed = pins.filter(({ doNotKnock }) => !doNotKnock);
+      if (allowed.length === 0) toast(t("map.select.none"));
+      selectPins(
+        union(
+          pinIds,
+          allowed.map(({ id }) => id),
+        ),
+      );
+      takeUp("hand");
+    },
+    toggle({ id, doNotKnock }) {
+      if (doNotKnock && !pinIds.includes(id)) toast(t("pins.mark.warning"));
+      else togglePin(id);
+      takeUp("hand");
+    },
+    buildRoute() {
+      takeUp(null);
+      navigation.navigate("RouteBuilder");
+    },
+    stop() {
+      takeUp(null);
+      selectPins([]);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { doorOf } from "@hailstep/domain";
+import type { Outcome } from "@hailstep/domain";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { Button, Row, Screen } from "../components";
+import { PinFollowUps } from "../components/followUps";
+import {
+  DoNotKnockNotice,
+  MissingPin,
+  PinContact,
+  PinSummary,
+  PinUpkeep,
+} from "../components/pins";
+import { OutcomeSheet, VisitHistory } from "../components/visits";
+import { usePin } from "../hooks/pins";
+import { t } from "../i18n";
+import { navigateTo } from "../lib/Links";
+import type { ScreenProps } from "../navigation/Routes";
+
+export function PinScreen({ route }: ScreenProps<"Pin">): ReactNode {
+  const { pinId } = route.params;
+  const { pin, isLoading } = usePin(pinId);
+  const [logging, setLogging] = useState<{ outcome?: Outcome } | null>(null);
+  if (!pin) return <MissingPin isLoading={isLoading} />;
+
+  return (
+    <Screen
+      footer={
+        <Row>
+          <Button
+            kind="secondary"
+            icon="navigation-variant-outline"
+            label={t("common.navigate")}
+            onPress={() => navigateTo(pin)}
+          />
+          <Button fill label={t("visits.log")} onPress={() => setLogging({})} />
+        </Row>
+      }
+    >
+      <DoNotKnockNotice pin={pin} />
+      <PinSummary pin={pin} />
+      <Button
+        kind="secondary"
+        icon="calendar-plus"
+        label={t("pins.createAppointment")}
+        onPress={() => setLogging({ outcome: "appointment" })}
+      />
+      <PinContact pin={pin} />
+      <PinFollowUps pinId={pinId} />
+      <VisitHistory pinId={pinId} />
+      <PinUpkeep pin={pin} />
+      {logging && (
+        <OutcomeSheet
+          pinId={pinId}
+          door={doorOf(pin)}
+          initialOutcome={logging.outcome}
+          onClose={() => setLogging(null)}
+        />
+      )}
+    </Screen>
+  );
+}
