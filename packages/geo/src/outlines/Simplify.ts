@@ -24,7 +24,7 @@ export function simplifyLine(coordinates: Ring, tolerance: number): Ring {
 }
 
 /** Parts and holes too small to show at this tolerance are dropped. */
-function coarsened(area: Area, tolerance: number): Area | null {
+export function coarsened(area: Area, tolerance: number): Area | null {
   const isRing = (ring: Ring = []): boolean => ring.length > 3;
   return areaOfParts(
     partsOf(area)

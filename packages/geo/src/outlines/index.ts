@@ -1,6 +1,8 @@
 export * from "./Clipping";
 export * from "./Crossing";
 export * from "./Difference";
+export { edgesOf } from "./Edges";
+export type { Edge } from "./Edges";
 export * from "./Inside";
 export * from "./Shapes";
 export * from "./Simplify";
