@@ -30,8 +30,31 @@ const onNode = (displayName, ...testMatch) => ({
   modulePathIgnorePatterns: ["/\\.local/", "<rootDir>/apps/functions/lib/"],
 });
 
-const [expoModules, ...otherIgnored] =
-  require("jest-expo/jest-preset").transformIgnorePatterns;
+const expo = require("jest-expo/jest-preset");
+
+function onPhone(displayName, platform, ...testMatch) {
+  // Only the plain preset names Expo's Babel preset, so each platform borrows it.
+  const [babel, options] = expo.transform["\\.[jt]sx?$"];
+  const compile = [
+    babel,
+    { ...options, caller: { ...options.caller, platform } },
+  ];
+  const [expoModules, ...otherIgnored] = expo.transformIgnorePatterns;
+  return {
+    displayName,
+    rootDir: "apps/mobile",
+    preset: `jest-expo/${platform}`,
+    testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
+    resolver: "<rootDir>/test/jest.resolver.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/jest.setup.js"],
+    transform: { "\\.[jt]sx?$": compile, "\\.mjs$": compile },
+    transformIgnorePatterns: [
+      expoModules.replace("(?!(", `(?!(${ES_MODULES}|`),
+      ...otherIgnored,
+    ],
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
@@ -39,18 +62,7 @@ module.exports = {
     onNode("unit", "packages/**/test/**/*.test.ts", "dev/**/test/*.test.ts"),
     onNode("server", "apps/functions/src/**/test/*.test.ts"),
     onNode("rules", "test/rules/*.test.ts"),
-    {
-      displayName: "screens",
-      rootDir: "apps/mobile",
-      preset: "jest-expo",
-      testMatch: ["<rootDir>/**/test/*.test.{ts,tsx}"],
-      resolver: "<rootDir>/test/jest.resolver.js",
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
-      setupFilesAfterEnv: ["<rootDir>/test/jest.setup.js"],
-      transformIgnorePatterns: [
-        expoModules.replace("(?!(", `(?!(${ES_MODULES}|`),
-        ...otherIgnored,
-      ],
-    },
+    onPhone("screens", "ios", "**/test/*.test.{ts,tsx}"),
+    onPhone("android", "android", "test/entryPoint.test.tsx"),
   ],
 };

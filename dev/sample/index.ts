@@ -2,10 +2,11 @@ import { accountRef } from "@hailstep/functions/src/accounts/Users";
 import type { Driver } from "../drive";
 import { LOGINS, seedCrew } from "./Crew";
 import { seedKnocks } from "./Knocks";
+import { seedRoutes } from "./Routes";
 
 export { LOGINS } from "./Crew";
 
-const PARTS = [seedKnocks];
+const PARTS = [seedKnocks, seedRoutes];
 
 /** Makes the sample company through the server's real code, once. */
 export async function seedSampleCompany(driver: Driver): Promise<void> {

@@ -1,5 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
+import { serveBasemap } from "../basemap";
 import type { PreviewSettings } from "../PreviewSettings";
 import { serveMedia } from "../standIns/server/MediaServer";
 import { PROJECT_ID } from "./Emulators";
@@ -39,6 +40,7 @@ export async function startNeighbours(
   await mkdir(folder, { recursive: true });
   const files = { folder: path.join(folder, "media"), secret: SECRET };
   const media = keep(await listen(serveMedia(files), ports.media, host));
+  const basemap = keep(await listen(serveBasemap(), ports.basemap, host));
 
   return {
     env: {
@@ -55,7 +57,7 @@ export async function startNeighbours(
       host,
       ports,
       clockOffsetMs,
-      basemapAddress: `http://${host}:${ports.basemap}`,
+      basemapAddress: basemap.address,
       tiles,
     },
     inboxAddress: await startInbox(keep, folder, ports),

@@ -9,13 +9,15 @@ const INSTALLED = ["firebase-admin", "firebase-functions"] as const;
 
 /**
  * Makes a folder that deploys by itself. Only that folder is uploaded, so the
- * workspace's packages are bundled in, and left out of its manifest.
+ * workspace's packages are bundled in, and left out of its manifest. It gives the
+ * files that went in.
  */
 export async function bundleFunctions(
   entry: string,
   folder: string,
-): Promise<void> {
-  await build({
+): Promise<string[]> {
+  const { metafile } = await build({
+    metafile: true,
     entryPoints: [entry],
     outfile: path.join(folder, "index.js"),
     bundle: true,
@@ -34,4 +36,5 @@ export async function bundleFunctions(
     path.join(folder, "package.json"),
     JSON.stringify(deployed, null, 2),
   );
+  return Object.keys(metafile.inputs);
 }

@@ -3,6 +3,8 @@ import { Refusal } from "../../core";
 import { LEASE_MS, jobRef, runJob, startJob } from "..";
 import { reviveJobs } from "../reviveJobs";
 
+jest.mock("firebase-functions/logger");
+
 let backend;
 beforeAll(async () => (backend = await startTestServer()));
 afterAll(() => backend.stop());

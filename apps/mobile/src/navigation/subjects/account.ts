@@ -1,4 +1,5 @@
 import { MenuScreen } from "../../screens/MenuScreen";
+import { SettingsScreen } from "../../screens/SettingsScreen";
 import { SignInScreen } from "../../screens/SignInScreen";
 import { WorkspacesScreen } from "../../screens/WorkspacesScreen";
 import { YourNameScreen } from "../../screens/YourNameScreen";
@@ -19,6 +20,11 @@ export const accountScreens: ScreenList = {
   Workspaces: {
     component: WorkspacesScreen,
     title: "account.workspaces.title",
+    shownTo: USERS,
+  },
+  Settings: {
+    component: SettingsScreen,
+    title: "account.menu.Settings",
     shownTo: USERS,
   },
   Menu: {

@@ -1,0 +1,39 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+import { ListGroup, ListRow, Screen, Section, Text } from "../components";
+import { NameForm, PhoneChoices, SignOutRow } from "../components/account";
+import { t } from "../i18n";
+import type { ScreenProps } from "../navigation/Routes";
+import { toast } from "../stores";
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<"Settings">): ReactNode {
+  return (
+    <Screen>
+      <Section title={t("settings.profile")}>
+        <NameForm
+          action={t("settings.saveName")}
+          onSaved={() => toast(t("common.saved"))}
+        />
+      </Section>
+      <Section title={t("settings.thisPhone")}>
+        <PhoneChoices />
+      </Section>
+      <Section title={t("settings.account")}>
+        <ListGroup>
+          <SignOutRow />
+          <ListRow
+            destructive
+            icon="account-remove-outline"
+            title={t("settings.deleteAccount")}
+            onPress={() => navigation.navigate("DeleteAccount")}
+          />
+        </ListGroup>
+      </Section>
+      <Text centred variant="caption" colour="muted">
+        Hailstep {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}
