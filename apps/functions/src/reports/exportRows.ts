@@ -15,7 +15,7 @@ import { readAll } from "@hailstep/sync";
 import { subDays } from "date-fns/subDays";
 import { FieldPath } from "firebase-admin/firestore";
 import { logActivity } from "../company/Activity";
-import { tableRef } from "../core";
+import { Refusal, tableRef } from "../core";
 import type { Handler, MemberContext } from "../core";
 import { StoreView, rowOf } from "../rows";
 import { namesIn } from "./Names";
@@ -77,10 +77,16 @@ const EXPORTERS: Record<CallInput<"exportRows">["what"], Exporter> = {
   },
 };
 
-export const exportRows: Handler<"exportRows"> = async (
-  { what, after },
-  context,
-) => {
-  if (after === null) await logActivity(context, { kind: "exported", what });
-  return EXPORTERS[what]({ ...context, after, names: await namesIn(context) });
+/** The first part is logged, and only it leads to the others: `next` is signed. */
+export const exportRows: Handler<"exportRows"> = async (input, context) => {
+  const { what } = input;
+  const signed = (id: string | null): string | null =>
+    id && `${id}.${context.keyedHash("export", context.userId, what, id)}`;
+  const after = input.after?.split(".")[0] || null;
+  if (input.after !== signed(after)) throw new Refusal("malformed");
+  if (!after) await logActivity(context, { kind: "exported", what });
+
+  const names = await namesIn(context);
+  const part = await EXPORTERS[what]({ ...context, after, names });
+  return { ...part, next: signed(part.next) };
 };

@@ -5,6 +5,7 @@ import {
   inWorkspace,
   nothing,
   startedJob,
+  timeSchema,
   timeZoneSchema,
   workspaceNameSchema,
 } from "../core";
@@ -34,7 +35,10 @@ export const companyCalls = {
   previewRestore: {
     access: "owner",
     input: ofBackup,
-    output: z.object({ changes: z.array(tableChangeSchema) }),
+    output: z.object({
+      createdAt: timeSchema,
+      changes: z.array(tableChangeSchema),
+    }),
   },
   restoreBackup: { access: "owner", input: ofBackup, output: startedJob },
   renameWorkspace: {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { exportKindSchema } from "../company/Activity";
-import { idSchema, inWorkspace } from "../core";
+import { inWorkspace } from "../core";
 import { reportFilterSchema, reportSchema } from "./Report";
 
 export const reportCalls = {
@@ -24,12 +24,12 @@ export const reportCalls = {
     input: inWorkspace.extend({
       what: exportKindSchema.exclude(["report"]),
       /** The `next` of the part before. */
-      after: idSchema.nullable(),
+      after: z.string().max(200).nullable(),
     }),
     output: z.object({
       text: z.string(),
       rows: z.int(),
-      next: idSchema.nullable(),
+      next: z.string().nullable(),
     }),
   },
 } as const;

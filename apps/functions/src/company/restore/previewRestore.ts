@@ -7,7 +7,7 @@ export const previewRestore: Handler<"previewRestore"> = async (
   ids,
   { db },
 ) => {
-  const { rows, moment } = await readyBackup(db, ids);
+  const { rows, moment, createdAt } = await readyBackup(db, ids);
   const changes = await Promise.all(
     collectionsThat("restore").map(async (table) => {
       const all = tableRef(db, ids.workspaceId, table);
@@ -24,6 +24,7 @@ export const previewRestore: Handler<"previewRestore"> = async (
     }),
   );
   return {
+    createdAt,
     changes: changes.filter((c) => c.writtenSince > 0 || c.now !== c.inBackup),
   };
 };

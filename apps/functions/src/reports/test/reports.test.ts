@@ -142,6 +142,7 @@ test("a long export comes in parts that make one file, and is logged once", asyn
   const last = await part(first.next);
 
   expect(last.next).toBeNull();
+  await expect(part("0")).rejects.toMatchObject(refusal("malformed"));
   const rows = parse(first.text + last.text, { bom: true, columns: true });
   expect(new Set(rows.map((row) => row["Pin Id"])).size).toBe(2001);
   expect(await office.deeds()).toEqual(["exported"]);

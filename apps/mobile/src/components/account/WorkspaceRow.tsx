@@ -4,12 +4,16 @@ import type { ReactNode } from "react";
 import { ListRow, Tag } from "..";
 import { t } from "../../i18n";
 import { enterWorkspace, selectPins, useSession } from "../../stores";
+import { DeletedWorkspaceRow } from "../company";
 
 type WorkspaceRowProps = { workspace: WorkspaceSummary };
 
 export function WorkspaceRow({ workspace }: WorkspaceRowProps): ReactNode {
   const navigation = useNavigation();
   const isOpen = useSession(({ workspaceId }) => workspaceId === workspace.id);
+  const { deletedAt } = workspace;
+  if (deletedAt)
+    return <DeletedWorkspaceRow {...workspace} deletedAt={deletedAt} />;
 
   function open(): void {
     if (isOpen) return navigation.dispatch(StackActions.popToTop());

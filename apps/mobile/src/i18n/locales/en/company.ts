@@ -7,7 +7,7 @@ export const company = {
     backupsHint: "Back up, download and restore",
     exportsHint: "Spreadsheets, contacts, maps and calendars",
     activityHint: "Who invited, removed, exported or restored",
-    ownership: "Ownership",
+    ownership: "Ownership and leaving",
     ownerOnly:
       "Only the owner, %{name}, can rename, restore, transfer or delete this workspace.",
   },
@@ -21,11 +21,11 @@ export const company = {
   timeZone: {
     title: "Time zone",
     hint: "Reports and exports count days and hours on this clock.",
-    others: "Choose another",
-    confirmTitle: "Change to %{zone}?",
+    inUse: "In use",
+    confirmTitle: "Count on %{zone} time?",
     confirm:
       "Every report is counted again on the new clock. Phones keep working meanwhile, and send their changes afterwards.",
-    action: "Change",
+    action: "Count again",
     names: {
       New_York: "Eastern",
       Chicago: "Central",
@@ -39,15 +39,12 @@ export const company = {
   },
   backups: {
     title: "Backups",
-    hint: "A backup holds the whole workspace as of one moment. The last %{count} are kept, with their photos.",
+    hint: "A backup holds the whole workspace as of one moment. The last %{kept} are kept, with their photos.",
     none: "No backups yet",
     backUpNow: "Back up now",
     backingUp: "Backing up",
     made: "Backup made",
     safety: "Before a restore",
-    detail: "%{size} · %{name}",
-    madeBy: "Made by",
-    size: "Size",
     download: "Download",
     restore: "Restore…",
   },
@@ -89,7 +86,9 @@ export const company = {
   transfer: {
     title: "Transfer ownership",
     hint: "Choose the admin who will own this workspace. You become an admin.",
-    none: "Only an admin can become the owner. Make someone an admin on the Team screen first.",
+    none: "No admin yet",
+    noneHint:
+      "Only an admin can become the owner. Make someone an admin on the Team screen first.",
     openTeam: "Open Team",
     confirmTitle: "Make %{name} the owner?",
     confirm:
@@ -121,6 +120,7 @@ export const company = {
     stays:
       "Your pins, visits, deals and photos stay with the company, without your name.",
     unsent: "Changes that this phone has not sent yet are lost.",
+    ownsTitle: "You still own a workspace",
     owns: "You own %{names}. Transfer or delete each workspace that you own first.",
     typeEmail: "Type your e-mail address",
     done: "Your data has been deleted",
@@ -137,7 +137,6 @@ export const company = {
     title: "Activity log",
     none: "Nothing logged yet",
     noneHint: "Invites, removals, exports, restores and transfers show here.",
-    older: "Show older",
     someone: "someone",
     deeds: {
       joined: "%{actor} joined",

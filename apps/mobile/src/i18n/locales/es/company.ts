@@ -9,7 +9,7 @@ export const company: typeof english = {
     backupsHint: "Respalda, descarga y restaura",
     exportsHint: "Hojas de cálculo, contactos, mapas y calendarios",
     activityHint: "Quién invitó, quitó, exportó o restauró",
-    ownership: "Titularidad",
+    ownership: "Titularidad y salida",
     ownerOnly:
       "Solo %{name}, titular, puede renombrar, restaurar, transferir o eliminar este espacio.",
   },
@@ -23,11 +23,11 @@ export const company: typeof english = {
   timeZone: {
     title: "Zona horaria",
     hint: "Los informes y las exportaciones cuentan días y horas con este reloj.",
-    others: "Elige otra",
-    confirmTitle: "¿Cambiar a %{zone}?",
+    inUse: "En uso",
+    confirmTitle: "¿Contar con la hora de la zona %{zone}?",
     confirm:
       "Todos los informes se recuentan con el nuevo reloj. Los teléfonos siguen funcionando y envían sus cambios después.",
-    action: "Cambiar",
+    action: "Recontar",
     names: {
       New_York: "Este",
       Chicago: "Centro",
@@ -41,15 +41,12 @@ export const company: typeof english = {
   },
   backups: {
     title: "Respaldos",
-    hint: "Un respaldo guarda todo el espacio tal como estaba en un momento. Se conservan los últimos %{count}, con sus fotos.",
+    hint: "Un respaldo guarda todo el espacio tal como estaba en un momento. Se conservan los últimos %{kept}, con sus fotos.",
     none: "Aún no hay respaldos",
     backUpNow: "Respaldar ahora",
     backingUp: "Respaldando",
     made: "Respaldo listo",
     safety: "Antes de restaurar",
-    detail: "%{size} · %{name}",
-    madeBy: "Hecho por",
-    size: "Tamaño",
     download: "Descargar",
     restore: "Restaurar…",
   },
@@ -92,7 +89,9 @@ export const company: typeof english = {
   transfer: {
     title: "Transferir la titularidad",
     hint: "Elige al admin que será titular de este espacio. Tú pasas a ser admin.",
-    none: "Solo un admin puede ser titular. Primero nombra a alguien admin en Equipo.",
+    none: "Aún no hay admins",
+    noneHint:
+      "Solo un admin puede ser titular. Primero nombra a alguien admin en Equipo.",
     openTeam: "Abrir Equipo",
     confirmTitle: "¿Hacer titular a %{name}?",
     confirm:
@@ -124,6 +123,7 @@ export const company: typeof english = {
     stays:
       "Tus pines, visitas, tratos y fotos quedan en la empresa, sin tu nombre.",
     unsent: "Se pierden los cambios que este teléfono aún no haya enviado.",
+    ownsTitle: "Aún eres titular de un espacio",
     owns: "Eres titular de %{names}. Primero transfiere o elimina cada espacio tuyo.",
     typeEmail: "Escribe tu correo",
     done: "Tus datos se eliminaron",
@@ -141,7 +141,6 @@ export const company: typeof english = {
     none: "Aún no hay actividad",
     noneHint:
       "Aquí aparecen invitaciones, bajas, exportaciones, restauraciones y transferencias.",
-    older: "Ver anteriores",
     someone: "alguien",
     deeds: {
       joined: "%{actor} se unió",

@@ -1,0 +1,7 @@
+export * from "./BackupRow";
+export * from "./DeletedWorkspaceRow";
+export * from "./EraseHomeowner";
+export * from "./PausedWork";
+export * from "./Points";
+export * from "./RenameForm";
+export * from "./TypedDeletion";

@@ -1,0 +1,52 @@
+import { coverageOf } from "@hailstep/domain";
+import type { Report } from "@hailstep/domain";
+import { compact, sortBy } from "es-toolkit";
+import { useMemo } from "react";
+import type { ReactNode } from "react";
+import { useRows } from "../../hooks";
+import { t } from "../../i18n";
+import { formatCount } from "../../lib/Format";
+import { formatShare, summaryOf } from "../../lib/reports/Wording";
+import { Chart } from "./Chart";
+import { Meter } from "./Meter";
+
+type TerritoryCoverageProps = { report: Report; territoryId: string | null };
+
+/** Coverage is as of now. The figures under it are those of the report. */
+export function TerritoryCoverage({
+  report,
+  territoryId,
+}: TerritoryCoverageProps): ReactNode {
+  const { rows: totals } = useRows("cellTotals");
+  const coverage = useMemo(() => coverageOf(totals), [totals]);
+  const territories = sortBy(
+    useRows("territories").rows.filter(({ id }) => id === (territoryId ?? id)),
+    [({ id }) => -(report.territories[id]?.doors ?? 0), "name"],
+  );
+  if (territories.length === 0) return null;
+
+  return (
+    <Chart title={t("reports.coverage.title")}>
+      {territories.map(({ id, name, colour }) => {
+        const { pins = 0, unknocked = 0 } = coverage.get(id) ?? {};
+        // Rounded down, so that 100% means no door is left.
+        const share = Math.floor((100 * (pins - unknocked)) / pins) / 100;
+        const figures = report.territories[id];
+        const worked = t(`reports.coverage.${pins ? "knocked" : "noPins"}`, {
+          knocked: formatCount(pins - unknocked),
+          pins: formatCount(pins),
+        });
+        return (
+          <Meter
+            key={id}
+            label={name}
+            value={formatShare(share)}
+            share={share}
+            colour={colour}
+            details={compact([worked, figures && summaryOf(figures)])}
+          />
+        );
+      })}
+    </Chart>
+  );
+}

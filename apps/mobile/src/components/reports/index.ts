@@ -1,0 +1,2 @@
+export * from "./OwnDay";
+export * from "./TeamReport";
