@@ -56,6 +56,13 @@ export function addressBlocksIn(box: Bounds): string[] {
   return uniq(cellsIn(box).map(blockOfCell));
 }
 
+export function addressBlockBounds(block: string): Bounds {
+  const first = GEOHASH_DIGITS.indexOf(block.slice(-1));
+  const last = block.slice(0, -1) + GEOHASH_DIGITS[first + CELLS_IN_BLOCK - 1];
+  const { north, east } = cellBounds(last);
+  return { ...cellBounds(block), north, east };
+}
+
 /** The house as the book will hold it. */
 export function roundedHouse({ lat, lng, address }: House): House {
   return {

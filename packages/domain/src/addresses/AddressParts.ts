@@ -30,7 +30,7 @@ const STATE = new RegExp(
   "i",
 );
 const HOUSE_NUMBER =
-  /^(?:[nsew]\d+ ?)?[nsew]?\d+[a-z]?(?:-[a-z\d]+)*(?: \d\/\d)?(?= |$)/i;
+  /^(?:[nsew]\d+ ?)?[nsew]?\d+[a-z]?(?:-[a-z\d]+)*(?:[ -]\d\/\d)?(?= |$)/i;
 const STARTS_UNIT = new RegExp(`^${UNIT}`, "i");
 const HAS_UNIT = new RegExp(`(?: |(?=#))(${UNIT}.*)$`, "i");
 const BEFORE_CITY = new RegExp(

@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit";
+import { deburr, uniq } from "es-toolkit";
 import streetTypes from "street-types";
 
 type Spellings = [short: string, ...others: string[]];
@@ -14,7 +14,7 @@ const DIRECTIONS = spellings(
 const OTHERS = spellings(
   `1st first, 2nd second, 3rd third, 4th fourth, 5th fifth, 6th sixth,
   7th seventh, 8th eighth, 9th ninth, 10th tenth,
-  st saint, i interstate ih, co county`,
+  st street saint, i interstate ih, co county`,
 );
 const TYPES = streetTypes.map(
   ({ standardAbbr, suffix, abbrs }) =>
@@ -23,9 +23,9 @@ const TYPES = streetTypes.map(
     ) as Spellings,
 );
 
-const SHORT_FORMS = new Map(
+const SPELLINGS = new Map(
   [...TYPES, ...DIRECTIONS, ...OTHERS].flatMap((words) =>
-    words.map((word) => [word, words[0]] as const),
+    words.map((word) => [word, words] as const),
   ),
 );
 const SHORT_DIRECTIONS = new Set(DIRECTIONS.map(([short]) => short));
@@ -41,8 +41,23 @@ export function plainWords(text: string): string[] {
 }
 
 /** A plain word as the Postal Service shortens it: "north" is "n". */
-export function shortForm(word: string): string {
-  return SHORT_FORMS.get(word) ?? word;
+function shortForm(word: string): string {
+  return SPELLINGS.get(word)?.[0] ?? word;
+}
+
+/** Every way to write a plain word: "st", "street", "str" and so on. */
+export function spellingsOf(word: string): string[] {
+  return uniq(SPELLINGS.get(word) ?? [word]);
+}
+
+/** Whether this could be a street's type or direction: "Blvd", "NW", "TL". */
+export function isStreetAffix(text: string): boolean {
+  const word = shortForm(plainWords(text).join(""));
+  return (
+    /^[a-z]{2}$/.test(word) ||
+    SHORT_TYPES.has(word) ||
+    SHORT_DIRECTIONS.has(word)
+  );
 }
 
 /** The words of a street, the same however it was spelled. */

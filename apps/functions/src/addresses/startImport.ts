@@ -1,0 +1,18 @@
+import type { Import } from "@hailstep/domain";
+import { amend } from "../core";
+import type { Handler } from "../core";
+import { refuseWhilePaused } from "../team/Paused";
+import { importRef, newImport } from "./Imports";
+
+export const startImport: Handler<"startImport"> = async (
+  { workspaceId, importId: id, ...file },
+  context,
+) => {
+  refuseWhilePaused(context.workspace);
+  return amend<Import>(
+    importRef(context, id),
+    (held) =>
+      held ??
+      newImport(context, { ...file, id, state: "sending", jobId: null }),
+  );
+};

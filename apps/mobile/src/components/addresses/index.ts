@@ -1,0 +1,2 @@
+export * from "./AddressSuggestion";
+export * from "./PinEveryHouse";

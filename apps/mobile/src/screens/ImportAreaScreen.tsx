@@ -1,0 +1,87 @@
+import { outlineOf } from "@hailstep/domain";
+import type { Area } from "@hailstep/geo";
+import { sortBy } from "es-toolkit";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { Button, ListGroup, ListRow, Row, Screen, Sheet } from "../components";
+import { OutlineEditor } from "../components/territories";
+import { useRows } from "../hooks";
+import { useSurvey } from "../hooks/addresses/useSurvey";
+import { t } from "../i18n";
+import { drawingOf } from "../lib/addresses/Drawing";
+import { UNITED_STATES } from "../map";
+import type { ScreenProps } from "../navigation/Routes";
+import { correctPlan, useImports } from "../stores/Imports";
+import type { Draft } from "../stores/Imports";
+
+type AreaChoiceProps = { draft: Draft; onChoose(area: Area | null): void };
+
+function AreaChoice({ draft, onChoose }: AreaChoiceProps): ReactNode {
+  const { survey } = useSurvey(draft);
+  const { rows: territories } = useRows("territories");
+  const [area, setArea] = useState<Area | null>(null);
+  const [isListing, setIsListing] = useState(false);
+  return (
+    <Screen
+      scrolls={false}
+      footer={
+        <Row>
+          {territories.length > 0 && (
+            <Button
+              fill
+              kind="secondary"
+              label={t("addresses.area.territory")}
+              onPress={() => setIsListing(true)}
+            />
+          )}
+          <Button
+            fill
+            label={t("addresses.area.cut")}
+            disabled={!area}
+            onPress={() => onChoose(area)}
+          />
+        </Row>
+      }
+    >
+      <OutlineEditor
+        fit={survey?.bounds ?? UNITED_STATES}
+        dots={survey && drawingOf(survey).dots}
+        onChange={setArea}
+      />
+      {isListing && (
+        <Sheet
+          title={t("addresses.area.territory")}
+          onClose={() => setIsListing(false)}
+        >
+          <ListGroup>
+            {sortBy(territories, ["name"]).map((territory) => (
+              <ListRow
+                key={territory.id}
+                title={territory.name}
+                onPress={() => onChoose(outlineOf(territory))}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function ImportAreaScreen({
+  navigation,
+}: ScreenProps<"ImportArea">): ReactNode {
+  const draft = useImports((imports) => imports.draft);
+  function choose(area: Area | null): void {
+    correctPlan({ area });
+    navigation.goBack();
+  }
+  return (
+    draft && (
+      <AreaChoice
+        draft={{ ...draft, plan: { ...draft.plan, area: null } }}
+        onChoose={choose}
+      />
+    )
+  );
+}
