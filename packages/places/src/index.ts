@@ -1,1 +1,2 @@
-export {};
+export * from "./Locality";
+export * from "./TownSearch";

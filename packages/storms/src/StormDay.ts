@@ -19,9 +19,9 @@ export function addStormDays(day: string, days: number): string {
 }
 
 /** Each storm day from `last` back to `first`. */
-export function stormDaysBack(last: string, first: string): string[] {
+export function stormDaysBack(last: string, first: string, step = 1): string[] {
   const days: string[] = [];
-  for (let day = last; day >= first; day = addStormDays(day, -1)) {
+  for (let day = last; day >= first; day = addStormDays(day, -step)) {
     days.push(day);
   }
   return days;

@@ -6,8 +6,8 @@ export function StormsScreen(): ReactNode {
   return (
     <Screen>
       <EmptyState
-        title={t("weather.empty.title")}
-        message={t("weather.empty.message")}
+        title={t("weather.storms.none.title")}
+        message={t("weather.storms.none.message")}
       />
     </Screen>
   );

@@ -1,7 +1,23 @@
 import { z } from "zod";
 import { idSchema, timeSchema } from "../core";
 
+const stormAlertSchema = z.object({
+  kind: z.literal("storm"),
+  stormId: idSchema,
+  place: z.string().nullable(),
+  occurredAt: timeSchema,
+  timeZone: z.string(),
+  hailInches: z.number().nullable(),
+  windMph: z.number().nullable(),
+  isSample: z.boolean(),
+  touched: z.enum(["customer", "territory", "watch_area"]),
+  /** The territory's or the watch area's. A customer is never named. */
+  name: z.string(),
+});
+export type StormAlert = z.infer<typeof stormAlertSchema>;
+
 const contentSchema = z.discriminatedUnion("kind", [
+  stormAlertSchema,
   z.object({
     kind: z.literal("route_assigned"),
     routeId: idSchema,

@@ -28,6 +28,10 @@ const sourceHealthSchema = z.object({
 });
 export type SourceHealth = z.infer<typeof sourceHealthSchema>;
 
+export function isStale(health: SourceHealth, now: Date): boolean {
+  return health.isFailing || health.staleAt < now.toISOString();
+}
+
 export type SharedRows = {
   stormSignals: StoredSignal;
   storms: Storm;

@@ -25,7 +25,8 @@ const leadingToken = (month: string): string => `b:${month}`;
 const monthOf = (day: string): string => day.slice(0, 7);
 
 function monthsOf({ first, last }: StormDays): string[] {
-  return uniq(stormDaysBack(last, first).map(monthOf));
+  // No month is shorter than this step, so none is skipped.
+  return uniq([...stormDaysBack(last, first, 28), first].map(monthOf));
 }
 
 function regionMonths(

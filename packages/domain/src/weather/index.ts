@@ -1,6 +1,7 @@
 import { removeWatchArea, saveWatchArea, watchAreas } from "./WatchArea";
 import type { WatchArea } from "./WatchArea";
 
+export * from "./Calls";
 export * from "./SharedTables";
 export * from "./Tokens";
 export * from "./WatchArea";
@@ -10,4 +11,3 @@ export type WeatherReason = "too_many_watch_areas";
 export const weatherTables = { watchAreas };
 export const weatherServerTables = {};
 export const weatherChanges = { saveWatchArea, removeWatchArea };
-export const weatherCalls = {};

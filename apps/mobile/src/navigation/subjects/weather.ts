@@ -1,7 +1,8 @@
 import type { ScreenList, Watcher } from "../Routes";
 
 export type WeatherParams = {
-  Signal: { signalId: string };
+  /** `miles` is from the roof that it was opened from. */
+  Signal: { signalId: string; miles?: number };
   Storm: { stormId: string };
   WatchAreas: undefined;
   Inbox: undefined;

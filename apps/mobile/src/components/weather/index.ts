@@ -1,0 +1,6 @@
+export * from "./RoofHistory";
+export * from "./SignalRow";
+export * from "./SourcesAndDisclaimer";
+export * from "./StaleNotice";
+export * from "./StormLine";
+export * from "./WeatherLegend";

@@ -1,0 +1,3 @@
+export * from "./useRoofs";
+export * from "./useSignals";
+export * from "./useStorms";

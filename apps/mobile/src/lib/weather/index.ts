@@ -1,0 +1,3 @@
+export * from "./Colours";
+export * from "./Drawing";
+export * from "./Wording";

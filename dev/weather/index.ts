@@ -1,0 +1,2 @@
+export { serveWeather } from "./Replay";
+export { weatherEnv } from "./Settings";
