@@ -22,11 +22,16 @@ export function SettingsScreen({
       </Section>
       <Section title={t("settings.account")}>
         <ListGroup>
+          <ListRow
+            icon="shield-lock-outline"
+            title={t("company.privacy.title")}
+            onPress={() => navigation.navigate("Privacy")}
+          />
           <SignOutRow />
           <ListRow
             destructive
             icon="account-remove-outline"
-            title={t("settings.deleteAccount")}
+            title={t("company.deleteAccount.title")}
             onPress={() => navigation.navigate("DeleteAccount")}
           />
         </ListGroup>

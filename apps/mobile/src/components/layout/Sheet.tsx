@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
+import { useFeedback } from "../../stores";
 import { IconButton } from "../forms/IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -52,6 +53,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   useEffect(() => {
     isRendered.current = true;
     modal.current?.present();
+    // A toast would lie over the sheet, and take a tap that was meant for it.
+    useFeedback.setState({ toast: null });
     const back =
       Platform.OS === "android"
         ? BackHandler.addEventListener("hardwareBackPress", () => {

@@ -13,11 +13,8 @@ export const settings = {
   mapsApp: "Navigate with",
   alerts: "Alerts",
   storage: "Storage",
-  about: "About",
   sources: "Sources and disclaimer",
-  privacy: "Privacy",
   account: "Account",
-  deleteAccount: "Delete my data",
   signOut: {
     title: "Sign out?",
     message: "You will need a connection and a new code to sign in again.",

@@ -14,11 +14,8 @@ export const settings: typeof english = {
   mapsApp: "Navegar con",
   alerts: "Alertas",
   storage: "Almacenamiento",
-  about: "Acerca de",
   sources: "Fuentes y aviso",
-  privacy: "Privacidad",
   account: "Cuenta",
-  deleteAccount: "Eliminar mis datos",
   signOut: {
     title: "¿Cerrar sesión?",
     message: "Necesitarás conexión y un código nuevo para volver a entrar.",
