@@ -1,6 +1,8 @@
 import type { SyncServices } from "@hailstep/mobile/src/lib/sync/Services";
 import { del, delMany, get, getMany, keys, set } from "idb-keyval";
 
+const BACKGROUND_INTERVAL_MS = 60_000;
+
 export const syncServices: SyncServices = {
   store: {
     getItem: async (key) => (await get<string>(key)) ?? null,
@@ -12,5 +14,8 @@ export const syncServices: SyncServices = {
     removeItem: (key) => del(key),
     multiRemove: (unwanted) => delMany([...unwanted]),
     getAllKeys: () => keys<string>(),
+  },
+  runInBackground(work) {
+    setInterval(() => document.hidden && void work(), BACKGROUND_INTERVAL_MS);
   },
 };

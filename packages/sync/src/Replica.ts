@@ -44,16 +44,15 @@ export class Replica<Rows extends RowTypes, Standing> {
   ): Promise<Replica<Rows, Standing>> {
     const { store, model } = setup;
     const keys = keysOf(setup);
-    const [allKeys, knownId, listing] = await Promise.all([
+    const [allKeys, knownId, manifest] = await Promise.all([
       store.getAllKeys(),
       store.getItem(keys.device),
-      store.getItem(keys.manifest).catch(() => null),
+      Manifest.read<Standing>(store, keys.manifest, model.format),
     ]);
     const queue = await Queue.open(store, keys.queue, allKeys);
     const deviceId = knownId || queue.changes.at(-1)?.deviceId || setup.newId();
     if (!knownId) await store.setItem(keys.device, deviceId).catch(noop);
 
-    const manifest = Manifest.read<Standing>(listing, model.format);
     const stored = { allKeys, manifest, queue };
     const replica = new Replica<Rows, Standing>(setup, stored, deviceId);
     await replica.engine.merge();

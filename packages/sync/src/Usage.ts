@@ -1,33 +1,36 @@
-import { sumBy, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import type { KeyValueStore } from "./contract";
 import { sizeOf } from "./copy/Eviction";
 import { Manifest } from "./copy/Manifest";
 import { ROOT, keysOf, ownerOf } from "./Keys";
 import type { Owner } from "./Keys";
+import type { PendingChange } from "./queue/PendingChange";
 import { Queue } from "./queue/Queue";
 
-/** `size` is that of the copy, in characters. */
-export type Usage = Owner & { size: number; unsent: number };
+/** Each user and workspace that has a queue or a copy on this device. */
+export async function ownersIn(store: KeyValueStore): Promise<Owner[]> {
+  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(ROOT));
+  return uniqBy(keys.map(ownerOf), (owner) => keysOf(owner).manifest);
+}
 
-/** What each user keeps on this device for each workspace, open or not. */
-export async function usageIn(
+/** The waiting and failed changes of a queue, whether or not it is open. */
+export async function unsentIn(
   store: KeyValueStore,
+  owner: Owner,
+): Promise<PendingChange[]> {
+  const allKeys = await store.getAllKeys();
+  const { changes } = await Queue.open(store, keysOf(owner).queue, allKeys);
+  return changes.filter(({ receipt }) => !receipt);
+}
+
+/** The size of a stored copy, in characters. */
+export async function copySize(
+  store: KeyValueStore,
+  owner: Owner,
   format: number,
-): Promise<Usage[]> {
-  const allKeys = (await store.getAllKeys()).filter((k) => k.startsWith(ROOT));
-  const owners = uniqBy(allKeys.map(ownerOf), (one) => keysOf(one).manifest);
-  return Promise.all(
-    owners.map(async (owner) => {
-      const keys = keysOf(owner);
-      const { changes } = await Queue.open(store, keys.queue, allKeys);
-      const listing = await store.getItem(keys.manifest).catch(() => null);
-      return {
-        ...owner,
-        size: sizeOf(Manifest.read(listing, format).allShards()),
-        unsent: sumBy(changes, ({ receipt }) => Number(!receipt)),
-      };
-    }),
-  );
+): Promise<number> {
+  const manifest = await Manifest.read(store, keysOf(owner).manifest, format);
+  return sizeOf(manifest.allShards());
 }
 
 /** Removes a copy that is not open. Its queue stays. */

@@ -1,4 +1,5 @@
-import { attempt } from "es-toolkit";
+import { attemptAsync } from "es-toolkit";
+import type { KeyValueStore } from "../contract";
 import { Shard } from "./Shard";
 
 /** What a device remembers beside its rows. */
@@ -49,9 +50,13 @@ export class Manifest<Standing = unknown> {
   private readonly cursors = new Map<string, Map<string, number>>();
 
   /** A manifest that is damaged, or in another format, is an empty copy. */
-  static read<S>(text: string | null, format: number): Manifest<S> {
-    const [, read] = attempt(() => {
-      const stored = JSON.parse(text ?? "") as Stored<S>;
+  static async read<S>(
+    store: KeyValueStore,
+    key: string,
+    format: number,
+  ): Promise<Manifest<S>> {
+    const [, read] = await attemptAsync(async () => {
+      const stored = JSON.parse((await store.getItem(key)) ?? "") as Stored<S>;
       return stored.format === format ? new Manifest<S>().fill(stored) : null;
     });
     return read ?? new Manifest();

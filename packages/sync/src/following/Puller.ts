@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, noop } from "es-toolkit";
 import { Alarm, within } from "../contract";
 import type { Manifest } from "../copy/Manifest";
 import type { Merger } from "../copy/Merger";
@@ -17,7 +17,7 @@ const MOST_OVERLAP = 10;
 type PullerSetup<Standing> = Setup<Standing> & {
   manifest: Manifest<Standing>;
   merger: Merger<Standing>;
-  /** Runs a step that alters the copy, after all that were given before it. */
+  /** Runs a step in its turn. A `review` follows, and the copy is stored. */
   enqueue(step: () => void): void;
   queueWants(): Want[];
   /** Has the sender ask the server for its clock. */
@@ -106,7 +106,7 @@ export class Puller<Standing> {
     facts.serverTime = Math.max(facts.serverTime, serverTime ?? 0);
     if (!this.hasAsked) this.replan();
     this.hasAsked = true;
-    this.review();
+    if (serverTime !== null) this.setup.enqueue(noop);
   }
 
   /** Notes how far the copy has come, and asks for what would take it further. */
@@ -167,6 +167,6 @@ export class Puller<Standing> {
     this.isPlanStale = false;
     this.follower.adopt(plan, this.hasStanding && this.hasAsked);
     const { serverTime, settledAt } = manifest.facts;
-    if (settledAt < serverTime) enqueue(() => this.review());
+    if (settledAt < serverTime) enqueue(noop);
   }
 }
