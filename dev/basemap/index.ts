@@ -1,5 +1,6 @@
 import { boundsOfPoints, boundsOverlap, toLatLng } from "@hailstep/geo";
 import type { Bounds, LatLng, Position } from "@hailstep/geo";
+import { townsIn } from "@hailstep/places";
 import { once } from "es-toolkit";
 import { readFileSync } from "node:fs";
 import type { RequestListener } from "node:http";
@@ -10,6 +11,7 @@ export type Basemap = {
   towns: (LatLng & { name: string })[];
 };
 
+const MAX_TOWNS = 12;
 /** A wider view than this, in degrees, shows states and not counties. */
 const COUNTIES_WITHIN = 8;
 
@@ -43,7 +45,7 @@ export function serveBasemap(): RequestListener {
       borders: (east - west > COUNTIES_WITHIN ? states : counties)()
         .filter(({ bounds }) => boundsOverlap(bounds, box))
         .map(({ line }) => line),
-      towns: [],
+      towns: townsIn(box, MAX_TOWNS),
     };
     response.setHeader("Content-Type", "application/json");
     response.end(JSON.stringify(basemap));

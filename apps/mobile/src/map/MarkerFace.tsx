@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import type { ViewStyle } from "react-native";
 import { Fonts, Shingle, TOUCH_SIZE } from "../constants";
-import { MapColours } from "../lib/map/Marks";
+import { MARK_SIZE, MapColours, SMALL_MARK_SIZE } from "../lib/map/Marks";
 import type { LabelLook, MarkerLook } from "../lib/map/Surface";
 import { StatusMark } from "./StatusMark";
 
@@ -41,12 +41,18 @@ type MarkerFaceProps = { look: MarkerLook };
 /** What both surfaces draw for a marker, centred on its place. */
 export function MarkerFace({ look }: MarkerFaceProps): ReactNode {
   switch (look.kind) {
-    case "pin":
+    case "pin": {
+      const size = look.isSmall ? SMALL_MARK_SIZE : MARK_SIZE;
       return (
-        <View style={look.isSelected && disc(46, MapColours.line, chalk)}>
-          <StatusMark mark={look.mark} hasFollowUp={look.hasFollowUp} />
+        <View style={look.isSelected && disc(size + 6, chalk, MapColours.line)}>
+          <StatusMark
+            mark={look.mark}
+            hasFollowUp={look.hasFollowUp}
+            size={size}
+          />
         </View>
       );
+    }
     case "label":
       return <Label {...look} />;
     case "handle": {
@@ -65,10 +71,9 @@ export function MarkerFace({ look }: MarkerFaceProps): ReactNode {
 const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
   grip: { width: TOUCH_SIZE, height: TOUCH_SIZE },
-  round: { borderRadius: 20 },
-  tab: Shingle,
+  round: { borderRadius: 20, minWidth: 30 },
+  tab: { ...Shingle, minWidth: 36 },
   label: {
-    minWidth: 30,
     overflow: "hidden",
     borderColor: white,
     borderWidth: 2,

@@ -15,14 +15,12 @@ import {
 import { usePinLayer, usePosition, useSelecting } from "../hooks/map";
 import { t } from "../i18n";
 import type { Fix } from "../lib/Location";
+import { MAX_CHOICES } from "../lib/map/Press";
 import type { MapHandle } from "../map";
 import type { TabProps } from "../navigation/Routes";
 import { selectPins } from "../stores";
 import { NO_FILTERS, useFilters } from "../stores/Filters";
 import { useMapView } from "../stores/MapView";
-
-/** More pins in one place than this, as in a block of flats, go to the list. */
-const MAX_IN_SHEET = 20;
 
 /** The screen goes when its workspace is left, and the next one starts afresh. */
 function forgetMap(): void {
@@ -82,7 +80,7 @@ export function MapScreen({ navigation, route }: TabProps<"Map">): ReactNode {
   }
 
   function chooseAmong(pins: Pin[]): void {
-    if (pins.length > MAX_IN_SHEET) setIsList(true);
+    if (pins.length > MAX_CHOICES) setIsList(true);
     else if (pins.length > 1) setStacked(pins);
     else pins.forEach(choose);
   }

@@ -55,7 +55,13 @@ export function MovePinScreen({
         fit={boundsOfPoints([pin])}
         circles={accuracyCircles(pinId, pin)}
         lines={place ? [{ ...way, points: [pin, place] }] : []}
-        markers={[{ ...pinMarker(pin, true), ...place, draggable: true }]}
+        markers={[
+          {
+            ...pinMarker(pin, { isSelected: true }),
+            ...place,
+            draggable: true,
+          },
+        ]}
         onPress={({ point }) => setPlace(point)}
         onLongPress={setPlace}
         onDragEnd={(_, point) => setPlace(point)}

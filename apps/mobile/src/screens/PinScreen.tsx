@@ -3,7 +3,10 @@ import type { Outcome } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Row, Screen } from "../components";
+import { AddressSuggestion } from "../components/addresses";
+import { EraseHomeowner } from "../components/company";
 import { PinFollowUps } from "../components/followUps";
+import { PinPhotos } from "../components/photos";
 import {
   DoNotKnockNotice,
   MissingPin,
@@ -12,6 +15,7 @@ import {
   PinUpkeep,
 } from "../components/pins";
 import { OutcomeSheet, VisitHistory } from "../components/visits";
+import { RoofHistory } from "../components/weather";
 import { usePin } from "../hooks/pins";
 import { t } from "../i18n";
 import { navigateTo } from "../lib/Links";
@@ -39,6 +43,7 @@ export function PinScreen({ route }: ScreenProps<"Pin">): ReactNode {
     >
       <DoNotKnockNotice pin={pin} />
       <PinSummary pin={pin} />
+      <AddressSuggestion pin={pin} />
       <Button
         kind="secondary"
         icon="calendar-plus"
@@ -46,9 +51,12 @@ export function PinScreen({ route }: ScreenProps<"Pin">): ReactNode {
         onPress={() => setLogging({ outcome: "appointment" })}
       />
       <PinContact pin={pin} />
+      <RoofHistory point={pin} />
       <PinFollowUps pinId={pinId} />
       <VisitHistory pinId={pinId} />
+      <PinPhotos pinId={pinId} />
       <PinUpkeep pin={pin} />
+      <EraseHomeowner pinId={pinId} />
       {logging && (
         <OutcomeSheet
           pinId={pinId}

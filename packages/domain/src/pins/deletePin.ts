@@ -15,8 +15,10 @@ export const deletePin: Change<typeof schema> = {
   op: "delete",
   dependencies: altersPin,
   apply({ pinId }, context) {
+    if (!context.view.get("pins", pinId)) return { writes: [] };
     const pin = visiblePin(context, pinId);
-    if (pin?.doNotKnock) return refuse("pin_marked");
-    return { writes: pin ? [remove("pins", pin)] : [] };
+    if (!pin) return refuse("not_found");
+    if (pin.doNotKnock) return refuse("pin_marked");
+    return { writes: [remove("pins", pin)] };
   },
 };

@@ -3,13 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { v4 as newId } from "uuid";
+import { useHousesIn } from "../../hooks/addresses";
 import { usePinsIn } from "../../hooks/pins";
 import { t } from "../../i18n";
+import { houseOfDoor } from "../../lib/addresses/Lookup";
 import type { Fix } from "../../lib/Location";
-import { describeAccuracy } from "../../lib/pins/Wording";
-import { PinRow } from "../../map";
-import { Field, Input } from "../forms";
-import { ListGroup, Text } from "../layout";
+import { formatFeet, markName } from "../../lib/pins/Wording";
+import { shortDoor } from "../../lib/visits/Wording";
+import { StatusMark, markOf } from "../../map";
+import { Input } from "../forms";
+import { Row, Stack, Text, Touchable } from "../layout";
+import { Icon } from "../media";
 import { OutcomeSheet } from "../visits";
 
 const MAX_NUMBER_LENGTH = 10;
@@ -21,49 +25,62 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
   const navigation = useNavigation();
   const [pinId] = useState(() => newId());
   const [number, setNumber] = useState("");
-  const others = usePinsIn(roofBounds(position)).rows.filter(
-    ({ id }) => id !== pinId,
-  );
-  const neighbour =
+  const around = roofBounds(position);
+  const typed = { ...position, address: number.trim() || null };
+  const { address } = houseOfDoor(useHousesIn(around), typed) ?? typed;
+  const others = usePinsIn(around).rows.filter(({ id }) => id !== pinId);
+  const near =
     others.find(({ doNotKnock }) => doNotKnock) ??
     nearestWithin(others, position, 1);
 
   return (
     <OutcomeSheet
       pinId={pinId}
-      door={{ ...position, address: number.trim() || null }}
+      door={{ ...position, address }}
       onClose={onClose}
     >
-      {neighbour && (
-        <ListGroup>
-          <PinRow
-            pin={neighbour}
-            onPress={() => {
-              onClose();
-              navigation.navigate("Pin", { pinId: neighbour.id });
-            }}
-          >
+      {near && (
+        <Touchable
+          style={{ justifyContent: "center" }}
+          onPress={() => {
+            onClose();
+            navigation.navigate("Pin", { pinId: near.id });
+          }}
+        >
+          <Row>
+            <StatusMark mark={markOf(near)} />
             <Text
+              fill
               variant="label"
-              colour={neighbour.doNotKnock ? "bad" : "chalk"}
+              colour={near.doNotKnock ? "bad" : "chalk"}
             >
-              {t("map.knock.near")}
+              {t("map.knock.near", {
+                door: shortDoor(near),
+                status: markName(markOf(near)),
+              })}
             </Text>
-          </PinRow>
-        </ListGroup>
+            <Icon name="chevron-right" colour="muted" />
+          </Row>
+        </Touchable>
       )}
-      <Field
-        label={t("map.knock.number")}
-        hint={describeAccuracy(position.accuracy)}
-      >
+      <Row>
+        <Stack fill gap="xs">
+          <Text variant="label">{t("map.knock.number")}</Text>
+          {position.accuracy !== null && (
+            <Text variant="caption" colour="muted">
+              {t("map.knock.within", { feet: formatFeet(position.accuracy) })}
+            </Text>
+          )}
+        </Stack>
         <Input
           aria-label={t("map.knock.number")}
           inputMode="numeric"
           maxLength={MAX_NUMBER_LENGTH}
           value={number}
           onChangeText={setNumber}
+          style={{ width: "32%" }}
         />
-      </Field>
+      </Row>
     </OutcomeSheet>
   );
 }

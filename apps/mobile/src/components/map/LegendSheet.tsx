@@ -9,6 +9,7 @@ import { StatusMark } from "../../map";
 import { MarkerFace } from "../../map/MarkerFace";
 import { Row, Section, Sheet, Text } from "../layout";
 import { Swatch } from "../territories/Swatch";
+import { WeatherLegend } from "../weather";
 
 const MAX_TERRITORIES = 12;
 
@@ -55,6 +56,9 @@ export function LegendSheet({
         <Key label={t("map.myPosition")}>
           <MarkerFace look={{ kind: "position" }} />
         </Key>
+      </Section>
+      <Section title={t("map.filters.weather")}>
+        <WeatherLegend />
       </Section>
       {territories.length > 0 && (
         <Section title={t("map.legend.territories")}>

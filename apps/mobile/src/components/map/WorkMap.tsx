@@ -1,26 +1,40 @@
-import type { Pin } from "@hailstep/domain";
-import { boundsOfPoints, contains, toPosition } from "@hailstep/geo";
-import type { Area, LatLng } from "@hailstep/geo";
+import { doorOf, housePinId } from "@hailstep/domain";
+import type { House, Pin } from "@hailstep/domain";
+import {
+  boundsOfPoints,
+  contains,
+  toPosition,
+  untangleArea,
+} from "@hailstep/geo";
+import type { LatLng } from "@hailstep/geo";
+import type { Signal } from "@hailstep/storms";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode, RefObject } from "react";
-import { StyleSheet } from "react-native";
-import { Space } from "../../constants";
-import { useOpening, useTerritoryLayer } from "../../hooks/map";
+import {
+  useHouseLayer,
+  useOpening,
+  useTerritoryLayer,
+  useWeatherLayer,
+} from "../../hooks/map";
 import type { PinLayer, Selecting } from "../../hooks/map";
 import { usePinActions } from "../../hooks/pins";
 import { t } from "../../i18n";
 import type { Fix } from "../../lib/Location";
-import { meaningOf } from "../../lib/map/PinPress";
+import { meaningOf } from "../../lib/map/Press";
 import { isAtRoofs } from "../../lib/map/Viewport";
-import { MapCanvas } from "../../map";
+import { MapCanvas, MapColours } from "../../map";
 import type { MapHandle, MapHit } from "../../map";
 import { useMapView } from "../../stores/MapView";
-import { IconButton } from "../forms";
-import { Row, Stack } from "../layout";
-import { FilterButton } from "./FilterButton";
-import { LegendSheet } from "./LegendSheet";
+import { PinEveryHouse } from "../addresses";
+import { ListGroup, Sheet } from "../layout";
+import { OutcomeSheet } from "../visits";
+import { SignalRow } from "../weather";
+import { MapControls } from "./MapControls";
 import { MapNotes } from "./MapNotes";
 import { NextStep } from "./NextStep";
+
+const LOOP = { colour: MapColours.line, fillOpacity: 0.15, width: 2 };
 
 type WorkMapProps = {
   map: RefObject<MapHandle | null>;
@@ -32,38 +46,54 @@ type WorkMapProps = {
   onPins(pins: Pin[]): void;
 };
 
-/** The team's map: its layers, and what a press on each of them does. */
+/** The team's map: its layers, and what a gesture on each of them does. */
 export function WorkMap(props: WorkMapProps): ReactNode {
-  const { map, layer, selecting, position } = props;
+  const { map, layer: pins, selecting, position } = props;
+  const { loop } = selecting;
+  const navigation = useNavigation();
+  const actions = usePinActions();
   const { viewport } = useMapView();
   const opening = useOpening(viewport, position);
+  const weather = useWeatherLayer(viewport);
+  const houses = useHouseLayer(viewport);
   const { territories, shapes: outlines } = useTerritoryLayer(viewport);
-  const actions = usePinActions();
-  const [isLegendOpen, setIsLegendOpen] = useState(false);
+  const [open, setOpen] = useState<{ house?: House; signals?: Signal[] }>({});
+  const close = (): void => setOpen({});
 
-  function press({ markerIds }: MapHit): void {
-    const spot = layer.spots.find(({ marker }) => marker.id === markerIds[0]);
-    if (spot && viewport) {
-      const meant = meaningOf(spot, layer, viewport);
-      if ("show" in meant) map.current?.show(meant.show);
-      else props.onPins(meant.pins);
-    }
+  function openSignal({ id: signalId }: Signal): void {
+    close();
+    navigation.navigate("Signal", { signalId });
+  }
+
+  function press(hit: MapHit): void {
+    if (!viewport) return;
+    const meant = meaningOf(hit, { pins, weather, houses }, viewport);
+    if (meant.show) map.current?.show(meant.show);
+    else if (meant.pins) props.onPins(meant.pins);
+    else if (selecting.chosen) return;
+    else if (meant.signals && meant.signals.length < 2)
+      meant.signals.forEach(openSignal);
+    else setOpen(meant);
   }
 
   function drop(point: LatLng): void {
     void actions.drop(point);
-    if (viewport && !isAtRoofs(viewport))
+    if (viewport && !isAtRoofs(viewport)) {
       map.current?.show(boundsOfPoints([point]));
+    }
   }
 
   function lasso(path: LatLng[]): void {
-    const loop: Area = { type: "Polygon", coordinates: [path.map(toPosition)] };
-    const near = layer.pinsIn(boundsOfPoints(path));
-    selecting.add(near.filter((pin) => contains(loop, pin)));
+    const coordinates = [path.map(toPosition)];
+    const area = untangleArea({ type: "Polygon", coordinates });
+    if (!area) return;
+    const near = pins.pinsIn(boundsOfPoints(path));
+    const caught = near.filter((pin) => contains(area, pin));
+    selecting.add(caught, area);
   }
 
   function routeAll(): void {
-    selecting.add(viewport ? layer.pinsIn(viewport.bounds) : []);
+    selecting.add(viewport ? pins.pinsIn(viewport.bounds) : []);
     selecting.buildRoute();
   }
 
@@ -72,50 +102,50 @@ export function WorkMap(props: WorkMapProps): ReactNode {
       ref={map}
       fit={opening}
       position={position}
-      shapes={outlines}
-      markers={layer.spots.map(({ marker }) => marker)}
+      shapes={[
+        ...weather.shapes,
+        ...outlines,
+        ...(loop ? [{ ...LOOP, id: "loop", area: loop }] : []),
+      ]}
+      dots={houses}
+      markers={[...pins.spots, ...weather.spots].map(({ marker }) => marker)}
       onViewportChange={(now) => useMapView.setState({ viewport: now })}
       onPress={press}
       onLongPress={drop}
-      onTrace={selecting.isLasso && !layer.isTotals ? lasso : undefined}
+      onTrace={selecting.isLasso && !pins.isTotals ? lasso : undefined}
     >
-      <Stack style={props.isCovered ? { display: "none" } : styles.over}>
-        <Stack style={styles.passing}>
-          <Row style={[styles.passing, styles.ends]}>
-            <FilterButton />
-            <IconButton
-              raised
-              icon="map-legend"
-              label={t("map.legend.title")}
-              onPress={() => setIsLegendOpen(true)}
-            />
-          </Row>
-          <MapNotes layer={layer} selecting={selecting} isWeatherFar={false} />
-        </Stack>
+      <MapControls
+        isHidden={props.isCovered}
+        territories={territories}
+        notes={<MapNotes {...{ pins, weather, selecting }} />}
+      >
+        {loop && <PinEveryHouse area={loop} onDone={selecting.stop} />}
         <NextStep
-          layer={layer}
+          layer={pins}
           isHidden={selecting.chosen !== null}
           onRouteAll={routeAll}
         />
-      </Stack>
-      {isLegendOpen && (
-        <LegendSheet
-          territories={territories}
-          onClose={() => setIsLegendOpen(false)}
+      </MapControls>
+      {open.house && (
+        <OutcomeSheet
+          pinId={housePinId(open.house)}
+          door={doorOf(open.house)}
+          onClose={close}
         />
+      )}
+      {open.signals && (
+        <Sheet title={t("map.overlap.signals")} onClose={close}>
+          <ListGroup>
+            {open.signals.map((signal) => (
+              <SignalRow
+                key={signal.id}
+                signal={signal}
+                onPress={() => openSignal(signal)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
       )}
     </MapCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  over: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: "space-between",
-    padding: Space.s,
-    paddingBottom: 32,
-    pointerEvents: "box-none",
-  },
-  passing: { pointerEvents: "box-none" },
-  ends: { justifyContent: "space-between" },
-});

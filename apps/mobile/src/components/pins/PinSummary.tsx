@@ -10,7 +10,7 @@ import { useShowOnMap } from "../../hooks/map";
 import { t } from "../../i18n";
 import { formatCoordinate } from "../../lib/Format";
 import { accuracyCircles } from "../../lib/map/Drawing";
-import { describeAccuracy } from "../../lib/pins/Wording";
+import { formatFeet } from "../../lib/pins/Wording";
 import { MapCanvas, StatusMark, pinMarker } from "../../map";
 import { Callout, Tag } from "../feedback";
 import { Button, IconButton } from "../forms";
@@ -72,15 +72,17 @@ export function PinSummary({ pin }: PinSummaryProps): ReactNode {
           </Row>
         </Stack>
       </Panel>
-      <Callout text={describeAccuracy(pin.accuracy)}>
-        {mayCorrect(member, pin) && (
-          <Button
-            kind="secondary"
-            label={t("pins.moveOntoRoof")}
-            onPress={() => navigation.navigate("MovePin", { pinId: pin.id })}
-          />
-        )}
-      </Callout>
+      {pin.accuracy !== null && (
+        <Callout text={t("pins.rough", { feet: formatFeet(pin.accuracy) })}>
+          {mayCorrect(member, pin) && (
+            <Button
+              kind="secondary"
+              label={t("pins.moveOntoRoof")}
+              onPress={() => navigation.navigate("MovePin", { pinId: pin.id })}
+            />
+          )}
+        </Callout>
+      )}
     </>
   );
 }

@@ -10,13 +10,16 @@ import { pinWeigher, totalWeigher } from "../../lib/map/Filters";
 import { pinSpot, totalSpot } from "../../lib/map/PinMarkers";
 import type { PinSpot } from "../../lib/map/PinMarkers";
 import { indexOfTotals, isForTotals } from "../../lib/map/Totals";
-import { isAtRoofs } from "../../lib/map/Viewport";
+import { isAtRoofs, metresPerPoint } from "../../lib/map/Viewport";
 import type { Viewport } from "../../lib/map/Viewport";
 import { PinFeed } from "../../lib/pins/PinFeed";
 import { countsIn, tokensOf } from "../../lib/pins/PinsIn";
 import { useFilters } from "../../stores/Filters";
 import { useFollow, useMember, useReplica, useRows } from "../sync";
 import { useReplicaState } from "../sync/useReplica";
+
+/** From here out, full-size marks on neighbouring lots would overlap. */
+const CROWDED_METRES_PER_POINT = 0.7;
 
 export type PinLayer = {
   spots: PinSpot[];
@@ -62,10 +65,12 @@ export function usePinLayer(
         ? clustersIn(indexOfTotals(far), viewport, totalWeigher(filters))
         : [];
     const pins = viewport && !far ? clustersIn(fed.index, viewport, weigh) : [];
+    const isSmall =
+      !viewport || metresPerPoint(viewport) > CROWDED_METRES_PER_POINT;
     return {
       spots: [
         ...cells.map(totalSpot),
-        ...pins.map((it) => pinSpot(it, chosen)),
+        ...pins.map((it) => pinSpot(it, chosen, isSmall)),
       ],
       count: sumBy([...cells, ...pins], ({ count }) => count),
       flagged: sumBy([...cells, ...pins], ({ flagged }) => flagged),

@@ -1,4 +1,5 @@
 import type { Pin } from "@hailstep/domain";
+import type { Area } from "@hailstep/geo";
 import { useNavigation } from "@react-navigation/native";
 import { union } from "es-toolkit";
 import { useMemo, useState } from "react";
@@ -11,7 +12,9 @@ export type Selecting = {
   /** With the lasso a finger draws. By hand it moves the map and taps pins. */
   isLasso: boolean;
   takeUp(tool: "lasso" | "hand"): void;
-  add(pins: readonly Pin[]): void;
+  /** What was last drawn around. */
+  loop: Area | null;
+  add(pins: readonly Pin[], loop?: Area): void;
   toggle(pin: Pin): void;
   buildRoute(): void;
   stop(): void;
@@ -22,13 +25,21 @@ export function useSelecting(): Selecting {
   const navigation = useNavigation();
   const { pinIds } = useSelection();
   const [tool, takeUp] = useState<"lasso" | "hand" | null>(null);
+  const [loop, setLoop] = useState<Area | null>(null);
   const isOn = tool !== null || pinIds.length > 0;
+
+  function putDown(): void {
+    takeUp(null);
+    setLoop(null);
+  }
 
   return {
     chosen: useMemo(() => (isOn ? new Set(pinIds) : null), [isOn, pinIds]),
     isLasso: tool === "lasso",
     takeUp,
-    add(pins) {
+    loop,
+    add(pins, drawn) {
+      setLoop(drawn ?? null);
       const allowed = pins.filter(({ doNotKnock }) => !doNotKnock);
       if (allowed.length === 0) toast(t("map.select.none"));
       selectPins(
@@ -45,11 +56,11 @@ export function useSelecting(): Selecting {
       takeUp("hand");
     },
     buildRoute() {
-      takeUp(null);
+      putDown();
       navigation.navigate("RouteBuilder");
     },
     stop() {
-      takeUp(null);
+      putDown();
       selectPins([]);
     },
   };

@@ -7,6 +7,7 @@ import { v4 as newId } from "uuid";
 import { t } from "../../i18n";
 import { describeDeletion } from "../../lib/pins/Deletion";
 import { confirm, toast, toastError } from "../../stores";
+import { useAddressLookup } from "../addresses";
 import { useReplica, useSave } from "../sync";
 
 /** Each asks where it must, says how it went, and resolves with whether it saved. */
@@ -47,12 +48,14 @@ function ask(about: "mark" | "clear"): Promise<boolean> {
 
 export function usePinActions(): PinActions {
   const replica = useReplica();
+  const lookUp = useAddressLookup();
   const save = useSave();
   return {
-    drop({ lat, lng }) {
+    async drop({ lat, lng }) {
       const pinId = newId();
       impactAsync().catch(noop);
-      const saving = save("dropPin", { pinId, lat, lng, address: null });
+      const address = (await lookUp({ lat, lng }))?.address ?? null;
+      const saving = save("dropPin", { pinId, lat, lng, address });
       return tell(saving, t("changes.dropPin"), {
         label: t("common.undo"),
         onPress: () => tell(save("undoDrop", { pinId }), t("changes.undoDrop")),

@@ -16,11 +16,12 @@ export const MapColours = {
 
 /** The side of the square that a mark's paths are drawn in. */
 export const MARK_SIZE = 36;
+export const SMALL_MARK_SIZE = 24;
 
 type Drawing = { outline: string; fill: string; symbol: string; ink: string };
 
 /** Each has its own outline and symbol, so none is told by colour alone. */
-export const MARKS: Record<PinMark, Drawing> = {
+const MARKS: Record<PinMark, Drawing> = {
   new: {
     outline: "M6 18a12 12 0 1 0 24 0a12 12 0 1 0-24 0z",
     fill: MapColours.white,
@@ -70,4 +71,36 @@ export const PIN_MARKS = Object.keys(MARKS) as PinMark[];
 
 export function markOf(pin: Pick<Pin, "status" | "doNotKnock">): PinMark {
   return pin.doNotKnock ? "do_not_knock" : pin.status;
+}
+
+type Stroke = { d: string; fill: string; stroke: string; strokeWidth: number };
+
+function path(
+  d: string,
+  stroke: string,
+  strokeWidth: number,
+  fill = "none",
+): Stroke {
+  return { d, fill, stroke, strokeWidth };
+}
+
+const CLOCK = [
+  path(
+    "M22 7.5a6.5 6.5 0 1 0 13 0a6.5 6.5 0 1 0-13 0z",
+    MapColours.ink,
+    1.5,
+    MapColours.white,
+  ),
+  path("M28.5 4v3.5h3", MapColours.ink, 1.5),
+];
+
+/** A mark's paths, rimmed dark and light to show on imagery and either theme. */
+export function strokesOf(mark: PinMark, hasFollowUp = false): Stroke[] {
+  const { outline, fill, symbol, ink } = MARKS[mark];
+  return [
+    path(outline, MapColours.ink, 4.5),
+    path(outline, MapColours.white, 2, fill),
+    path(symbol, ink, 3),
+    ...(hasFollowUp ? CLOCK : []),
+  ];
 }

@@ -44,10 +44,12 @@ function clusterSpot(group: Group<unknown>, flag: Flag): PinSpot {
 export function pinSpot(
   group: Group<Pin>,
   chosen: ReadonlySet<string> | null,
+  isSmall: boolean,
 ): PinSpot {
   const pin = group.only;
   if (!pin) return clusterSpot(group, chosen ? "selected" : "left");
-  return { marker: pinMarker(pin, chosen?.has(pin.id)), pin, bounds: group };
+  const marker = pinMarker(pin, { isSelected: chosen?.has(pin.id), isSmall });
+  return { marker, pin, bounds: group };
 }
 
 export function totalSpot(group: Group<CellCount>): PinSpot {

@@ -7,6 +7,15 @@ export const MAX_MARKERS = 300;
 /** What a pin is drawn as. "Do not knock" hides its status. */
 export type PinMark = PinStatus | "do_not_knock";
 
+export type PinLook = {
+  kind: "pin";
+  mark: PinMark;
+  hasFollowUp?: boolean;
+  isSelected?: boolean;
+  /** For a view in which neighbouring roofs nearly touch. */
+  isSmall?: boolean;
+};
+
 export type LabelLook = {
   kind: "label";
   /** A few characters: a stop's number, a count, a hail size. */
@@ -20,7 +29,7 @@ export type LabelLook = {
 };
 
 export type MarkerLook =
-  | { kind: "pin"; mark: PinMark; hasFollowUp?: boolean; isSelected?: boolean }
+  | PinLook
   | LabelLook
   | { kind: "handle"; isMinor?: boolean; isSelected?: boolean }
   | { kind: "position" };

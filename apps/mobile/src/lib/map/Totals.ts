@@ -1,11 +1,9 @@
 import type { CellCount } from "@hailstep/domain";
 import { sumBy } from "es-toolkit";
 import { ClusterIndex } from "./ClusterIndex";
-import { metresPerPoint } from "./Viewport";
+import { isFarOut } from "./Viewport";
 import type { Viewport } from "./Viewport";
 
-/** About three miles across a phone. */
-const FAR_METRES_PER_POINT = 12;
 const MAX_CELLS = 60;
 const MAX_PINS = 3000;
 /** A view of a single roof can touch this many cells. */
@@ -16,7 +14,7 @@ export function isForTotals(
   viewport: Viewport,
   counts: readonly CellCount[],
 ): boolean {
-  if (metresPerPoint(viewport) > FAR_METRES_PER_POINT) return true;
+  if (isFarOut(viewport)) return true;
   if (counts.length <= CELLS_AT_A_CORNER) return false;
   return counts.length > MAX_CELLS || sumBy(counts, (c) => c.pins) > MAX_PINS;
 }

@@ -65,6 +65,11 @@ export function isAtRoofs(viewport: Viewport): boolean {
   return metresPerPoint(viewport) <= 1.5;
 }
 
+/** Whether a phone shows more than about three miles across. */
+export function isFarOut(viewport: Viewport): boolean {
+  return metresPerPoint(viewport) > 12;
+}
+
 /** What a map of this size shows once it holds a box, with a margin. */
 export function framed(box: Bounds, { width, height }: Size): Bounds {
   const from = toWorld({ lat: box.north, lng: box.west });

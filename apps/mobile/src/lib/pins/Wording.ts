@@ -2,9 +2,11 @@ import type { Pin } from "@hailstep/domain";
 import { t } from "../../i18n";
 import { formatCount, formatDoor } from "../Format";
 import { markOf } from "../map/Marks";
-import type { MapMarker, PinMark } from "../map/Surface";
+import type { MapMarker, PinLook, PinMark } from "../map/Surface";
 
 const FEET_PER_METRE = 3.28084;
+/** A door to knock lies over those that are done, and one to avoid over all. */
+const LAYERS: Partial<Record<PinMark, number>> = { new: 3, do_not_knock: 4 };
 
 export function markName(mark: PinMark): string {
   return t(
@@ -12,21 +14,21 @@ export function markName(mark: PinMark): string {
   );
 }
 
-/** A door that is still to be knocked lies over those that are done. */
-export function pinMarker(pin: Pin, isSelected = false): MapMarker {
+export function pinMarker(
+  pin: Pin,
+  look: Pick<PinLook, "isSelected" | "isSmall"> = {},
+): MapMarker {
   const mark = markOf(pin);
   return {
     id: pin.id,
     lat: pin.lat,
     lng: pin.lng,
     label: `${formatDoor(pin)}, ${markName(mark)}`,
-    look: { kind: "pin", mark, hasFollowUp: pin.openFollowUps > 0, isSelected },
-    zIndex: mark === "new" ? 3 : 2,
+    look: { kind: "pin", mark, hasFollowUp: pin.openFollowUps > 0, ...look },
+    zIndex: LAYERS[mark] ?? 2,
   };
 }
 
-/** How far off a pin may be that was set where a phone stood. */
-export function describeAccuracy(metres: number | null): string | undefined {
-  if (metres === null) return undefined;
-  return t("pins.rough", { feet: formatCount(metres * FEET_PER_METRE) });
+export function formatFeet(metres: number): string {
+  return formatCount(metres * FEET_PER_METRE);
 }

@@ -2,41 +2,48 @@ import { isEqual } from "es-toolkit";
 import { memo, useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { Marker } from "react-native-maps";
+import type { MapMarkerProps } from "react-native-maps";
 import type { MapMarker, SurfaceProps } from "../../lib/map/Surface";
 import { MarkerFace } from "../MarkerFace";
 import { fromCoordinate, toCoordinate } from "./Coordinates";
+import { imageOf } from "./MarkImages";
 
 const CENTRE = { x: 0.5, y: 0.5 };
 /** Long enough for a face to be laid out and painted. */
-const PAINT_MS = 400;
+const PAINT_MS = 500;
+
+/** The map copies a tracked face on every frame, so tracking soon stops. */
+function PaintedMarker(props: MapMarkerProps): ReactNode {
+  const [isPainted, setIsPainted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPainted(true), PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker {...props} tracksViewChanges={!isPainted} />;
+}
 
 type PhoneMarkerProps = MapMarker & Partial<Pick<SurfaceProps, "onDragEnd">>;
 
-/** The map copies a tracked face on every frame, so tracking soon stops. */
+/** A plain status is a bundled image, which costs the map far less than a view. */
 export const PhoneMarker = memo(function PhoneMarker(
   marker: PhoneMarkerProps,
 ): ReactNode {
-  const face = JSON.stringify(marker.look);
-  const [painted, setPainted] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setPainted(face), PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [face]);
-
+  const { id, look, zIndex, draggable } = marker;
+  const image = imageOf(look);
+  const shared: MapMarkerProps = {
+    identifier: id,
+    accessibilityLabel: marker.label,
+    coordinate: toCoordinate(marker),
+    anchor: CENTRE,
+    zIndex,
+    draggable,
+    onDragEnd: ({ nativeEvent }) =>
+      marker.onDragEnd?.(id, fromCoordinate(nativeEvent.coordinate)),
+  };
+  if (image) return <Marker {...shared} image={image} />;
   return (
-    <Marker
-      identifier={marker.id}
-      accessibilityLabel={marker.label}
-      coordinate={toCoordinate(marker)}
-      anchor={CENTRE}
-      zIndex={marker.zIndex}
-      draggable={marker.draggable}
-      tracksViewChanges={painted !== face}
-      onDragEnd={({ nativeEvent }) =>
-        marker.onDragEnd?.(marker.id, fromCoordinate(nativeEvent.coordinate))
-      }
-    >
-      <MarkerFace look={marker.look} />
-    </Marker>
+    <PaintedMarker key={JSON.stringify(look)} {...shared}>
+      <MarkerFace look={look} />
+    </PaintedMarker>
   );
 }, isEqual);

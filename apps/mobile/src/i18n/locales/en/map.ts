@@ -12,7 +12,8 @@ export const map = {
   notes: {
     offline:
       "With no signal the imagery may be missing. Saved pins, routes and storm records still work.",
-    loading: "Loading pins…",
+    loadingWeather: "Loading weather…",
+    loadingPins: "Loading pins…",
     weatherFar: "Zoom in to see weather",
     statusFar: "Zoom in to filter by status",
     selectFar: "Zoom in to select pins",
@@ -32,7 +33,8 @@ export const map = {
   knock: {
     action: "Knock here",
     number: "House number (optional)",
-    near: "Already pinned nearby",
+    within: "Position within about %{feet} ft",
+    near: "Pinned nearby: %{door} (%{status})",
   },
   select: {
     start: "Select pins for a route",

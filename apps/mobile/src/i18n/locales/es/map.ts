@@ -14,7 +14,8 @@ export const map: typeof english = {
   notes: {
     offline:
       "Sin señal pueden faltar las imágenes. Los pines, rutas y tormentas guardados siguen funcionando.",
-    loading: "Cargando pines…",
+    loadingWeather: "Cargando el clima…",
+    loadingPins: "Cargando pines…",
     weatherFar: "Acerca el mapa para ver el clima",
     statusFar: "Acerca el mapa para filtrar por estado",
     selectFar: "Acerca el mapa para elegir pines",
@@ -34,7 +35,8 @@ export const map: typeof english = {
   knock: {
     action: "Tocar aquí",
     number: "Número de la casa (opcional)",
-    near: "Ya hay un pin cerca",
+    within: "Margen de unos %{feet} pies",
+    near: "Pin cercano: %{door} (%{status})",
   },
   select: {
     start: "Elegir pines para una ruta",

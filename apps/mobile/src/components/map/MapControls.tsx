@@ -1,0 +1,60 @@
+import type { Territory } from "@hailstep/domain";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Space } from "../../constants";
+import { t } from "../../i18n";
+import { Chip } from "../forms";
+import { Row, Stack } from "../layout";
+import { FilterButton } from "./FilterButton";
+import { LegendSheet } from "./LegendSheet";
+
+/** The imagery's logo and credits lie along the bottom, and must stay in sight. */
+const CREDITS_HEIGHT = 36;
+
+type MapControlsProps = {
+  territories: readonly Territory[];
+  isHidden: boolean;
+  notes: ReactNode;
+  /** What is offered along the bottom. */
+  children: ReactNode;
+};
+
+/** All that lies over the map. A finger passes between its parts. */
+export function MapControls(props: MapControlsProps): ReactNode {
+  const [isLegendOpen, setIsLegendOpen] = useState(false);
+  return (
+    <Stack
+      style={props.isHidden ? styles.hidden : [styles.spread, styles.over]}
+    >
+      <Stack style={styles.spread}>
+        <Row style={styles.spread}>
+          <FilterButton />
+          <Chip
+            role="button"
+            label={t("map.legend.title")}
+            onPress={() => setIsLegendOpen(true)}
+          />
+        </Row>
+        {props.notes}
+      </Stack>
+      {props.children}
+      {isLegendOpen && (
+        <LegendSheet
+          territories={props.territories}
+          onClose={() => setIsLegendOpen(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: "space-between", pointerEvents: "box-none" },
+  over: {
+    ...StyleSheet.absoluteFill,
+    padding: Space.s,
+    paddingBottom: CREDITS_HEIGHT,
+  },
+  hidden: { display: "none" },
+});

@@ -1,0 +1,25 @@
+import { unpinnedHouses } from "@hailstep/domain";
+import type { House } from "@hailstep/domain";
+import { useMemo } from "react";
+import type { MapDot } from "../../lib/map/Hits";
+import { MapColours } from "../../lib/map/Marks";
+import { isAtRoofs } from "../../lib/map/Viewport";
+import type { Viewport } from "../../lib/map/Viewport";
+import { useHousesIn } from "../addresses";
+import { usePinsIn } from "../pins";
+
+/** The address book's houses that have no pin, whatever the filters hide. */
+export function useHouseLayer(viewport: Viewport | null): (MapDot & House)[] {
+  const box = viewport && isAtRoofs(viewport) ? viewport.bounds : null;
+  const houses = useHousesIn(box);
+  const { rows: pins } = usePinsIn(houses.length > 0 ? box : null);
+  return useMemo(
+    () =>
+      unpinnedHouses(houses, pins).map((house) => ({
+        ...house,
+        id: `${house.address} ${house.lat} ${house.lng}`,
+        colour: MapColours.white,
+      })),
+    [houses, pins],
+  );
+}

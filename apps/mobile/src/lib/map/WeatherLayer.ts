@@ -1,0 +1,80 @@
+import { centreOf, contains } from "@hailstep/geo";
+import type { Signal } from "@hailstep/storms";
+import { uniqBy } from "es-toolkit";
+import { reportMarkers, signalShapes } from "../weather";
+import { MAX_PIN_MARKERS, gather, sideFor } from "./Clusters";
+import { MAX_MARKERS } from "./Surface";
+import type { MapMarker, MapShape } from "./Surface";
+import { isAtRoofs, isFarOut } from "./Viewport";
+import type { Viewport } from "./Viewport";
+
+/** What the pins and the phone's position leave. */
+const MAX_REPORT_MARKERS = MAX_MARKERS - MAX_PIN_MARKERS - 1;
+const GAP = 44;
+/** How much one swath hides from afar, and all together from nearer. */
+const OPACITY = { each: 0.3, streets: 0.35, roofs: 0.16 };
+
+/** A marker, and the reports that it stands for, strongest first. */
+export type ReportSpot = { marker: MapMarker; signals: Signal[] };
+
+/** Where reports crowd, the strongest is drawn and counts the others. */
+export function reportSpots(
+  weakestFirst: readonly Signal[],
+  viewport: Viewport,
+): ReportSpot[] {
+  const reports = weakestFirst
+    .filter(({ geometry }) => geometry.type === "Point")
+    .map((signal) => ({ ...centreOf(signal.bounds), signal }))
+    .reverse();
+  let heaps = gather(reports, viewport, GAP);
+  if (heaps.length > MAX_REPORT_MARKERS) {
+    heaps = gather(
+      reports,
+      viewport,
+      sideFor(MAX_REPORT_MARKERS, viewport, GAP),
+    );
+  }
+  return heaps.flatMap((heap) =>
+    reportMarkers([heap[0].signal]).map((marker) => {
+      const note = heap.length > 1 ? `+${heap.length - 1}` : "";
+      const look = { ...marker.look, note };
+      return {
+        marker: {
+          ...marker,
+          label: `${marker.label} ${note}`.trim(),
+          look,
+          zIndex: 1,
+        },
+        signals: heap.map(({ signal }) => signal),
+      };
+    }),
+  );
+}
+
+/** A year of swaths lie over one another, and the roofs must still show. */
+export function areaShapes(
+  signals: readonly Signal[],
+  viewport: Viewport,
+): MapShape[] {
+  const { bounds, width } = viewport;
+  const shapes = signalShapes(signals, (bounds.east - bounds.west) / width);
+  let most = OPACITY.each;
+  if (!isFarOut(viewport)) {
+    const over = shapes.filter(({ area }) => contains(area, centreOf(bounds)));
+    const inAll = isAtRoofs(viewport) ? OPACITY.roofs : OPACITY.streets;
+    most = inAll / Math.max(2, over.length);
+  }
+  return shapes.map((shape) => ({
+    ...shape,
+    fillOpacity: Math.min(shape.fillOpacity, most),
+  }));
+}
+
+/** The areas with these ids, top first. Of a day's swath, only its largest size. */
+export function areasAmong(
+  weakestFirst: readonly Signal[],
+  ids: readonly string[],
+): Signal[] {
+  const pressed = weakestFirst.filter(({ id }) => ids.includes(id)).reverse();
+  return uniqBy(pressed, ({ kind, day, id }) => (kind === "radar" ? day : id));
+}
