@@ -1,4 +1,4 @@
-import { visiblePin } from "@hailstep/domain";
+import { maySee, photos, visiblePin } from "@hailstep/domain";
 import { readAll } from "@hailstep/sync";
 import { Refusal } from "../core";
 import type { Handler } from "../core";
@@ -18,6 +18,7 @@ export const signPhotos: Handler<"signPhotos"> = async (
   );
   const signed = asked
     .filter((photo) => photo.pinId === pinId)
+    .filter((photo) => maySee(actor, photos.scopes(photo)))
     .map(async ({ id, fileKey, thumbnailKey }) => {
       const full = await mediaStore.signedUrl(fileKey);
       const thumbnail = await mediaStore.signedUrl(thumbnailKey);

@@ -1,14 +1,72 @@
+import { useDeferredValue, useState } from "react";
 import type { ReactNode } from "react";
-import { EmptyState, Screen } from "../components";
+import { StyleSheet, View } from "react-native";
+import {
+  Button,
+  EmptyState,
+  Loading,
+  Row,
+  Screen,
+  SearchBox,
+  Stack,
+} from "../components";
+import { Board, RepFilter } from "../components/deals";
+import { Space } from "../constants";
+import { usePalette } from "../hooks";
+import { useBoard } from "../hooks/deals";
 import { t } from "../i18n";
+import type { TabProps } from "../navigation/Routes";
 
-export function DealsScreen(): ReactNode {
+export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
+  const { surface: backgroundColor } = usePalette();
+  const [repId, setRepId] = useState<string | null>(null);
+  const [typed, setTyped] = useState("");
+  const search = useDeferredValue(typed);
+  const { columns, past, hasDeals, isLoading } = useBoard({ repId, search });
+
+  if (!hasDeals && isLoading) return <Loading />;
+  if (!hasDeals) {
+    return (
+      <Screen>
+        <EmptyState
+          title={t("deals.empty.title")}
+          message={t("deals.empty.message")}
+        >
+          <Button
+            label={t("deals.empty.action")}
+            onPress={() => navigation.navigate("Map")}
+          />
+          {past.showOlder && (
+            <Button
+              kind="plain"
+              label={t("deals.board.older")}
+              onPress={past.showOlder}
+            />
+          )}
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <EmptyState
-        title={t("deals.empty.title")}
-        message={t("deals.empty.message")}
-      />
+    <Screen scrolls={false}>
+      <Row style={[styles.filters, { backgroundColor }]}>
+        <Stack fill>
+          <SearchBox
+            label={t("deals.board.search")}
+            value={typed}
+            onChange={setTyped}
+          />
+        </Stack>
+        <View style={styles.rep}>
+          <RepFilter value={repId} onChange={setRepId} />
+        </View>
+      </Row>
+      <Board columns={columns} past={past} isSearched={search !== ""} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: Space.l, paddingVertical: Space.s },
+  rep: { maxWidth: "45%" },
+});

@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
-import { EmptyState, Loading, Screen } from "../components";
+import { Screen } from "../components";
+import { Missing } from "../components/deals";
 import { PhotoFacts, PhotoGallery, PhotoLabelForm } from "../components/photos";
 import { usePinPhotos } from "../hooks/photos";
-import { t, tCode } from "../i18n";
+import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
 
 export function PhotoScreen(props: ScreenProps<"Photo">): ReactNode {
@@ -19,14 +20,7 @@ export function PhotoScreen(props: ScreenProps<"Photo">): ReactNode {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (!photo) {
-    return isLoading ? (
-      <Loading />
-    ) : (
-      <EmptyState
-        title={t("photos.viewer.gone")}
-        message={tCode("not_found")}
-      />
-    );
+    return <Missing title={t("photos.viewer.gone")} isLoading={isLoading} />;
   }
   if (isEditing) {
     return <PhotoLabelForm photo={photo} onClose={() => setIsEditing(false)} />;

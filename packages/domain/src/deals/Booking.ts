@@ -12,15 +12,17 @@ type Booking = {
   appointmentAt: string | null;
 };
 
-/** The deal that has this id, or has it as an alias. */
+/** Whether a deal has this id, or has it as an alias. */
+export function goesBy(deal: Deal, dealId: string): boolean {
+  return deal.id === dealId || deal.aliases.includes(dealId);
+}
+
 export function findDeal(
   { view }: Pick<ChangeContext, "view">,
   pinId: string,
   dealId: string,
 ): Deal | undefined {
-  return view
-    .find("deals", pinId)
-    .find((deal) => deal.id === dealId || deal.aliases.includes(dealId));
+  return view.find("deals", pinId).find((deal) => goesBy(deal, dealId));
 }
 
 /**

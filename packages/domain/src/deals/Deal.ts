@@ -2,14 +2,13 @@ import { z } from "zod";
 import {
   doorSchema,
   idSchema,
-  isAdmin,
   siteSchema,
   siteScopes,
   timeSchema,
   versionedShape,
   workToken,
 } from "../core";
-import type { Actor, Table } from "../core";
+import type { Table } from "../core";
 import { pinStatusSchema, withSiteAndDoor } from "../pins/Pin";
 import { NO_HOMEOWNER, dealDetailsSchema } from "./Details";
 
@@ -56,14 +55,6 @@ const dealSchema = z.object({
   site: siteSchema,
 });
 export type Deal = z.infer<typeof dealSchema>;
-
-/** Whether someone may edit or move a deal. Others can only add notes. */
-export function mayWorkDeal(
-  actor: Pick<Actor, "userId" | "role">,
-  deal: Deal,
-): boolean {
-  return isAdmin(actor) || deal.assigneeId === actor.userId;
-}
 
 const OWN_FIELDS = [
   ...dealDetailsSchema.keyof().options,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   idSchema,
   insert,
+  isAdmin,
   noteSchema,
   siteSchema,
   siteScopes,
@@ -22,7 +23,7 @@ const dealNoteSchema = z.object({
   pinId: idSchema,
   dealId: idSchema,
   authorId: idSchema,
-  /** The deal's assignee, who reads the note wherever the pin lies. */
+  /** Who reads the note wherever the pin lies: as a rule, the deal's rep. */
   readerId: idSchema,
   text: noteSchema,
   at: timeSchema,
@@ -52,19 +53,36 @@ export const dealNotes: Table<DealNote> = {
   erased: () => null,
 };
 
+/**
+ * Late work can open a deal at a pin that its rep does not see. That must not
+ * bring them what teammates later learn there.
+ */
+function readerOf(
+  deal: Deal,
+  { details }: Partial<DealNote>,
+  { view, actor }: ChangeContext,
+): string {
+  const isEntitled =
+    (isAdmin(actor) && !details) ||
+    deal.requestedBy !== null ||
+    view.get("pins", deal.pinId)?.createdBy === deal.assigneeId;
+  return isEntitled ? deal.assigneeId : actor.userId;
+}
+
 /** The deal is written too, so that a note cannot cross with its hand-over. */
 export function noteOn(
   deal: Deal,
   content: Pick<DealNote, "id"> & Partial<DealNote>,
-  { actor, at }: ChangeContext,
+  context: ChangeContext,
 ): Write[] {
+  const { actor, at } = context;
   return [
     update("deals", { ...deal }),
     insert("dealNotes", {
       pinId: deal.pinId,
       dealId: deal.id,
       authorId: actor.userId,
-      readerId: deal.assigneeId,
+      readerId: readerOf(deal, content, context),
       text: "",
       at,
       details: null,

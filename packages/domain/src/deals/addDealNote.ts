@@ -1,11 +1,16 @@
+import { z } from "zod";
 import { idSchema, noteSchema, refuse } from "../core";
 import type { Change } from "../core";
 import { dealRefSchema, reachDeal } from "./DealChange";
 import { noteOn } from "./DealNote";
 
-const schema = dealRefSchema.extend({
-  noteId: idSchema,
+export const dealNoteFormSchema = z.object({
   text: noteSchema.trim().min(1, "required"),
+});
+
+const schema = dealRefSchema.extend({
+  ...dealNoteFormSchema.shape,
+  noteId: idSchema,
 });
 
 /** Each note is a row of its own, so two devices never write over each other. */

@@ -1,6 +1,6 @@
 import { idSchema, refuse, update } from "../core";
 import type { Change } from "../core";
-import { mayWorkDeal } from "./Deal";
+import { mayManage } from "../routes/Assignment";
 import { ON_DEAL, altered, dealRefSchema, reachDeal } from "./DealChange";
 import { noteOn } from "./DealNote";
 import { dealDetailsSchema } from "./Details";
@@ -18,7 +18,7 @@ export const editDeal: Change<typeof schema> = {
   apply({ details, noteId, ...ref }, context) {
     const deal = reachDeal(context, ref);
     if (!deal) return refuse("not_found");
-    if (!mayWorkDeal(context.actor, deal)) {
+    if (!mayManage(context.actor, deal)) {
       if (deal.id === ref.dealId) return refuse("not_yours");
       const writes = noteOn(deal, { id: noteId, details }, context);
       return { writes, notices: ["details_noted"] };

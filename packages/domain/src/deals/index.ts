@@ -7,6 +7,8 @@ import { editDeal } from "./editDeal";
 import { moveDeal } from "./moveDeal";
 import { reassignDeal } from "./reassignDeal";
 
+export { mayManage } from "../routes/Assignment";
+export { dealNoteFormSchema } from "./addDealNote";
 export * from "./Board";
 export * from "./Booking";
 export * from "./Deal";

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { isInConflict, nextVersion, refuse, update } from "../core";
 import type { Change, ChangeContext } from "../core";
 import type { Pin } from "../pins";
-import { isClosedStage, mayWorkDeal, stageSchema } from "./Deal";
+import { mayManage } from "../routes/Assignment";
+import { isClosedStage, stageSchema } from "./Deal";
 import type { Deal, Stage } from "./Deal";
 import { ON_DEAL, altered, dealRefSchema, reachDeal } from "./DealChange";
 import { rankOnTop } from "./NewDeal";
@@ -64,7 +65,7 @@ export const moveDeal: Change<typeof schema> = {
     const { pinId, dealId, stage, rank } = payload;
     const deal = reachDeal(context, payload);
     if (!deal) return refuse("not_found");
-    if (!mayWorkDeal(actor, deal)) {
+    if (!mayManage(actor, deal)) {
       if (deal.id === dealId) return refuse("not_yours");
       return { writes: [], notices: ["stage_not_yours"] };
     }

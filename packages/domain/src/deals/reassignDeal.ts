@@ -1,5 +1,6 @@
-import { idSchema, isAdmin, refuse, update } from "../core";
+import { idSchema, refuse, update } from "../core";
 import type { Change, View, Write } from "../core";
+import { assignmentFault } from "../routes/Assignment";
 import type { Deal } from "./Deal";
 import { ON_DEAL, dealRefSchema, reachDeal } from "./DealChange";
 
@@ -27,12 +28,10 @@ export const reassignDeal: Change<typeof schema> = {
   schema,
   apply({ assigneeId, ...ref }, context) {
     const { view, actor, at } = context;
-    if (!isAdmin(actor)) return refuse("admins_only");
+    const fault = assignmentFault(context, assigneeId);
+    if (fault) return refuse(fault);
     const deal = reachDeal(context, ref);
     if (!deal) return refuse("not_found");
-    if (!view.get("teammates", assigneeId)?.active) {
-      return refuse("assignee_unknown");
-    }
     const handOver = { assigneeId, requestedBy: actor.userId, at };
     return { writes: handOverDeal(view, deal, handOver) };
   },

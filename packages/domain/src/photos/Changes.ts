@@ -1,24 +1,26 @@
 import type { Dependencies } from "@hailstep/sync";
 import { z } from "zod";
-import { idSchema, maySee, remove, update } from "../core";
-import type { Change, ChangeContext } from "../core";
+import { idSchema, maySee, refuse, remove, update } from "../core";
+import type { Change, ChangeContext, Verdict, Write } from "../core";
 import { photoLabelSchema, photos } from "./Photo";
 import type { Photo } from "./Photo";
 
 const refSchema = z.strictObject({ pinId: idSchema, photoId: idSchema });
-type PhotoRef = z.infer<typeof refSchema>;
 
-function dependencies({ photoId }: PhotoRef): Dependencies {
+function dependencies({ photoId }: { photoId: string }): Dependencies {
   return { alters: [photoId], needs: [] };
 }
 
-/** Neither change is refused without it: it is gone, or yet to reach the device. */
-function visiblePhoto(
+/** A missing photo is no fault: it is gone, or yet to come back to the device. */
+function onPhoto(
+  photoId: string,
   { view, actor }: ChangeContext,
-  { photoId }: PhotoRef,
-): Photo | undefined {
+  write: (photo: Photo) => Write,
+): Verdict {
   const photo = view.get("photos", photoId);
-  return photo && maySee(actor, photos.scopes(photo)) ? photo : undefined;
+  if (!photo) return { writes: [] };
+  if (!maySee(actor, photos.scopes(photo))) return refuse("not_found");
+  return { writes: [write(photo)] };
 }
 
 const labelSchema = refSchema.extend(photoLabelSchema.shape);
@@ -28,11 +30,10 @@ export const labelPhoto: Change<typeof labelSchema> = {
   table: "photos",
   op: "update",
   dependencies,
-  apply({ tag, caption, ...ref }, context) {
-    const photo = visiblePhoto(context, ref);
-    const labelled = photo && { ...photo, tag, caption };
-    return { writes: labelled ? [update("photos", labelled)] : [] };
-  },
+  apply: ({ photoId, tag, caption }, context) =>
+    onPhoto(photoId, context, (photo) =>
+      update("photos", { ...photo, tag, caption }),
+    ),
 };
 
 export const removePhoto: Change<typeof refSchema> = {
@@ -40,8 +41,6 @@ export const removePhoto: Change<typeof refSchema> = {
   table: "photos",
   op: "delete",
   dependencies,
-  apply(ref, context) {
-    const photo = visiblePhoto(context, ref);
-    return { writes: photo ? [remove("photos", photo)] : [] };
-  },
+  apply: ({ photoId }, context) =>
+    onPhoto(photoId, context, (photo) => remove("photos", photo)),
 };

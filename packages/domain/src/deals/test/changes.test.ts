@@ -158,3 +158,12 @@ test("erasure leaves a deal's figures and nothing of its homeowner", () => {
   expect(JSON.stringify(erased)).not.toMatch(/sample|555 0100/i);
   expect(erased.value).toBe(12500);
 });
+
+test("a rep who has lost the territory gets no later appointment's details", () => {
+  pinId = admin.dropPin();
+  work.unassign(rep);
+  book(rep, "Late Work");
+  book(colleague, "Sample Homeowner");
+  const [joined] = work.rows("dealNotes");
+  expect(dealNotes.scopes(joined)).not.toContain(`u:${rep.id}`);
+});

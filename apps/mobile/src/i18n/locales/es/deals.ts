@@ -8,8 +8,8 @@ export const deals: typeof english = {
   },
   board: {
     search: "Buscar tratos",
-    filter: "Filtrar por vendedor",
-    whose: "Tratos de",
+    filter: "Filtrar por representante",
+    everyone: "Ver los tratos de todos",
     column: { one: "%{stage}, 1 trato", other: "%{stage}, %{count} tratos" },
     emptyColumn: "Mantén presionada una tarjeta y arrástrala aquí.",
     noMatch: "Ningún trato coincide aquí.",
@@ -31,20 +31,29 @@ export const deals: typeof english = {
     edit: "Editar trato",
     gone: "Este trato no está aquí",
     noName: "Aún sin nombre",
-    noValue: "Agregar un valor",
     text: "Mensaje",
     mail: "Correo",
-    rep: "Vendedor",
-    reassign: "Cambiar de vendedor",
-    openPin: "Abrir el pin",
-    contact: "Propietario",
-    job: "Trabajo",
-    claim: "Reclamo al seguro",
-    addJob: "Agregar la cita y el techo",
-    addClaim: "Agregar datos del reclamo",
+    reassign: "Cambiar de representante",
     history: "Historial de etapas",
     years: { one: "1 año", other: "%{count} años" },
     adjuster: "Ajustador: %{time}",
+  },
+  parts: {
+    contact: {
+      title: "Propietario",
+      add: "Agregar datos de contacto",
+      edit: "Editar datos de contacto",
+    },
+    job: {
+      title: "Trabajo",
+      add: "Agregar valor, cita y techo",
+      edit: "Editar el trabajo",
+    },
+    claim: {
+      title: "Reclamo al seguro",
+      add: "Agregar datos del reclamo",
+      edit: "Editar el reclamo",
+    },
   },
   notes: {
     title: "Notas",
@@ -90,7 +99,7 @@ export const deals: typeof english = {
     addDealNote: "Nota agregada a un trato",
     editDeal: "Trato editado",
     moveDeal: "Trato movido",
-    reassignDeal: "Trato asignado a otro vendedor",
+    reassignDeal: "Trato asignado a otro representante",
   },
   codes: {
     deal_open_already:

@@ -27,6 +27,8 @@ export const evidence: typeof english = {
     noSignals: "No hay tormentas registradas cerca de este techo.",
     noPhotos: "Este pin aún no tiene fotos.",
     all: "Elegir todas",
+    chosen: "En el expediente: %{count}",
+    showAll: "Ver los %{count} registros",
     share: "Compartir PDF",
     preparing: "Preparando las fotos",
     changed: "Su fuente cambió este registro desde que se agregó: %{what}.",
@@ -50,31 +52,24 @@ export const evidence: typeof english = {
     page: "Página %{page} de %{pages}",
     hail: "Mayor granizo registrado",
     wind: "Mayor viento registrado",
-    away: "A %{miles} del techo",
-    over: "Cubre el techo",
     roof: "Este techo",
     report: "Reporte en tierra",
     area: "Estimación de radar o zona de aviso",
     drawn:
       "Dibujado a escala con las coordenadas de los registros. Las fuentes redondean las posiciones.",
     north: "N",
-    sourceId: "id %{id}",
-    retrieved: "consultado el %{time}",
-    earlier: "Versión anterior: %{title}, %{time}",
-    absent: "Falta en su fuente desde el %{date}",
-    within:
-      "El registro más fuerte de cada tormenta a menos de %{miles} millas.",
+    within: "El registro más fuerte de cada tormenta cerca de este techo.",
     more: {
       one: "Hay 1 tormenta más registrada.",
       other: "Hay %{count} tormentas más registradas.",
     },
-    none: "No se incluyen registros de tormenta.",
   },
   changes: {
     saveCase: "Expediente guardado",
     deleteCase: "Expediente eliminado",
   },
   codes: {
+    case_title_invalid: "Dale al expediente un título de hasta 120 caracteres.",
     case_too_large:
       "Estos registros son demasiado grandes para un expediente. Elige menos.",
     case_signals_full: "Un expediente admite hasta 30 registros",

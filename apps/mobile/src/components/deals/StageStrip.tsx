@@ -1,0 +1,68 @@
+import type { BoardColumn } from "@hailstep/domain";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Space } from "../../constants";
+import { usePalette } from "../../hooks";
+import { t } from "../../i18n";
+import { STRIP_HEIGHT } from "../../lib/deals/BoardLayout";
+import { Text, Touchable } from "../layout";
+import { Icon } from "../media";
+import { STAGE_LOOKS } from "./StageTag";
+
+type StageStripProps = {
+  columns: BoardColumn[];
+  aimed: number;
+  isInView(index: number): boolean;
+  onPress(index: number): void;
+};
+
+/** The whole pipeline in one line: tap a stage to go there, or drop a card on it. */
+export function StageStrip(props: StageStripProps): ReactNode {
+  const { columns, aimed, isInView, onPress } = props;
+  const palette = usePalette();
+  return (
+    <View style={styles.strip}>
+      {columns.map(({ stage, deals: { length: count } }, index) => {
+        const { icon, tone } = STAGE_LOOKS[stage];
+        const name = t(`common.stage.${stage}`);
+        const isAimed = index === aimed;
+        const face = isInView(index) ? "chalkTint" : "surface";
+        return (
+          <Touchable
+            key={stage}
+            aria-label={t("deals.board.column", { stage: name, count })}
+            onPress={() => onPress(index)}
+            style={[
+              styles.stage,
+              {
+                backgroundColor: palette[isAimed ? "chalk" : face],
+                borderColor: isInView(index) ? palette.chalk : palette.edge,
+              },
+            ]}
+          >
+            <Icon name={icon} colour={isAimed ? "onChalk" : tone} size={20} />
+            <Text
+              variant="strong"
+              colour={isAimed ? "onChalk" : "ink"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {count}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", height: STRIP_HEIGHT },
+  stage: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: Space.xs,
+    borderBottomWidth: 3,
+  },
+});

@@ -1,0 +1,4 @@
+export * from "./CaseEditor";
+export * from "./CaseRow";
+export * from "./PinEvidence";
+export * from "./RoofSheet";

@@ -1,0 +1,49 @@
+import { boardOf, monthToken } from "@hailstep/domain";
+import type { BoardColumn, BoardFilter } from "@hailstep/domain";
+import { range } from "es-toolkit";
+import { useMemo, useState } from "react";
+import { useFollow, useMember, useRows } from "../sync";
+import { useNow } from "../useNow";
+
+const FIRST_MONTHS = 2;
+const MORE_MONTHS = 6;
+
+/** How far back the closed columns go. `since` is a UTC month's first moment. */
+export type Past = { since: string; showOlder: (() => void) | null };
+
+type Board = {
+  columns: BoardColumn[];
+  past: Past;
+  hasDeals: boolean;
+  isLoading: boolean;
+};
+
+export function useBoard({
+  repId,
+  search,
+}: Omit<BoardFilter, "closedSince">): Board {
+  const now = useNow();
+  const { workspace, isAdmin } = useMember();
+  const [count, setCount] = useState(FIRST_MONTHS);
+  const monthsAgo = (back: number): string =>
+    new Date(
+      Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - back),
+    ).toISOString();
+  const since = monthsAgo(count - 1);
+  useFollow(["deals"], range(count).map(monthsAgo).map(monthToken));
+  const { rows, isLoading } = useRows("deals");
+
+  const columns = useMemo(
+    () => boardOf(rows, { repId, search, closedSince: since }),
+    [rows, repId, search, since],
+  );
+  // A rep's device holds all of their deals. An admin's has to ask.
+  const hasOlder =
+    (isAdmin && workspace.createdAt < since) ||
+    rows.some(({ closedAt }) => closedAt && closedAt < since);
+  const past = useMemo(() => {
+    const showOlder = (): void => setCount((held) => held + MORE_MONTHS);
+    return { since, showOlder: hasOlder ? showOlder : null };
+  }, [since, hasOlder]);
+  return { columns, past, hasDeals: rows.length > 0, isLoading };
+}

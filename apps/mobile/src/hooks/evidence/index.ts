@@ -1,0 +1,3 @@
+export * from "./useCaseForm";
+export * from "./useCaseSignals";
+export * from "./useSharePdf";

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Missing } from "../components/deals";
+import { CaseEditor } from "../components/evidence";
+import { useFollowDoors, useRow } from "../hooks";
+import { t } from "../i18n";
+import type { ScreenProps } from "../navigation/Routes";
+
+export function EvidenceCaseScreen({
+  navigation,
+  route,
+}: ScreenProps<"EvidenceCase">): ReactNode {
+  const { pinId, caseId } = route.params;
+  const pin = useRow("pins", pinId);
+  const saved = useRow("evidenceCases", caseId);
+  const door = caseId ? saved.row?.door : pin.row;
+  useFollowDoors(door ? [door] : []);
+  if (!door) {
+    const isLoading = pin.isLoading || saved.isLoading;
+    return <Missing title={t("evidence.case.gone")} isLoading={isLoading} />;
+  }
+  return (
+    <CaseEditor
+      pinId={pinId}
+      door={door}
+      saved={saved.row}
+      onSaved={(id) => navigation.setParams({ caseId: id })}
+    />
+  );
+}
