@@ -1,11 +1,9 @@
 import "@expo/metro-runtime";
-import { App } from "@hailstep/mobile/App";
+import { startApp } from "@hailstep/mobile/Start";
 import { connectFirebase } from "@hailstep/mobile/src/lib/firebase/Client";
-import { registerRootComponent } from "expo";
 import { indexedDBLocalPersistence } from "firebase/auth";
-import type { ReactNode } from "react";
 import { TextInput } from "react-native";
-import { previewNow } from "./PreviewSettings";
+import { previewNow, previewSettings } from "./PreviewSettings";
 import { createBrowserServices } from "./standIns/browser";
 import { connectEmulators } from "./standIns/Emulated";
 
@@ -14,13 +12,8 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
 
-const firebase = connectEmulators((options) =>
+const firebase = connectEmulators(previewSettings, (options) =>
   connectFirebase(options, indexedDBLocalPersistence),
 );
-const services = createBrowserServices(firebase, previewNow);
 
-function Preview(): ReactNode {
-  return <App services={services} />;
-}
-
-registerRootComponent(Preview);
+startApp(createBrowserServices(firebase, previewNow));

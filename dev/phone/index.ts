@@ -1,18 +1,16 @@
 import "react-native-get-random-values";
-import { App } from "@hailstep/mobile/App";
+import { startApp } from "@hailstep/mobile/Start";
 import { createDeviceServices } from "@hailstep/mobile/src/device";
 import { connectPhone } from "@hailstep/mobile/src/lib/firebase/Phone";
 import { PhoneSurface } from "@hailstep/mobile/src/map/phone/PhoneSurface";
-import { registerRootComponent } from "expo";
-import { createElement } from "react";
-import { previewNow } from "../PreviewSettings";
+import { previewNow, previewSettings } from "../PreviewSettings";
 import { connectEmulators } from "../standIns/Emulated";
 
 const services = {
-  ...createDeviceServices(connectEmulators(connectPhone)),
+  ...createDeviceServices(connectEmulators(previewSettings, connectPhone)),
   now: previewNow,
   // The platform's own map, which needs no key.
   MapSurface: PhoneSurface,
 };
 
-registerRootComponent(() => createElement(App, { services }));
+startApp(services);

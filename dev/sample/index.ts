@@ -2,12 +2,13 @@ import { accountRef } from "@hailstep/functions/src/accounts/Users";
 import type { Driver } from "../drive";
 import { seedAddresses } from "./addresses";
 import { LOGINS, seedCrew } from "./Crew";
+import { seedDeals } from "./Deals";
 import { seedKnocks } from "./Knocks";
 import { seedRoutes } from "./Routes";
 
 export { LOGINS } from "./Crew";
 
-const PARTS = [seedKnocks, seedRoutes, seedAddresses];
+const PARTS = [seedKnocks, seedDeals, seedRoutes, seedAddresses];
 
 /** Makes the sample company through the server's real code, once. */
 export async function seedSampleCompany(driver: Driver): Promise<void> {

@@ -1,8 +1,9 @@
-import { mkdir } from "node:fs/promises";
+import { mkdir, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { serveBasemap } from "../basemap";
 import type { PreviewSettings } from "../PreviewSettings";
 import { serveMedia } from "../standIns/server/MediaServer";
+import { serveWeather, weatherEnv } from "../weather";
 import { PROJECT_ID } from "./Emulators";
 import { startInbox } from "./Inbox";
 import { LOOPBACK, listen } from "./Listen";
@@ -30,6 +31,24 @@ export type Stack = {
   inboxAddress: string;
 };
 
+async function startWeather(
+  keep: Keep,
+  { folder, ports, weather, clockOffsetMs = 0 }: NeighbourOptions,
+): Promise<Stack["env"]> {
+  // The samples keep the date of the first run, or each day would add a copy.
+  const marker = path.join(folder, "first-run");
+  await writeFile(marker, "", { flag: "a" });
+  const { mtime: firstRun } = await stat(marker);
+  const isPinned = !weather && clockOffsetMs === 0;
+  const replay = serveWeather(() => ({
+    folder: weather ?? null,
+    now: isPinned ? firstRun : new Date(Date.now() + clockOffsetMs),
+  }));
+  const { address } = keep(await listen(replay, ports.weather));
+  if (!weather) return weatherEnv("sample", address);
+  return weatherEnv(weather === "live" ? "live" : "folder", address);
+}
+
 /** Starts the servers beside the emulators: mail, media, weather and basemap. */
 export async function startNeighbours(
   keep: Keep,
@@ -44,6 +63,7 @@ export async function startNeighbours(
 
   return {
     env: {
+      ...(await startWeather(keep, options)),
       CODE_SECRET: SECRET,
       SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}`,
       MAIL_FROM: "hailstep@example.com",

@@ -3,13 +3,13 @@ import type { FirebaseOptions } from "firebase/app";
 import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
-import { previewSettings } from "../PreviewSettings";
+import type { PreviewSettings } from "../PreviewSettings";
 
 /** The app's own Firebase client, pointed at the emulators. */
 export function connectEmulators(
+  { projectId, host, ports }: PreviewSettings,
   connect: (options: FirebaseOptions) => FirebaseClient,
 ): FirebaseClient {
-  const { projectId, host, ports } = previewSettings;
   const client = connect({ projectId, apiKey: "emulated" });
   connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, {
     disableWarnings: true,

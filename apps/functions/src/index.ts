@@ -1,4 +1,5 @@
 import { initializeApp } from "firebase-admin/app";
+import { SECRETS } from "./core";
 import { createFunctions } from "./createFunctions";
 import { createPhoneNotifier } from "./inbox/PhoneNotifier";
 import { createS3MediaStore } from "./media/S3MediaStore";
@@ -6,7 +7,7 @@ import { createS3MediaStore } from "./media/S3MediaStore";
 export = createFunctions({
   app: initializeApp(),
   env: process.env,
-  secrets: ["CODE_SECRET", "SMTP_URL", "MEDIA_SECRET_KEY"],
+  secrets: SECRETS,
   now: () => new Date(),
   createMediaStore: createS3MediaStore,
   createNotifier: createPhoneNotifier,

@@ -2,6 +2,9 @@ import { z } from "zod";
 
 export type Env = Record<string, string | undefined>;
 
+/** The settings that a deployment keeps in Secret Manager. */
+export const SECRETS = ["CODE_SECRET", "SMTP_URL", "MEDIA_SECRET_KEY"];
+
 export function isLoopback(address: string): boolean {
   const { hostname } = new URL(address);
   return ["localhost", "127.0.0.1", "[::1]"].includes(hostname);

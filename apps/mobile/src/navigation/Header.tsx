@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Row, Text } from "../components";
+import { SyncStrip } from "../components/sync";
 import { Space } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
@@ -35,6 +36,7 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
         </Text>
         {children}
       </Row>
+      <SyncStrip />
     </View>
   );
 }

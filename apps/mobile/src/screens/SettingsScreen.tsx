@@ -2,6 +2,8 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Screen, Section, Text } from "../components";
 import { NameForm, PhoneChoices, SignOutRow } from "../components/account";
+import { StorageUsed } from "../components/sync";
+import { SourcesAndDisclaimer } from "../components/weather";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
 import { toast } from "../stores";
@@ -20,6 +22,9 @@ export function SettingsScreen({
       <Section title={t("settings.thisPhone")}>
         <PhoneChoices />
       </Section>
+      <Section title={t("settings.storage")}>
+        <StorageUsed />
+      </Section>
       <Section title={t("settings.account")}>
         <ListGroup>
           <ListRow
@@ -35,6 +40,9 @@ export function SettingsScreen({
             onPress={() => navigation.navigate("DeleteAccount")}
           />
         </ListGroup>
+      </Section>
+      <Section title={t("settings.sources")}>
+        <SourcesAndDisclaimer />
       </Section>
       <Text centred variant="caption" colour="muted">
         Hailstep {Constants.expoConfig?.version}

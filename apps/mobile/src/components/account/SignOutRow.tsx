@@ -1,21 +1,26 @@
 import type { ReactNode } from "react";
 import { ListRow } from "..";
-import { useAccount } from "../../hooks";
+import { useAccount, useCountUnsent } from "../../hooks";
 import { t } from "../../i18n";
 import { confirm, toastError, useSession } from "../../stores";
 
 export function SignOutRow(): ReactNode {
   const email = useSession(({ user }) => user?.email);
   const { signOut } = useAccount();
+  const countUnsent = useCountUnsent();
 
   async function askAndSignOut(): Promise<void> {
+    const count = await countUnsent();
     const isSure = await confirm({
       title: t("settings.signOut.title"),
-      message: t("settings.signOut.message"),
+      message:
+        count > 0
+          ? t("settings.signOut.unsent", { count })
+          : t("settings.signOut.message"),
       action: t("account.signOut"),
       destructive: true,
     });
-    if (isSure) await signOut().catch(toastError);
+    if (isSure) await signOut();
   }
 
   return (
@@ -23,7 +28,7 @@ export function SignOutRow(): ReactNode {
       icon="logout"
       title={t("account.signOut")}
       detail={email}
-      onPress={askAndSignOut}
+      onPress={() => askAndSignOut().catch(toastError)}
     />
   );
 }
