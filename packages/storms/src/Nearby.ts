@@ -106,10 +106,13 @@ export function footprintOf(
 export function pointsUnder<Point extends LatLng>(
   signals: readonly Signal[],
   points: readonly Point[],
+  margin = 0,
 ): Point[] {
   const under = new Set<Point>();
   for (const { signal, reach } of footprintOf(signals)) {
-    pointsNear(signal, points, reach).forEach(({ point }) => under.add(point));
+    pointsNear(signal, points, reach + margin).forEach(({ point }) =>
+      under.add(point),
+    );
   }
   return [...under];
 }

@@ -1,4 +1,4 @@
-import { boundsOfPoints, squareMilesOf } from "@hailstep/geo";
+import { squareMilesOf } from "@hailstep/geo";
 import { millisecondsInDay } from "date-fns/constants";
 import { orderBy, round, sumBy } from "es-toolkit";
 import { scoreOf } from "./Score";
@@ -6,7 +6,7 @@ import { HAIL_SIZES } from "./Signal";
 import type { Signal } from "./Signal";
 import type { Storm } from "./Storm";
 import { startOfStormDay } from "./StormDay";
-import { stripsOf } from "./Strips";
+import { boxAround, stripsOf } from "./Strips";
 
 /** The ground where radar estimated hail of at least one size. */
 export type SizeBand = {
@@ -71,12 +71,7 @@ export function summarise(group: readonly Signal[]): StormSummary {
     windReports: wind.length,
     squareMiles: round(bands[0]?.squareMiles ?? 0, 1),
     rank: round(rankOf(bands, reports), 1),
-    bounds: boundsOfPoints(
-      strips.flatMap(({ south, west, north, east }) => [
-        { lat: south, lng: west },
-        { lat: north, lng: east },
-      ]),
-    ),
+    bounds: boxAround(strips),
     strips,
     isSample: signals.some(({ isSample }) => isSample),
   };

@@ -2,6 +2,7 @@ import { removeWatchArea, saveWatchArea, watchAreas } from "./WatchArea";
 import type { WatchArea } from "./WatchArea";
 
 export * from "./Calls";
+export * from "./Canvassing";
 export * from "./SharedTables";
 export * from "./Tokens";
 export * from "./WatchArea";

@@ -1,5 +1,5 @@
 import { coarsened, toLatLng } from "@hailstep/geo";
-import type { Area } from "@hailstep/geo";
+import type { Area, Bounds } from "@hailstep/geo";
 import type { Signal } from "@hailstep/storms";
 import { sortBy } from "es-toolkit";
 import type { MapMarker, MapShape } from "../map/Surface";
@@ -56,6 +56,14 @@ export function signalShapes(
       ? { ...paint, id: signal.id, area, colour: signalColour(signal).fill }
       : [];
   });
+}
+
+/** The shapes for a map of about a phone's width that shows this box. */
+export function shapesFitting(
+  signals: readonly Signal[],
+  box: Bounds,
+): MapShape[] {
+  return signalShapes(signals, (box.east - box.west) / 1000);
 }
 
 export function reportMarkers(signals: readonly Signal[]): MapMarker[] {

@@ -1,8 +1,16 @@
+import { tzName } from "@date-fns/tz";
 import { largestHail } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { compact } from "es-toolkit";
 import { t } from "../../i18n";
-import { formatDate, formatDateTime, formatMiles, formatTime } from "../Format";
+import {
+  formatAs,
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatMiles,
+  formatTime,
+} from "../Format";
 import type { Strength } from "./Colours";
 
 function figureOf({ hazard, magnitude }: Strength): string {
@@ -79,6 +87,28 @@ export function upTo(strength: Strength): string {
   return t(`weather.upTo.${strength.hazard}`, {
     size: formatMagnitude(strength),
   });
+}
+
+/** The local date, with the zone that it is reckoned in. */
+export function stormDate(storm: Storm): string {
+  const zone = tzName(storm.timeZone, new Date(storm.occurredAt), "short");
+  return `${localDate(storm)} ${zone}`;
+}
+
+export function formatArea(squareMiles: number): string {
+  const area =
+    squareMiles < 10 ? squareMiles.toFixed(1) : formatCount(squareMiles);
+  return t("weather.squareMiles", { area });
+}
+
+/** A name for a route or a territory, such as "Moore, May 6". */
+export function workName({
+  place,
+  occurredAt,
+  timeZone,
+}: Signal | Storm): string {
+  const town = place?.split(",")[0]?.slice(0, 40) ?? t("weather.storm.title");
+  return `${town}, ${formatAs(occurredAt, t("weather.dayPattern"), timeZone)}`;
 }
 
 export function placeOf({ place }: { place: string | null }): string {

@@ -10,6 +10,7 @@ export const weather = {
   status: { preliminary: "Preliminary", final: "Final", revised: "Revised" },
   retired: { replaced: "Replaced", withdrawn: "Withdrawn" },
   sample: "Sample",
+  dayPattern: "MMM d",
   window: "Between %{from} and %{to}",
   away: "%{miles} away",
   inside: "Inside, %{miles}",
@@ -54,6 +55,8 @@ export const weather = {
     replaced: "A later record has taken this one's place on the map.",
     withdrawn:
       "Its source has taken this record back, or revised it to below the qualifying size. It is no longer on the map.",
+    caution: "Not proof of damage. Verify and inspect.",
+    wholeStorm: "See the whole storm",
     openNewer: "Open the later record",
     about: {
       report: "Reported from the ground at one point.",
@@ -63,7 +66,8 @@ export const weather = {
         "A forecast of what could fall within the outline. It never ranks a pin.",
     },
     basis: {
-      label: "Size or speed",
+      hail: "Size",
+      wind: "Speed",
       measured: "Measured",
       estimated: "Estimated",
       forecast: "Forecast",
@@ -109,7 +113,7 @@ export const weather = {
     within: "Within",
     count: { one: "1 pin to knock", other: "%{pins} pins to knock" },
     none: "No pins to knock here yet. Long-press roofs on the map to add some.",
-    best: "A route holds %{most} stops, so it takes the best %{most}.",
+    best: "The best %{most} are selected, by storm score.",
     route: "Build a route",
     select: "Select them on the map",
   },
@@ -131,6 +135,7 @@ export const weather = {
       reports: { one: "1 ground report", other: "%{count} ground reports" },
     },
     doors: {
+      counting: "Counting our pins…",
       none: "None of our pins",
       about: "About %{counts}",
       pins: { one: "1 pin", other: "%{figure} pins" },
@@ -156,6 +161,8 @@ export const weather = {
     reps: "Split among",
     repsHint: "Each gets a territory of equal size, and is notified.",
     part: "Use only a part",
+    each: "Each territory",
+    changePart: "Change the part",
     whole: "Use the whole band",
     usePart: "Use this part",
     outside:
@@ -185,6 +192,7 @@ export const weather = {
     add: "Add a watch area",
     added: "Watching %{miles} miles around %{name}",
     hint: "Long-press the map to add an area there. Drag a centre to move it.",
+    adminsEdit: "Admins add and change watch areas.",
     radius: "%{miles} miles around",
     name: "Name",
     miles: "Radius",

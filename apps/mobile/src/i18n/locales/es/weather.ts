@@ -12,6 +12,7 @@ export const weather: typeof english = {
   status: { preliminary: "Preliminar", final: "Final", revised: "Revisado" },
   retired: { replaced: "Reemplazado", withdrawn: "Retirado" },
   sample: "Ejemplo",
+  dayPattern: "d MMM",
   window: "Entre %{from} y %{to}",
   away: "A %{miles}",
   inside: "Dentro, %{miles}",
@@ -58,6 +59,8 @@ export const weather: typeof english = {
     replaced: "Un registro posterior ocupa el lugar de este en el mapa.",
     withdrawn:
       "Su fuente retiró este registro o lo revisó a menos del tamaño mínimo. Ya no está en el mapa.",
+    caution: "No prueba daños. Verifica e inspecciona.",
+    wholeStorm: "Ver toda la tormenta",
     openNewer: "Abrir el registro posterior",
     about: {
       report: "Reportado desde tierra en un solo punto.",
@@ -67,7 +70,8 @@ export const weather: typeof english = {
         "Un pronóstico de lo que podría caer dentro del contorno. Nunca da puntaje a un pin.",
     },
     basis: {
-      label: "Tamaño o velocidad",
+      hail: "Tamaño",
+      wind: "Velocidad",
       measured: "Medido",
       estimated: "Estimado",
       forecast: "Pronóstico",
@@ -113,7 +117,7 @@ export const weather: typeof english = {
     within: "A menos de",
     count: { one: "1 pin por visitar", other: "%{pins} pines por visitar" },
     none: "Aún no hay pines por visitar aquí. Mantén presionado un techo en el mapa para agregarlo.",
-    best: "Una ruta admite %{most} paradas, así que toma las %{most} mejores.",
+    best: "Se seleccionan los %{most} mejores, por puntaje.",
     route: "Crear una ruta",
     select: "Seleccionarlos en el mapa",
   },
@@ -138,6 +142,7 @@ export const weather: typeof english = {
       },
     },
     doors: {
+      counting: "Contando nuestros pines…",
       none: "Ningún pin nuestro",
       about: "Aprox. %{counts}",
       pins: { one: "1 pin", other: "%{figure} pines" },
@@ -169,6 +174,8 @@ export const weather: typeof english = {
     repsHint:
       "Cada uno recibe un territorio del mismo tamaño y una notificación.",
     part: "Usar solo una parte",
+    each: "Cada territorio",
+    changePart: "Cambiar la parte",
     whole: "Usar toda la franja",
     usePart: "Usar esta parte",
     outside:
@@ -198,6 +205,7 @@ export const weather: typeof english = {
     add: "Agregar una zona",
     added: "Vigilando %{miles} millas alrededor de %{name}",
     hint: "Mantén presionado el mapa para agregar una zona. Arrastra un centro para moverla.",
+    adminsEdit: "Los administradores agregan y cambian las zonas.",
     radius: "%{miles} millas a la redonda",
     name: "Nombre",
     miles: "Radio",

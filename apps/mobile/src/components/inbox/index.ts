@@ -1,0 +1,3 @@
+export * from "./AlertSettings";
+export * from "./InboxButton";
+export * from "./InboxWatcher";

@@ -1,0 +1,33 @@
+import type { Message } from "@hailstep/domain";
+import { writeReadMark } from "../../lib/firebase/Inbox";
+import { useSession } from "../../stores";
+import { NO_INBOX, useInboxStore } from "../../stores/Inbox";
+import { useServices } from "../useServices";
+
+type Inbox = {
+  /** Newest first. */
+  messages: Message[];
+  unread: Message[];
+  markRead(messages: readonly Message[]): void;
+};
+
+export function useInbox(): Inbox {
+  const { firebase } = useServices();
+  const userId = useSession(({ user }) => user?.id ?? "");
+  const { messages } = useInboxStore((held) =>
+    held.userId === userId ? held : NO_INBOX,
+  );
+  return {
+    messages,
+    unread: messages.filter(({ read }) => !read),
+    markRead(chosen) {
+      const ids = chosen.filter(({ read }) => !read).map(({ id }) => id);
+      ids.forEach((id) => writeReadMark(firebase, userId, id));
+      useInboxStore.setState((held) => ({
+        messages: held.messages.map((message) =>
+          ids.includes(message.id) ? { ...message, read: true } : message,
+        ),
+      }));
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import type { Message } from "@hailstep/domain";
+import { compact } from "es-toolkit";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import {
+  Button,
+  EmptyState,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  Sheet,
+  Tag,
+  Text,
+} from "../components";
+import { AlertSettings } from "../components/inbox";
+import { useNow } from "../hooks";
+import { useInbox } from "../hooks/inbox/useInbox";
+import { useOpenMessage } from "../hooks/inbox/useOpenMessage";
+import { t } from "../i18n";
+import { formatFromNow } from "../lib/Format";
+import { wordMessage } from "../lib/inbox/Wording";
+import { useSession } from "../stores";
+
+const ICONS = {
+  storm: "weather-hail",
+  route_assigned: "map-marker-path",
+  territory_assigned: "vector-polygon",
+} as const;
+
+type MessageRowProps = { message: Message };
+
+function MessageRow({ message }: MessageRowProps): ReactNode {
+  const open = useOpenMessage();
+  const elsewhere = useSession(({ workspaces, workspaceId }) =>
+    workspaces.find(
+      ({ id }) => id === message.workspaceId && id !== workspaceId,
+    ),
+  );
+  const when = formatFromNow(message.createdAt, useNow());
+  const { title, body } = wordMessage(message.content);
+  return (
+    <ListRow
+      icon={ICONS[message.content.kind]}
+      title={title}
+      detail={body}
+      onPress={() => open(message)}
+    >
+      <Row wrap>
+        {!message.read && <Tag tone="chalk" label={t("inbox.new")} />}
+        <Text variant="caption" colour="muted">
+          {compact([when, elsewhere?.name]).join(" · ")}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}
+
+export function InboxScreen(): ReactNode {
+  const { messages, unread, markRead } = useInbox();
+  const [isSetting, setIsSetting] = useState(false);
+  const footer = (
+    <Row>
+      <Button
+        fill
+        kind="secondary"
+        label={t("inbox.alerts.title")}
+        onPress={() => setIsSetting(true)}
+      />
+      {unread.length > 0 && (
+        <Button
+          fill
+          label={t("inbox.markAll")}
+          onPress={() => markRead(unread)}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <Screen scrolls={messages.length === 0} footer={footer}>
+      {messages.length === 0 ? (
+        <EmptyState
+          title={t("inbox.empty.title")}
+          message={t("inbox.empty.message")}
+        />
+      ) : (
+        <List
+          data={messages}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <MessageRow message={item} />}
+        />
+      )}
+      {isSetting && (
+        <Sheet
+          title={t("inbox.alerts.title")}
+          onClose={() => setIsSetting(false)}
+        >
+          <AlertSettings />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+import type { Received } from "../lib/firebase/Inbox";
+import { keptAs } from "./Stored";
+
+type Inbox = { userId: string | null; messages: Received[] };
+
+export const NO_INBOX: Inbox = { userId: null, messages: [] };
+
+/** The newest messages as last heard, so that the inbox opens with no signal. */
+export const useInboxStore = create<Inbox>()(
+  persist(() => NO_INBOX, keptAs<Inbox>("inbox")),
+);
