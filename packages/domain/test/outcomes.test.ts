@@ -1,7 +1,9 @@
 import { randomUUID as newId } from "node:crypto";
+import { totalsOf } from "../src";
 import { ROOF, testWorkspace } from "./TestWorkspace";
 
 const LATER = "2026-05-09T15:00:00.000Z";
+const ZONE = "America/Chicago";
 const SAM = { name: "Sam Sample", phone: "405 555 0100" };
 
 let work, admin, rep, colleague, pinId;
@@ -80,6 +82,15 @@ describe("logging an outcome", () => {
     for (const table of ["visits", "deals", "followUps"]) {
       expect(work.rows(table)).toHaveLength(1);
     }
+  });
+
+  test("F25: a knock at 21:30 in Chicago counts on that day, though sent later", () => {
+    const madeAt = "2026-03-09T02:30:00.000Z";
+    const { edits } = log(rep, "come_back", { followUpAt: LATER }, { madeAt });
+    const week = totalsOf(edits, ZONE).find(
+      (t) => t.collection === "weekTotals",
+    );
+    expect(week.counts).toMatchObject({ "|2026-03-08|doors": 1 });
   });
 
   test("a knock keeps the time at which it was made, but none in the future", () => {
@@ -181,6 +192,12 @@ describe("undoing an outcome", () => {
     expect(work.rows("deals")).toEqual([]);
     expect(work.rows("visits")).toMatchObject([{ id: first.visitId }]);
     expect(route()).toMatchObject({ doneStops: [], status: "active" });
+  });
+
+  test("F22: reports count nothing of an undone visit", () => {
+    const { edits, undo } = log(rep, "appointment");
+    expect(totalsOf(edits, ZONE)).not.toEqual([]);
+    expect(totalsOf([...edits, ...undo().edits], ZONE)).toEqual([]);
   });
 
   test("two visits undone in turn leave nothing of either", () => {

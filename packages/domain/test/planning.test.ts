@@ -62,10 +62,8 @@ test("best doors go by score, without the recent, unwilling and forbidden", () =
     door(4, { doNotKnock: true }),
     door(5),
   ];
-  const scoreOf = ({ id }) => (id < 2 ? 40 : 90);
-  expect(ids(bestDoors(pins, scoreOf, new Date("2026-05-10")))).toEqual([
-    5, 1, 0,
-  ]);
+  const scored = pins.map((pin) => ({ pin, score: pin.id < 2 ? 40 : 90 }));
+  expect(ids(bestDoors(scored, 2, new Date("2026-05-10")))).toEqual([5, 1]);
 });
 
 test("a pin is hidden from a rep unless it is theirs or in their territory", () => {

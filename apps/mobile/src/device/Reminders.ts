@@ -1,29 +1,17 @@
-import { Mutex, once } from "es-toolkit";
+import { Mutex } from "es-toolkit";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+
 import { t } from "../i18n";
 import type { Reminder, ReminderServices } from "../lib/followUps/Services";
+import { askToNotify, onTap } from "./Notifications";
 
 const CHANNEL = "reminders";
 const PREFIX = "reminder:";
 
-// Android reports "denied" before it has ever asked, so its status is no guide.
-const askOnce = once(() => Notifications.requestPermissionsAsync());
-
-/** Android 13 shows its prompt only once the app has a channel. */
-async function askToRemind(): Promise<boolean> {
-  if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: t("followUps.reminder.channel"),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
-  await askOnce();
-  return (await Notifications.getPermissionsAsync()).granted;
-}
-
 async function replace(reminders: readonly Reminder[]): Promise<boolean> {
-  const isAllowed = reminders.length === 0 || (await askToRemind());
+  const isAllowed =
+    reminders.length === 0 ||
+    (await askToNotify(CHANNEL, t("followUps.reminder.channel")));
   const wanted = new Set(reminders.map(({ id }) => PREFIX + id));
   const set = await Notifications.getAllScheduledNotificationsAsync();
   for (const { identifier } of set) {
@@ -54,15 +42,6 @@ export const reminderServices: ReminderServices = {
       await turn.acquire();
       return replace(reminders).finally(() => turn.release());
     },
-    onOpen(listener) {
-      const open = (tap: Notifications.NotificationResponse | null): void => {
-        if (!tap?.notification.request.identifier.startsWith(PREFIX)) return;
-        Notifications.clearLastNotificationResponse();
-        listener();
-      };
-      open(Notifications.getLastNotificationResponse());
-      const taps = Notifications.addNotificationResponseReceivedListener(open);
-      return () => taps.remove();
-    },
+    onOpen: (listener) => onTap(PREFIX, listener),
   },
 };

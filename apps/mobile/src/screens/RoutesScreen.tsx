@@ -1,14 +1,113 @@
+import type { Route } from "@hailstep/domain";
+import { orderBy } from "es-toolkit";
+import { useState } from "react";
 import type { ReactNode } from "react";
-import { EmptyState, Screen } from "../components";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Loading,
+  Screen,
+} from "../components";
+import {
+  RouteMenu,
+  RouteProgress,
+  WhoseChoice,
+  WorkList,
+} from "../components/routes";
+import { useMember, useTeam } from "../hooks";
+import { useRoutes } from "../hooks/routes";
 import { t } from "../i18n";
+import { formatAs } from "../lib/Format";
+import type { TabProps } from "../navigation/Routes";
 
-export function RoutesScreen(): ReactNode {
+/** Open routes in the order in which they were made, and the latest done first. */
+function inTurn(routes: Route[], status: Route["status"]): Route[] {
+  const some = routes.filter((route) => route.status === status);
+  return status === "complete"
+    ? orderBy(some, ["updatedAt"], ["desc"])
+    : orderBy(some, ["createdAt", "name"], ["asc"]);
+}
+
+export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
+  const { userId, isAdmin, workspace } = useMember();
+  const { nameOf } = useTeam();
+  const [isTeam, setIsTeam] = useState(true);
+  const [months, setMonths] = useState(2);
+  const [menuId, setMenuId] = useState<string>();
+  const { rows, isLoading, since } = useRoutes(months);
+  const inMenu = rows.find(({ id }) => id === menuId);
+  // A rep is not shown an admin's draft until it is handed over.
+  const routes = rows.filter((route) =>
+    isAdmin
+      ? isTeam || route.assigneeId === userId
+      : route.status !== "draft" || route.requestedBy === null,
+  );
+
   return (
-    <Screen>
-      <EmptyState
-        title={t("routes.empty.title")}
-        message={t("routes.empty.message")}
+    <Screen
+      scrolls={false}
+      footer={
+        <Button
+          kind="secondary"
+          icon="plus"
+          label={t("routes.new")}
+          onPress={() => navigation.navigate("RouteBuilder")}
+        />
+      }
+    >
+      {isAdmin && <WhoseChoice isTeam={isTeam} onChange={setIsTeam} />}
+      <WorkList
+        groups={(["active", "draft", "complete"] as const).map((status) => ({
+          title: t(`routes.groups.${status}`),
+          items: inTurn(routes, status),
+        }))}
+        empty={
+          isLoading ? (
+            <Loading />
+          ) : (
+            <EmptyState
+              title={t("routes.empty.title")}
+              message={t("routes.empty.message")}
+            />
+          )
+        }
+        footer={
+          isAdmin && workspace.createdAt < since ? (
+            <Button
+              kind="plain"
+              label={t("routes.earlier", {
+                month: formatAs(since, "LLLL yyyy", "UTC"),
+              })}
+              onPress={() => setMonths(months + 1)}
+            />
+          ) : undefined
+        }
+        renderItem={(route) => (
+          <ListRow
+            title={route.name}
+            detail={
+              route.assigneeId === userId ? undefined : nameOf(route.assigneeId)
+            }
+            onPress={() =>
+              navigation.navigate("RouteRunner", { routeId: route.id })
+            }
+            actions={
+              <IconButton
+                icon="dots-vertical"
+                label={t("routes.menu.label", { name: route.name })}
+                onPress={() => setMenuId(route.id)}
+              />
+            }
+          >
+            <RouteProgress route={route} />
+          </ListRow>
+        )}
       />
+      {inMenu && (
+        <RouteMenu route={inMenu} onClose={() => setMenuId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { t } from "../../i18n";
 import { quickDateOptions } from "../../lib/followUps/Wording";
 import { shortDoor } from "../../lib/visits/Wording";
 import { toast } from "../../stores";
-
+import { PersonChoice } from "../team";
 import { GuardedSheet } from "../visits";
 
 type FollowUpSheetProps = {
@@ -21,7 +21,7 @@ type FollowUpSheetProps = {
 
 export function FollowUpSheet(props: FollowUpSheetProps): ReactNode {
   const { pinId, followUp, onClose } = props;
-  const { userId } = useMember();
+  const { userId, isAdmin } = useMember();
   const now = useNow();
   const save = useSave();
   const [followUpId] = useState(() => followUp?.id ?? newId());
@@ -56,6 +56,13 @@ export function FollowUpSheet(props: FollowUpSheetProps): ReactNode {
         name="note"
         label={t("visits.fields.note")}
       />
+      {isAdmin && (
+        <PersonChoice
+          label={t("routes.assignTo")}
+          value={form.watch("assigneeId")}
+          onChange={(id) => form.setValue("assigneeId", id)}
+        />
+      )}
       <Callout tone="bad" text={form.failure} />
       <Button
         label={t("common.save")}

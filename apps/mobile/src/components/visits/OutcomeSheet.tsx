@@ -18,14 +18,18 @@ type OutcomeSheetProps = Partial<Pick<Draft, "visitId" | "values">> & {
   pinId: string;
   door: KnockedDoor;
   initialOutcome?: Outcome;
+  /** In place of the door's address. */
+  title?: string;
   /** Shown above the fields. */
   children?: ReactNode;
+  /** Whether something has been typed into `children`. */
+  hasUnsaved?: boolean;
   onSaved?(): void;
   onClose(): void;
 };
 
 export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
-  const { pinId, door, visitId, onClose } = props;
+  const { pinId, door, visitId, title = shortDoor(door), onClose } = props;
   const values = props.values ?? { outcome: props.initialOutcome };
   const form = useOutcomeForm({ pinId, door, visitId, values }, () => {
     props.onSaved?.();
@@ -59,8 +63,8 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
 
   return (
     <GuardedSheet
-      title={detailed ? t(`common.outcome.${detailed}`) : shortDoor(door)}
-      hasUnsaved={hasTypedText(form.values)}
+      title={detailed ? `${t(`common.outcome.${detailed}`)}\n${title}` : title}
+      hasUnsaved={props.hasUnsaved || hasTypedText(form.values)}
       onClose={close}
     >
       {isForbidden && <Callout tone="caution" text={t("pins.doNotKnock")} />}

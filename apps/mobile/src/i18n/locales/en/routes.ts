@@ -42,6 +42,8 @@ export const routes = {
   best: {
     label: "Best doors",
     hint: "Picks by storm score. Leaves out the not interested, and any knocked in the last %{days} days.",
+    noScores:
+      "No storm record on this phone is near these doors, so none has a score.",
     count: "How many, at most",
     tooMany:
       "You selected %{total} doors. Up to %{most} can be routed at once, so the best are taken.",

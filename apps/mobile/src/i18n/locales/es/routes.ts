@@ -44,6 +44,8 @@ export const routes: typeof english = {
   best: {
     label: "Mejores puertas",
     hint: "Elige por puntaje de tormenta. Deja fuera las que no tienen interés y las tocadas en los últimos %{days} días.",
+    noScores:
+      "Este teléfono no tiene registros de tormenta cerca de estas puertas, así que ninguna tiene puntaje.",
     count: "Cuántas, como máximo",
     tooMany:
       "Seleccionaste %{total} puertas. Caben hasta %{most} a la vez, así que se toman las mejores.",

@@ -1,0 +1,74 @@
+import { stopsOf } from "@hailstep/domain";
+import type { Route, Stop } from "@hailstep/domain";
+import { haversineMiles } from "@hailstep/geo";
+import type { LatLng } from "@hailstep/geo";
+import { compact, maxBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import { Panel, Row, Text } from "../..";
+import { Space } from "../../../constants";
+import { useNow, usePinRows, useTeam } from "../../../hooks";
+import { t } from "../../../i18n";
+import { formatFromNow } from "../../../lib/Format";
+import { formatWalk } from "../../../lib/routes/Wording";
+import { shortDoor } from "../../../lib/visits/Wording";
+import { StormLine } from "../../weather";
+
+function distanceTo({ route, stop, position }: NextStopProps): string {
+  const last = stopsOf(route, route.doneStops).at(-1);
+  const miles = haversineMiles(position ?? last ?? route.start, stop);
+  const from = position ? "fromHere" : last ? "fromLast" : "fromStart";
+  if (from === "fromStart" && miles === 0) return t("routes.next.atStart");
+  return t(`routes.next.${from}`, { distance: formatWalk(miles) });
+}
+
+function useLastVisit(pinId: string): string {
+  const { rows } = usePinRows("visits", pinId);
+  const { nameOf } = useTeam();
+  const now = useNow();
+  const visit = maxBy(rows, ({ at }) => Date.parse(at));
+  if (!visit) return t("routes.next.noVisit");
+  return compact([
+    t("routes.next.lastVisit", {
+      outcome: t(`common.outcome.${visit.outcome}`),
+    }),
+    formatFromNow(visit.at, now),
+    nameOf(visit.repId),
+    visit.note && `“${visit.note}”`,
+  ]).join(" · ");
+}
+
+type NextStopProps = { route: Route; stop: Stop; position: LatLng | null };
+
+/** What a rep reads on the way up the path. */
+export function NextStop(props: NextStopProps): ReactNode {
+  const { route, stop } = props;
+  const lastVisit = useLastVisit(stop.id);
+  return (
+    <Panel
+      role="region"
+      aria-label={t("routes.next.label")}
+      style={{ gap: Space.xs }}
+    >
+      <Row wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
+        <Text variant="label" colour="muted">
+          {t("routes.next.number", {
+            number: route.stops.indexOf(stop.id) + 1,
+          })}
+        </Text>
+        <Text variant="label">{distanceTo(props)}</Text>
+      </Row>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant={stop.address ? "display" : "title"}
+        maxFontSizeMultiplier={1.4}
+      >
+        {shortDoor(stop)}
+      </Text>
+      <Text variant="caption" numberOfLines={3}>
+        {lastVisit}
+      </Text>
+      <StormLine point={stop} />
+    </Panel>
+  );
+}

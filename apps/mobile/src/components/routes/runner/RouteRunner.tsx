@@ -1,0 +1,128 @@
+import { stopsAhead, stopsOf } from "@hailstep/domain";
+import type { Route, Stop } from "@hailstep/domain";
+import { asyncNoop } from "es-toolkit";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { Button, List, Screen, Stack, Text } from "../..";
+import { Space } from "../../../constants";
+import { useFollowDoors, useRowsById } from "../../../hooks";
+import { usePosition } from "../../../hooks/map";
+import { useOneAtATime, useRouteActions } from "../../../hooks/routes";
+import { t } from "../../../i18n";
+import { shortDoor } from "../../../lib/visits/Wording";
+import { pinMarker } from "../../../map";
+import { OutcomeSheet } from "../../visits";
+import { RouteMap } from "../RouteMap";
+import { RouteProgress } from "../RouteProgress";
+import { DoorButtons } from "./DoorButtons";
+import { NextStop } from "./NextStop";
+import { RouteSummary } from "./RouteSummary";
+import { StopRow } from "./StopRow";
+
+/** How far the list scrolls before the next stop's address has left the screen. */
+const ADDRESS_BOTTOM = 130;
+
+type RouteRunnerProps = { route: Route; showsMap: boolean };
+
+export function RouteRunner({ route, showsMap }: RouteRunnerProps): ReactNode {
+  const stops = stopsOf(route);
+  const ahead = stopsAhead(route);
+  const [next] = ahead;
+  useFollowDoors(stops);
+  const pins = useRowsById("pins", route.stops).rows;
+  const { position } = usePosition();
+  const actions = useRouteActions(route);
+  const taps = useOneAtATime();
+  const [logging, setLogging] = useState<Stop>();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function footer(): ReactNode {
+    const button = (label: string, act: () => Promise<void>): ReactNode => (
+      <Button
+        label={label}
+        disabled={taps.isResting}
+        onPress={() => taps.run(act)}
+      />
+    );
+    if (route.status === "draft")
+      return button(t("routes.menu.start"), actions.start);
+    if (!next) {
+      const count = actions.unanswered.length;
+      return (
+        count > 0 &&
+        button(t("routes.secondPass", { count }), actions.startSecondPass)
+      );
+    }
+    return (
+      <>
+        {(showsMap || isScrolled) && (
+          <Text variant="heading" numberOfLines={1}>
+            {t("routes.next.named", { door: shortDoor(next) })}
+          </Text>
+        )}
+        <DoorButtons
+          stop={next}
+          taps={taps}
+          onLog={() => setLogging(next)}
+          onSkip={() => actions.skip([next])}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen scrolls={false} footer={footer()}>
+      {showsMap ? (
+        <RouteMap
+          start={route.start}
+          stops={stops}
+          numbered={ahead}
+          markers={pins
+            .filter(({ id }) => route.doneStops.includes(id))
+            .map((pin) => pinMarker(pin))}
+          position={position}
+          onPress={({ dotIds }) =>
+            setLogging(stops.find(({ id }) => id === dotIds[0]))
+          }
+        />
+      ) : (
+        <List
+          data={stops}
+          keyExtractor={({ id }) => id}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > ADDRESS_BOTTOM)
+          }
+          ListHeaderComponent={
+            <Stack gap="m" style={{ padding: Space.l, paddingTop: Space.m }}>
+              <RouteProgress route={route} />
+              {next ? (
+                <NextStop route={route} stop={next} position={position} />
+              ) : (
+                <RouteSummary route={route} pins={pins} />
+              )}
+            </Stack>
+          }
+          renderItem={({ item: stop }) => (
+            <StopRow
+              route={route}
+              stop={stop}
+              pin={pins.find(({ id }) => id === stop.id)}
+              isNext={stop.id === next?.id}
+              onLog={() => setLogging(stop)}
+            />
+          )}
+        />
+      )}
+      {logging && (
+        <OutcomeSheet
+          key={logging.id}
+          pinId={logging.id}
+          door={logging}
+          // Save lies over "No answer", which a tap too many must not reach.
+          onSaved={() => taps.run(asyncNoop)}
+          onClose={() => setLogging(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

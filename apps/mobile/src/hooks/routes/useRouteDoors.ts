@@ -1,0 +1,32 @@
+import { doorOf } from "@hailstep/domain";
+import type { Door, Pin, Stop } from "@hailstep/domain";
+import { useMemo } from "react";
+import { useFollowDoors, useRowsById } from "..";
+import { useErrands } from "../followUps";
+
+export type RouteDoors = { stops: Stop[]; pins: readonly Pin[] };
+
+/**
+ * The doors of these pins that may be knocked. Where the phone lacks a pin, a
+ * follow-up's copy of its door serves.
+ */
+export function useRouteDoors(
+  pinIds: readonly string[],
+): RouteDoors & { isLoading: boolean } {
+  const { rows: pins, isLoading } = useRowsById("pins", pinIds);
+  const { errands } = useErrands(null);
+  const stops = useMemo(() => {
+    const doors = new Map<string, Door | null>(
+      errands.map((e) => [e.pinId, e.door]),
+    );
+    pins.forEach((pin) =>
+      doors.set(pin.id, pin.doNotKnock ? null : doorOf(pin)),
+    );
+    return pinIds.flatMap((id) => {
+      const door = doors.get(id);
+      return door ? { id, ...door } : [];
+    });
+  }, [pinIds, pins, errands]);
+  useFollowDoors(stops);
+  return { stops, pins, isLoading };
+}
