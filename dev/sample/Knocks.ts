@@ -1,3 +1,4 @@
+import { TZDate } from "@date-fns/tz";
 import { housePinId } from "@hailstep/domain";
 import type { Outcome, Payload } from "@hailstep/domain";
 import { addDays } from "date-fns/addDays";
@@ -29,6 +30,8 @@ const DAY: [Outcome, string?][] = [
 ];
 const FIRST_NAMES = ["Pat", "Lee", "Dana", "Chris", "Morgan", "Sam", "Alex"];
 
+const utc = (time: Date): string => new Date(time).toISOString();
+
 function visitAt(
   index: number,
   pinId: string,
@@ -36,12 +39,14 @@ function visitAt(
 ): Payload<"logOutcome"> {
   const [outcome, note] = DAY[index % DAY.length] ?? ["no_answer"];
   const inDays = (days: number, hours: number): string =>
-    set(addDays(now, days), {
-      hours,
-      minutes: 0,
-      seconds: 0,
-      milliseconds: 0,
-    }).toISOString();
+    utc(
+      set(addDays(now, days), {
+        hours,
+        minutes: 0,
+        seconds: 0,
+        milliseconds: 0,
+      }),
+    );
   const contact = {
     name: `${FIRST_NAMES[index % FIRST_NAMES.length]} Example`,
     phone: `(405) 555-01${String(index % 100).padStart(2, "0")}`,
@@ -63,13 +68,22 @@ function visitAt(
 }
 
 /** A few days of each rep's work, up to yesterday. */
-export async function seedKnocks({ driver, reps }: Sample): Promise<void> {
-  const now = driver.server.now();
+export async function seedKnocks({
+  driver,
+  company,
+  reps,
+}: Sample): Promise<void> {
+  const now = new TZDate(
+    driver.server.now(),
+    company.target.workspace.timeZone,
+  );
   const timeOf = (index: number): string =>
-    set(addDays(now, Math.floor((index - KNOCKED) / DOORS_A_DAY)), {
-      hours: 11,
-      minutes: (index % DOORS_A_DAY) * 31,
-    }).toISOString();
+    utc(
+      set(addDays(now, Math.floor((index - KNOCKED) / DOORS_A_DAY)), {
+        hours: 11,
+        minutes: (index % DOORS_A_DAY) * 31,
+      }),
+    );
 
   for (const [turn, rep] of reps.entries()) {
     const pins = rep.houses

@@ -5,10 +5,11 @@ import { LOGINS, seedCrew } from "./Crew";
 import { seedDeals } from "./Deals";
 import { seedKnocks } from "./Knocks";
 import { seedRoutes } from "./Routes";
+import { seedWatchArea } from "./Weather";
 
 export { LOGINS } from "./Crew";
 
-const PARTS = [seedKnocks, seedDeals, seedRoutes, seedAddresses];
+const PARTS = [seedKnocks, seedDeals, seedRoutes, seedAddresses, seedWatchArea];
 
 /** Makes the sample company through the server's real code, once. */
 export async function seedSampleCompany(driver: Driver): Promise<void> {

@@ -73,7 +73,12 @@ export async function startEmulators(
   const emulators = keep(
     startProgram("firebase", args, {
       cwd: folder,
-      env: { XDG_CONFIG_HOME: folder, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
+      env: {
+        XDG_CONFIG_HOME: folder,
+        FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+        // Lists the functions through a file, and not a port open to the network.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+      },
       stdio: ["ignore", "pipe", "pipe"],
     }),
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, IconButton, ScreenBoundary } from "../components";
 import type { IconName } from "../components";
+import { InboxButton } from "../components/inbox";
 import { Fonts } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
@@ -37,6 +38,7 @@ export function Tabs(): ReactNode {
         header: ({ options, navigation }) => (
           <Header title={options.title}>
             {options.headerRight?.({ canGoBack: false })}
+            <InboxButton />
             <IconButton
               icon="menu"
               colour="onSlate"

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Screen, Section, Text } from "../components";
 import { NameForm, PhoneChoices, SignOutRow } from "../components/account";
+import { AlertSettings } from "../components/inbox";
 import { StorageUsed } from "../components/sync";
 import { SourcesAndDisclaimer } from "../components/weather";
 import { t } from "../i18n";
@@ -21,6 +22,9 @@ export function SettingsScreen({
       </Section>
       <Section title={t("settings.thisPhone")}>
         <PhoneChoices />
+      </Section>
+      <Section title={t("settings.alerts")}>
+        <AlertSettings />
       </Section>
       <Section title={t("settings.storage")}>
         <StorageUsed />
