@@ -3,9 +3,12 @@ import { daysAfter, firstOfMonth, mondayOf } from "./Days";
 import type { DayRange } from "./Days";
 import type { Fact } from "./Facts";
 
-/** One count. `place` is a territory's id, or empty for all doors. */
+/** Marks a place whose counts repeat those of a smaller territory. */
+export const OVERLAP = "+";
+
 export type Reading = {
   repId: string;
+  /** The id of the door's smallest territory, of an `OVERLAP`, or empty. */
   place: string;
   /** Empty where it covers a whole month. */
   day: string;
@@ -31,7 +34,8 @@ export type Period = {
 };
 
 export function readingsOf({ territoryIds, counts, ...fact }: Fact): Reading[] {
-  return ["", ...territoryIds].flatMap((place) =>
+  const [smallest = "", ...others] = territoryIds;
+  return [smallest, ...others.map((id) => OVERLAP + id)].flatMap((place) =>
     Object.entries(counts).map(([measure, count = 0]) => ({
       ...fact,
       place,
@@ -64,12 +68,16 @@ export function readingsIn(
   { repId, counts }: PeriodTotal,
   { from, to }: DayRange,
 ): Reading[] {
-  return Object.entries(counts)
-    .map(([key, count]) => {
-      const [place = "", day = "", measure = ""] = key.split("|");
-      return { repId, place, day, measure, count };
-    })
-    .filter(({ day }) => day === "" || (day >= from && day <= to));
+  const readings: Reading[] = [];
+  // A year has tens of thousands of keys, and `split` takes several times as long.
+  for (const key in counts) {
+    const [first, second] = [key.indexOf("|"), key.lastIndexOf("|")];
+    const day = key.slice(first + 1, second);
+    if (day !== "" && (day < from || day > to)) continue;
+    const [place, measure] = [key.slice(0, first), key.slice(second + 1)];
+    readings.push({ repId, place, day, measure, count: counts[key] ?? 0 });
+  }
+  return readings;
 }
 
 /** A range as its whole months, and the weeks that hold the days at its ends. */

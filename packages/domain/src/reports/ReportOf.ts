@@ -1,13 +1,15 @@
-import { groupBy } from "es-toolkit";
+import { groupBy, memoize } from "es-toolkit";
 import { stageSchema } from "../deals/Deal";
 import type { Deal } from "../deals/Deal";
 import { outcomeSchema } from "../visits/Visit";
 import type { Visit } from "../visits/Visit";
 import { daysAfter } from "./Days";
 import { dealFact, doorFacts, visitFact } from "./Facts";
-import type { Figures, Report } from "./Report";
-import { readingsOf } from "./Readings";
+import type { Figures, Report, ReportFilter } from "./Report";
+import { OVERLAP, readingsOf } from "./Readings";
 import type { Reading } from "./Readings";
+
+const partsOf = memoize((measure: string) => measure.split(":"));
 
 function zeros<Key extends string>(keys: readonly Key[]): Record<Key, number> {
   return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
@@ -41,16 +43,17 @@ export function reportOf(
   const { totals, reps, territories } = report;
 
   for (const { repId, place, day, measure, count } of readings) {
-    const isAsked = place === (territoryId ?? "");
+    const id = place.startsWith(OVERLAP) ? place.slice(1) : place;
+    const isAsked = id === (territoryId ?? place);
     if (count === 0 || (territoryId && !isAsked)) continue;
-    const [kind, name = ""] = measure.split(":");
+    const [kind, name = ""] = partsOf(measure);
     if (kind === "opened" || kind === "shut") {
       if (isAsked) add(report.hours[kind], name, count);
       continue;
     }
 
     const sums = isAsked ? [totals, (reps[repId] ??= noFigures())] : [];
-    if (place) sums.push((territories[place] ??= noFigures()));
+    if (id) sums.push((territories[id] ??= noFigures()));
     for (const figures of sums) {
       if (kind === "doors") figures.doors += count;
       else add(figures[kind as "outcomes" | "deals" | "cents"], name, count);
@@ -60,27 +63,31 @@ export function reportOf(
   return report;
 }
 
-/** One rep's day, from the rows on their own device. */
-export function ownDayReport(
+/** The same report from raw rows, as a rep's device has them. */
+export function reportFromRows(
   rows: { visits: readonly Visit[]; deals: readonly Deal[] },
-  { repId, day, timeZone }: { repId: string; day: string; timeZone: string },
+  { from, to, repId, territoryId }: ReportFilter,
+  timeZone: string,
 ): Report {
   // No zone is a day away from UTC, and reading a zone's clock is slow.
-  const [from, to] = [daysAfter(day, -1), daysAfter(day, 2)];
-  const visits = rows.visits.filter(
-    (visit) => visit.repId === repId && visit.at >= from && visit.at < to,
-  );
+  const [earliest, end] = [daysAfter(from, -1), daysAfter(to, 2)];
+  const isNear = (userId: string, at: string): boolean =>
+    userId === (repId ?? userId) && at >= earliest && at < end;
+  const visits = rows.visits.filter((visit) => isNear(visit.repId, visit.at));
   const facts = [
     ...Object.values(groupBy(visits, ({ pinId }) => pinId)).flatMap((knocks) =>
-      doorFacts({ knocks, territoryIds: [] }, timeZone),
+      doorFacts(
+        { knocks, territoryIds: knocks[0]?.site.territoryIds ?? [] },
+        timeZone,
+      ),
     ),
     ...visits.map((visit) => visitFact(visit, timeZone)),
     ...rows.deals
-      .filter(({ assigneeId }) => assigneeId === repId)
+      .filter((deal) =>
+        isNear(deal.assigneeId, deal.closedAt ?? deal.createdAt),
+      )
       .map((deal) => dealFact(deal, timeZone)),
   ];
-  return reportOf(
-    facts.filter((fact) => fact.day === day).flatMap(readingsOf),
-    null,
-  );
+  const asked = facts.filter(({ day }) => day >= from && day <= to);
+  return reportOf(asked.flatMap(readingsOf), territoryId);
 }

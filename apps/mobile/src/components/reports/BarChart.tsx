@@ -58,41 +58,29 @@ export function BarChart({ bars, featured, axis }: BarChartProps): ReactNode {
           .filter(({ value, whole = value }) => whole > 0)
           .map(({ label, reading }) => `${label}: ${reading}`)
           .join(". ")}
-        style={{ height: HEIGHT, pointerEvents: "box-only" }}
+        style={{ pointerEvents: "box-only" }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) => tap(nativeEvent.locationX)}
       >
-        <Svg width={width} height={HEIGHT + 6}>
+        <Svg width={width} height={HEIGHT + 1}>
           {[1, HEIGHT / 2, HEIGHT].map((y) => (
             <Line key={y} x2={width} y1={y} y2={y} stroke={palette.edge} />
           ))}
           {bars.map((bar, index) => (
             <G key={bar.label}>
+              {bar === shown && column(index, most, palette.ground)}
               {column(index, bar.whole ?? 0, palette.edge)}
               {column(
                 index,
                 bar.value,
                 palette[bar === shown ? "ink" : "chalk"],
               )}
-              {bar === shown && (
-                <Rect
-                  x={index * step}
-                  y={HEIGHT + 2}
-                  width={step}
-                  height={3}
-                  fill={palette.ink}
-                />
-              )}
             </G>
           ))}
         </Svg>
       </View>
-      <Row
-        aria-hidden
-        wrap
-        style={{ justifyContent: "space-between", marginTop: 4 }}
-      >
+      <Row aria-hidden wrap style={{ justifyContent: "space-between" }}>
         {axis.map((label) => (
           <Text key={label} variant="caption" colour="muted">
             {label}

@@ -25,9 +25,11 @@ export function Meter(props: MeterProps): ReactNode {
   const height = centred ? 22 : 10;
   return (
     <Stack gap="xs">
-      <Row wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
-        <Text style={{ flexShrink: 1 }}>{label}</Text>
-        <Text variant="strong">{value}</Text>
+      <Row>
+        <Text fill>{label}</Text>
+        <Text variant="strong" style={{ maxWidth: "50%", textAlign: "right" }}>
+          {value}
+        </Text>
       </Row>
       <Svg aria-hidden width="100%" height={height}>
         <Rect width="100%" height={height} rx={2} fill={palette.ground} />

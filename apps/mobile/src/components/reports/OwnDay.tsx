@@ -1,4 +1,4 @@
-import { daysAfter, ownDayReport } from "@hailstep/domain";
+import { daysAfter, reportFromRows } from "@hailstep/domain";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
@@ -26,7 +26,12 @@ function DayCharts({ day }: DayChartsProps): ReactNode {
   const { rows: visits, isLoading } = useRows("visits");
   const { rows: deals } = useRows("deals");
   const report = useMemo(
-    () => ownDayReport({ visits, deals }, { repId, day, timeZone }),
+    () =>
+      reportFromRows(
+        { visits, deals },
+        { from: day, to: day, repId, territoryId: null },
+        timeZone,
+      ),
     [visits, deals, repId, day, timeZone],
   );
 

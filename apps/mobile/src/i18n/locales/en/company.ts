@@ -55,8 +55,8 @@ export const company = {
     nothing: "Nothing has changed since this backup.",
     counts: "%{now} now, %{after} after",
     undone: {
-      one: "1 added or changed since is undone",
-      other: "%{shown} added or changed since are undone",
+      one: "Undoes 1 added or changed since",
+      other: "Undoes %{shown} added or changed since",
     },
     stays: "What stays",
     promises: {
