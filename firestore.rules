@@ -59,7 +59,7 @@ service cloud.firestore {
     }
 
     match /jobs/{jobId} {
-      allow read: if isAdmin(resource.data.workspaceId);
+      allow get: if isAdmin(resource.data.workspaceId);
     }
 
     match /workspaces/{workspaceId} {

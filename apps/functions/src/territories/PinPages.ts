@@ -1,11 +1,6 @@
-import {
-  cellCountsOf,
-  cellToken,
-  territoryFinder,
-  update,
-} from "@hailstep/domain";
+import { cellCountsOf, cellToken, update } from "@hailstep/domain";
 import type { CellCount, Pin, Placement, Write } from "@hailstep/domain";
-import { CELL_LENGTH, cellOf, enclosingCells } from "@hailstep/geo";
+import { CELL_LENGTH, enclosingCells } from "@hailstep/geo";
 import {
   difference,
   isEqual,
@@ -18,6 +13,7 @@ import { FieldPath } from "firebase-admin/firestore";
 import { tableRef } from "../core";
 import { commitRows, rowOf } from "../rows";
 import type { RowTarget } from "../rows";
+import { placerOf } from "./Placer";
 
 const BLOCK_LENGTH = CELL_LENGTH - 1;
 const PAGE_SIZE = 180;
@@ -77,11 +73,7 @@ export async function placePage(
 
   const edits = await commitRows(target, async (view) => {
     pins = (await page.get()).docs.flatMap((p) => view.take<"pins">(p) ?? []);
-    const around = uniq(pins.flatMap((pin) => enclosingCells(cellOf(pin))));
-    const near = await view.resolve(() =>
-      around.flatMap((cell) => view.find("territories", cell)),
-    );
-    const place = territoryFinder(uniq(near));
+    const place = await placerOf(view, pins);
     return pins.flatMap((pin) => placed(pin, place(pin)));
   });
   return {

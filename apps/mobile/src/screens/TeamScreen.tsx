@@ -21,7 +21,7 @@ import { Space } from "../constants";
 import { useCallQuery, useJob, useMember, useRows } from "../hooks";
 import { usePeople } from "../hooks/team/usePeople";
 import { t } from "../i18n";
-import { describeError } from "../lib/Failure";
+import { describeError, isUnreachable } from "../lib/Failure";
 import { FEW, matches } from "../lib/team/Search";
 import type { ScreenProps } from "../navigation/Routes";
 
@@ -56,7 +56,10 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
   const header = (
     <Stack gap="m" style={{ padding: Space.l, paddingBottom: Space.m }}>
       {error && (
-        <Callout tone="caution" text={describeError(error)}>
+        <Callout
+          tone="caution"
+          text={isUnreachable(error) ? t("team.offline") : describeError(error)}
+        >
           <Button
             kind="secondary"
             label={t("common.retry")}

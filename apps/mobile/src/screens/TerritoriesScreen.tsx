@@ -1,9 +1,10 @@
-import { coverageOf } from "@hailstep/domain";
+import { coverageOf, outlineOf } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
   Button,
+  Callout,
   EmptyState,
   JobProgress,
   List,
@@ -15,17 +16,22 @@ import {
 } from "../components";
 import { TerritoryRow } from "../components/territories/TerritoryRow";
 import { Space } from "../constants";
-import { useJob, useRows, useTeam } from "../hooks";
-import { useTerritoryShapes } from "../hooks/territories/useTerritoryShapes";
+import { useJob, useRows, useSyncStatus, useTeam } from "../hooks";
 import { t } from "../i18n";
 import { FEW, matches } from "../lib/team/Search";
 import { extentOf } from "../lib/territories/Extent";
 import { MapCanvas } from "../map";
+import type { MapShape } from "../map";
 import type { ScreenProps } from "../navigation/Routes";
 
 const BY_NAME = new Intl.Collator("en", { numeric: true });
 /** A phone's map slows down with more outlines than this. */
 const MAX_DRAWN = 200;
+
+function shapeOf(territory: Territory): MapShape {
+  const { id, colour } = territory;
+  return { id, area: outlineOf(territory), colour, fillOpacity: 0.2, width: 2 };
+}
 
 export function TerritoriesScreen({
   navigation,
@@ -33,10 +39,11 @@ export function TerritoriesScreen({
 }: ScreenProps<"Territories">): ReactNode {
   const { rows, isLoading } = useRows("territories");
   const { rows: totals } = useRows("cellTotals");
+  const isOffline = useSyncStatus().connection === "offline";
   const { nameOf } = useTeam();
   const [typed, setTyped] = useState("");
   const job = useJob(route.params?.jobId);
-  const shapes = useTerritoryShapes(rows);
+  const shapes = useMemo(() => rows.slice(0, MAX_DRAWN).map(shapeOf), [rows]);
   const coverage = useMemo(() => coverageOf(totals), [totals]);
   const sorted = useMemo(
     () => [...rows].sort((a, b) => BY_NAME.compare(a.name, b.name)),
@@ -51,11 +58,14 @@ export function TerritoriesScreen({
   const open = (territoryId?: string): void =>
     navigation.navigate("Territory", { territoryId });
   const footer = (
-    <Button
-      icon="vector-polygon"
-      label={t("territories.draw")}
-      onPress={open}
-    />
+    <>
+      {isOffline && <Callout tone="caution" text={t("territories.offline")} />}
+      <Button
+        icon="vector-polygon"
+        label={t("territories.draw")}
+        onPress={open}
+      />
+    </>
   );
 
   if (rows.length === 0) {
@@ -93,7 +103,7 @@ export function TerritoriesScreen({
           height={220}
           movable={false}
           fit={extentOf(found)}
-          shapes={shapes.slice(0, MAX_DRAWN)}
+          shapes={shapes}
           onPress={({ shapeIds: [id] }) => id && open(id)}
         />
       )}

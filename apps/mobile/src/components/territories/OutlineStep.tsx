@@ -1,13 +1,15 @@
 import { boundsOf } from "@hailstep/geo";
-import type { Area, Bounds } from "@hailstep/geo";
+import type { Area } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Row, Screen } from "..";
-import { useRows } from "../../hooks";
+import { useTerritoryLayer } from "../../hooks/map/useTerritoryLayer";
+import { useWeatherLayer } from "../../hooks/map/useWeatherLayer";
 import { usePinDots } from "../../hooks/territories/usePinCounts";
-import { useTerritoryShapes } from "../../hooks/territories/useTerritoryShapes";
 import { t } from "../../i18n";
-import { extentOf } from "../../lib/territories/Extent";
+import { UNITED_STATES } from "../../map";
+import type { Viewport } from "../../map";
+import { useMapView } from "../../stores/MapView";
 import { OutlineEditor } from "./OutlineEditor";
 import { OutlineFacts } from "./OutlineFacts";
 
@@ -19,15 +21,19 @@ type OutlineStepProps = {
   onDone(): void;
 };
 
-/** Draws a territory among its neighbours and the team's pins. */
+/** Draws a territory among its neighbours, the team's pins and the hail. */
 export function OutlineStep(props: OutlineStepProps): ReactNode {
   const { territoryId, area } = props;
-  const { rows: territories } = useRows("territories");
-  const { rows: totals } = useRows("cellTotals");
   const [fit] = useState(() =>
-    area ? boundsOf(area) : extentOf(territories, totals),
+    area
+      ? boundsOf(area)
+      : (useMapView.getState().viewport?.bounds ?? UNITED_STATES),
   );
-  const [inView, setInView] = useState<Bounds | null>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const weather = useWeatherLayer(viewport);
+  const neighbours = useTerritoryLayer(viewport).shapes.filter(
+    ({ id }) => id !== territoryId,
+  );
   return (
     <Screen
       scrolls={false}
@@ -47,12 +53,10 @@ export function OutlineStep(props: OutlineStepProps): ReactNode {
         fit={fit}
         initial={area}
         colour={props.colour}
-        shapes={useTerritoryShapes(territories).filter(
-          ({ id }) => id !== territoryId,
-        )}
-        dots={usePinDots(inView)}
+        shapes={[...weather.shapes, ...neighbours]}
+        dots={usePinDots(viewport?.bounds ?? null)}
         onChange={props.onChange}
-        onViewportChange={({ bounds }) => setInView(bounds)}
+        onViewportChange={setViewport}
       />
     </Screen>
   );

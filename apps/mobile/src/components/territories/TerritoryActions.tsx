@@ -1,10 +1,13 @@
+import { outlineOf } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import type { ReactNode } from "react";
 import { Button } from "..";
 import { useCallMutation } from "../../hooks";
+import { useShowOnMap } from "../../hooks/map";
 import { t } from "../../i18n";
 import { confirm, toast, toastError } from "../../stores";
+import { PinEveryHouse } from "../addresses";
 
 type TerritoryActionsProps = {
   territory: Territory;
@@ -16,8 +19,9 @@ export function TerritoryActions({
   territory,
   onDeleted,
 }: TerritoryActionsProps): ReactNode {
-  const { id: territoryId, workspaceId, name, bounds: show } = territory;
-  const navigation = useNavigation();
+  const { id: territoryId, workspaceId, name, bounds } = territory;
+  const showOnMap = useShowOnMap();
+  const area = useMemo(() => outlineOf(territory), [territory]);
   const deletion = useCallMutation("deleteTerritory");
 
   async function remove(): Promise<void> {
@@ -35,15 +39,12 @@ export function TerritoryActions({
 
   return (
     <>
+      <PinEveryHouse area={area} name={name} />
       <Button
         kind="secondary"
         icon="map-outline"
         label={t("territories.showOnMap")}
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.popTo("Tabs", { screen: "Map", params: { show } }),
-          )
-        }
+        onPress={() => showOnMap(bounds)}
       />
       <Button
         kind="destructive"

@@ -7,11 +7,12 @@ import {
   Button,
   Callout,
   ChoiceField,
-  ListGroup,
   Row,
   Screen,
+  Stack,
   TextField,
 } from "..";
+import { Space } from "../../constants";
 import { useTerritoryForm } from "../../hooks/territories/useTerritoryForm";
 import { t } from "../../i18n";
 import { MapCanvas } from "../../map";
@@ -62,14 +63,14 @@ export function TerritoryEditor({
         </>
       }
     >
-      <ListGroup>
+      <Stack style={{ margin: -Space.l, marginBottom: 0 }}>
         <MapCanvas
           height={160}
           movable={false}
           fit={boundsOf(area)}
           shapes={[{ id, area, colour, fillOpacity: 0.3, width: 3 }]}
         />
-      </ListGroup>
+      </Stack>
       <Row>
         <OutlineFacts area={area} />
         <Button

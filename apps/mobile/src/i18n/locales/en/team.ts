@@ -4,6 +4,7 @@ export const team = {
   search: "Find a person",
   searchAll: "Search all %{total} people",
   nobodyFound: "No member matches",
+  offline: "Invites and changes to the team need a connection.",
   unnamed: "New member",
   you: "%{name} (you)",
   alone: "It's just you so far. Invite your reps, then give each a territory.",
@@ -30,7 +31,7 @@ export const team = {
       "Type or paste up to %{most}. Each gets a code that works once, for %{days} days.",
     language: "Language of the e-mail",
     send: { one: "Send invite", other: "Send %{count} invites" },
-    sent: { one: "Invite sent", other: "%{count} invites sent" },
+    sent: { one: "1 invite sent", other: "%{count} invites sent" },
     notAddresses: "Not an e-mail address: %{entries}",
     outcome: {
       already_member: "%{email} is on the team already.",

@@ -6,6 +6,7 @@ export const territories = {
   draw: "Draw a territory",
   search: "Find a territory or rep",
   noneFound: "No territory matches",
+  offline: "Saving a territory needs a connection.",
   unassigned: "Unassigned",
   pins: { one: "1 pin", other: "%{total} pins" },
   aboutPins: "About %{total} pins",

@@ -6,6 +6,7 @@ export const team: typeof english = {
   search: "Buscar a una persona",
   searchAll: "Buscar entre %{total} personas",
   nobodyFound: "Ningún miembro coincide",
+  offline: "Las invitaciones y los cambios al equipo necesitan conexión.",
   unnamed: "Miembro nuevo",
   you: "%{name} (tú)",
   alone:
@@ -34,7 +35,7 @@ export const team: typeof english = {
     language: "Idioma del correo",
     send: { one: "Enviar invitación", other: "Enviar %{count} invitaciones" },
     sent: {
-      one: "Invitación enviada",
+      one: "1 invitación enviada",
       other: "%{count} invitaciones enviadas",
     },
     notAddresses: "No es un correo: %{entries}",

@@ -8,6 +8,7 @@ export const territories: typeof english = {
   draw: "Dibujar un territorio",
   search: "Buscar territorio o persona",
   noneFound: "Ningún territorio coincide",
+  offline: "Para guardar un territorio hace falta conexión.",
   unassigned: "Sin asignar",
   pins: { one: "1 pin", other: "%{total} pines" },
   aboutPins: "Unos %{total} pines",
