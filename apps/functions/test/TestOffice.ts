@@ -1,11 +1,11 @@
 import { tableNames } from "@hailstep/domain";
-import { encode } from "jpeg-js";
 import { randomUUID } from "node:crypto";
 import { mediaPath } from "../../../dev/standIns/server/DiskMediaStore";
 import { recount } from "../../../packages/domain/test/Recount";
 import { collectionsThat } from "../src/company/backups/Backups";
 import { tableRef, workspaceRef } from "../src/core";
 import { jobRef } from "../src/jobs";
+import { upload } from "../src/photos/test/Uploads";
 import { rowOf } from "../src/rows";
 
 export const DOOR = {
@@ -72,24 +72,9 @@ export async function openOffice(test) {
       return ids;
     },
     async addPhoto(phone, pinId) {
-      const pixels = { width: 8, height: 8, data: Buffer.alloc(256, 200) };
-      const full = encode(pixels).data.toString("base64");
-      const photo = {
-        id: randomUUID(),
-        pinId,
-        authorId: phone.id,
-        takenAt: test.server.now().toISOString(),
-        isDated: true,
-        lat: null,
-        lng: null,
-        tag: "roof",
-        caption: "Sample caption",
-      };
-      await phone.call("uploadPhoto", {
-        photo,
-        files: { full, thumbnail: full },
-      });
-      return company.row("photos", photo.id);
+      const sent = upload(phone, pinId);
+      await phone.call("uploadPhoto", sent);
+      return company.row("photos", sent.photo.id);
     },
     /** The report, once it has been held against a recount of the rows. */
     async checkedReport(filter = ALWAYS) {

@@ -109,8 +109,13 @@ export async function* restoredRows<T extends TableName>(
   const rule = await (RULES[table] as Rule<AnyRow> | undefined)?.(files);
   for await (const found of pairsOf(files, table, from)) {
     // Parsing gives an older release's row the defaults of newer fields.
-    const pair = { ...found, saved: found.saved && schema.parse(found.saved) };
-    const row = withVersion(rule ? rule(pair) : pair.saved, pair.live);
-    yield { ...pair, row } as Restored<Rows[T]>;
+    const saved = found.saved && schema.parse(found.saved);
+    // A live row may be the very damage that the restore is to undo.
+    const live = found.live && (schema.safeParse(found.live).data ?? null);
+    const row = withVersion(
+      rule ? rule({ ...found, saved, live }) : saved,
+      live,
+    );
+    yield { ...found, row } as Restored<Rows[T]>;
   }
 }

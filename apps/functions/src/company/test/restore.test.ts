@@ -111,6 +111,17 @@ test("killed after each step and run again, a restore mends a database that lost
   expect(await office.deeds()).toEqual(["restored", "backed_up"]);
 });
 
+test("a restore mends a row that was damaged outside the server", async () => {
+  const { pinId } = await office.knock(office.owner);
+  const saved = await office.tables();
+  const backup = await office.backUp();
+  const ref = tableRef(server.db, office.id, "pins").doc(pinId);
+  await ref.update({ territoryIds: null, knocks: "none" });
+
+  await office.restore(backup);
+  expect(await office.tables()).toEqual(saved);
+});
+
 test("a restore says what will change, and its safety backup takes it back", async () => {
   const { pinId } = await office.knock(office.owner);
   const backup = await office.backUp();

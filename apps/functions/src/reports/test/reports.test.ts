@@ -1,6 +1,9 @@
 import { insert, newPin } from "@hailstep/domain";
 import { parse } from "csv-parse/sync";
-import { range } from "es-toolkit";
+import { pick, range } from "es-toolkit";
+import { randomUUID } from "node:crypto";
+import { importAs } from "../../../../../dev/imports/ImportAs";
+import { memoryFile } from "../../../../../dev/imports/MemoryFile";
 import { ALWAYS, DOOR, openOffice } from "../../../test/TestOffice";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
 import { commitRows } from "../../rows";
@@ -169,4 +172,37 @@ test("an exported report has its figures and the disclaimer", async () => {
       "Not proof of damage.",
     ]),
   );
+});
+
+test("our pins and territories import back unchanged", async () => {
+  const contact = { name: '=Peña, "Pat"', phone: "+1 405 555 0101" };
+  await office.knock(rep, { outcome: "interested", contact });
+  const duplex = await office.knock(rep, {
+    outcome: "appointment",
+    door: { ...DOOR, lat: 35.467591234567 },
+  });
+  const won = { pinId: duplex.pinId, dealId: duplex.visitId, stage: "won" };
+  await rep.save("moveDeal", won);
+  const door = { lat: 35.41, lng: -97.59, address: null };
+  await rep.save("markDoNotKnock", { pinId: randomUUID(), door });
+  const typed = { ...door, lat: 35.42, address: "BLUE house by the creek" };
+  await rep.save("dropPin", { ...typed, pinId: randomUUID() });
+  const held = async ({ rows }) => [
+    (await rows("territories")).map((t) =>
+      pick(t, ["name", "colour", "polygon"]),
+    ),
+    (await rows("pins")).map((pin) => ({
+      ...pick(pin, ["id", "lat", "lng", "address", "status"]),
+      ...pick(pin, ["contact", "doNotKnock", "wasCustomer"]),
+    })),
+  ];
+  const before = await held(office);
+
+  for (const company of [await openOffice(server), office]) {
+    for (const what of ["territories", "pins"]) {
+      await importAs(company.owner, memoryFile(what, await exported(what)));
+      await server.runJobs();
+    }
+    expect(await held(company)).toEqual(before);
+  }
 });
