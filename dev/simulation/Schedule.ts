@@ -32,10 +32,13 @@ function setScene(seed: number, sabotage?: Sabotage): [Scene, Phone[]] {
   const phones = times(PHONES, () => new Phone(world));
   for (const phone of phones) {
     // Small enough that pages turn and shards leave within one schedule.
+    const tight = {
+      pageSize: 2 + dice.below(8),
+      stored: dice.below(15_000),
+      inMemory: dice.below(30_000),
+    };
     phone.limits = {
-      pageSize: 2 + dice.below(20),
-      stored: dice.below(30_000),
-      inMemory: dice.below(60_000),
+      ...(dice.chance(1 / PHONES) ? tight : LIMITS),
       lookBackMs: sabotage === "look-back" ? 0 : LIMITS.lookBackMs,
     };
     phone.setSignal(dice.chance(0.5) ? "patchy" : "good");

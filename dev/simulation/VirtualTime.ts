@@ -3,8 +3,11 @@ import { sortedLastIndexBy } from "es-toolkit/compat";
 
 type Timer = { at: number; run: (() => void) | null };
 
-const promisesSettled = (): Promise<void> =>
-  new Promise((resolve) => setImmediate(resolve));
+/** A tick that is asked for from a promise comes after all other promises. */
+async function promisesSettled(): Promise<void> {
+  await Promise.resolve();
+  return new Promise((resolve) => process.nextTick(resolve));
+}
 
 /** A clock that moves only when it is told to, and never waits. */
 export class VirtualTime implements Clock {

@@ -5,6 +5,7 @@ import type { DeviceView } from "./copy/Copy";
 import { Manifest } from "./copy/Manifest";
 import { Engine } from "./Engine";
 import type { Stored } from "./Engine";
+import { wantsOf } from "./following/Plan";
 import type { Want } from "./following/Plan";
 import { keysOf } from "./Keys";
 import { tellEach } from "./News";
@@ -18,16 +19,13 @@ import type { SyncStatus } from "./Status";
 
 const FETCH_TIMEOUT_MS = 120_000;
 
-function wantsOf(tables: readonly string[], tokens: readonly string[]): Want[] {
-  return tables.flatMap((table) => tokens.map((token): Want => [table, token]));
-}
-
 /** One user's queue and copy of one workspace. */
 export class Replica<Rows extends RowTypes, Standing> {
   private readonly engine: Engine<Standing>;
   private readonly view: DeviceView<Rows>;
   private readonly watchers = new Set<() => void>();
   private knownStatus: SyncStatus | null = null;
+  private isStatusStale = false;
 
   private constructor(
     private readonly setup: Setup<Standing>,
@@ -66,7 +64,11 @@ export class Replica<Rows extends RowTypes, Standing> {
 
   /** The same object until `watch` next reports. */
   get status(): SyncStatus {
-    return (this.knownStatus ??= statusOf(this.engine, this.stored));
+    if (!this.knownStatus || this.isStatusStale) {
+      this.knownStatus = statusOf(this.engine, this.stored, this.knownStatus);
+      this.isStatusStale = false;
+    }
+    return this.knownStatus;
   }
 
   /** Reads rows, from storage where need be. `read` may run several times. */
@@ -99,7 +101,7 @@ export class Replica<Rows extends RowTypes, Standing> {
     tables: readonly (keyof Rows & string)[],
     tokens: readonly string[],
   ): () => void {
-    const release = this.engine.puller.want(wantsOf(tables, tokens));
+    const release = this.engine.puller.want(tables, tokens);
     this.statusChanged();
     return release;
   }
@@ -230,7 +232,7 @@ export class Replica<Rows extends RowTypes, Standing> {
   }
 
   private statusChanged(): void {
-    this.knownStatus = null;
+    this.isStatusStale = true;
     tellEach(this.watchers, undefined);
   }
 }

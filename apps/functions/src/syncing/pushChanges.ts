@@ -8,7 +8,8 @@ import { announce } from "../inbox";
 import { commitBatch } from "./CommitBatch";
 import type { Committed } from "./CommitBatch";
 
-const BATCH_SIZE = 25;
+/** Changes in one commit: more while nobody else writes their rows, fewer when someone does. */
+const BATCH = { first: 25, least: 5, most: 100 };
 /** No batch starts later than this, so that the reply beats the app's time-out. */
 const PUSH_MS = 15_000;
 
@@ -18,8 +19,13 @@ async function commitSome(
   arrivals: Arrival[],
   stuck: Dependencies[],
 ): Promise<Committed> {
+  let size = arrivals.length;
   try {
-    return await untilUncontended(() => commitBatch(context, arrivals, stuck));
+    return await untilUncontended(() => {
+      const some = arrivals.slice(0, size);
+      size = Math.max(BATCH.least, Math.ceil(size / 3));
+      return commitBatch(context, some, stuck);
+    });
   } catch (error) {
     const [first] = arrivals;
     if (!first || codeOf(error) !== GrpcStatus.INVALID_ARGUMENT) throw error;
@@ -42,17 +48,22 @@ export const pushChanges: Handler<"pushChanges"> = async (input, context) => {
   const results: PushResult[] = [];
   const edits: Edit[] = [];
   let stuck: Dependencies[] = [];
+  let size = BATCH.first;
+  let isAlone = true;
   let serverTime = context.admittedAt;
   try {
     while (
       results.length < arrivals.length &&
       context.now().getTime() < deadline
     ) {
-      const next = arrivals.slice(results.length, results.length + BATCH_SIZE);
+      const next = arrivals.slice(results.length, results.length + size);
       const committed = await commitSome(context, next, stuck);
       results.push(...committed.results);
       edits.push(...committed.edits);
       stuck = committed.stuck;
+      const taken = committed.results.length;
+      isAlone &&= taken === size;
+      size = Math.min(BATCH.most, isAlone ? Infinity : taken + BATCH.least);
       serverTime = Math.max(serverTime, committed.serverTime);
     }
   } catch (error) {

@@ -1,4 +1,4 @@
-import { attemptAsync } from "es-toolkit";
+import { attemptAsync, partition } from "es-toolkit";
 import type { KeyValueStore } from "../contract";
 import { Shard } from "./Shard";
 
@@ -76,7 +76,9 @@ export class Manifest<Standing = unknown> {
   }
 
   allShards(): Shard[] {
-    return [...this.shards.values()].flatMap((places) => [...places.values()]);
+    const all: Shard[] = [];
+    this.shards.forEach((places) => places.forEach((one) => all.push(one)));
+    return all;
   }
 
   /** Drops a shard. Its tokens start over when they are next followed. */
@@ -86,24 +88,26 @@ export class Manifest<Standing = unknown> {
   }
 
   toText(format: number): string {
-    const cursors = new Map(
-      [...this.cursors].map(([source, times]) => [source, new Map(times)]),
+    const [unstored, stored] = partition(
+      this.allShards(),
+      (s) => s.isInMemoryOnly,
     );
-    const shards: Stored<Standing>["shards"] = [];
-    for (const shard of this.allShards()) {
-      const { table, place, tokens, usedAt, refs } = shard;
-      if (shard.isInMemoryOnly) {
-        tokens.forEach((token) => cursors.get(table)?.delete(token));
-      } else {
-        const pages = refs.map((p): [number, number] => [p.name, p.size]);
-        shards.push([table, place, [...tokens], usedAt, pages]);
-      }
-    }
+    const storedCursors = (source: string): [string, number][] =>
+      [...this.cursorsOf(source)].filter(
+        ([token]) =>
+          !unstored.some((s) => s.table === source && s.tokens.has(token)),
+      );
     return JSON.stringify({
       format,
       facts: this.facts,
-      cursors: [...cursors].map(([source, times]) => [source, [...times]]),
-      shards,
+      cursors: this.sources.map((source) => [source, storedCursors(source)]),
+      shards: stored.map(({ table, place, tokens, usedAt, refs }) => [
+        table,
+        place,
+        [...tokens],
+        usedAt,
+        refs.map(({ name, size }) => [name, size]),
+      ]),
     } satisfies Stored<Standing>);
   }
 

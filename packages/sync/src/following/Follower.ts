@@ -142,8 +142,9 @@ export class Follower {
     if (own().length > Math.ceil(tokens.size / TOKENS_PER_FEED) + SPARE_FEEDS) {
       this.end((feed) => feed.source === source && feed.state === "live");
     }
-    const fed = new Set(own().flatMap((feed) => feed.tokens));
-    return [...tokens].filter((token) => !fed.has(token));
+    const unfed = new Set(tokens);
+    own().forEach((feed) => feed.tokens.forEach((one) => unfed.delete(one)));
+    return [...unfed];
   }
 
   /** New tokens are pulled apart, so that the others are not read again. */

@@ -9,6 +9,13 @@ export type Want = readonly [table: string, token: string];
 /** The tokens to keep current, by source. */
 export type Plan = Map<string, Set<string>>;
 
+export function wantsOf(
+  tables: readonly string[],
+  tokens: readonly string[],
+): Want[] {
+  return tables.flatMap((table) => tokens.map((token): Want => [table, token]));
+}
+
 function add(plan: Plan, source: string, token: string): void {
   plan.set(source, (plan.get(source) ?? new Set<string>()).add(token));
 }

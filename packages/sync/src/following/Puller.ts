@@ -4,7 +4,7 @@ import type { Manifest } from "../copy/Manifest";
 import type { Merger } from "../copy/Merger";
 import type { Setup } from "../Setup";
 import { Follower } from "./Follower";
-import { planFor } from "./Plan";
+import { planFor, wantsOf } from "./Plan";
 import type { Want } from "./Plan";
 import { StandingWatch } from "./StandingWatch";
 
@@ -13,6 +13,12 @@ const LINGER_MS = 20_000;
 const FLUSH_TIMEOUT_MS = 30_000;
 /** Past this many documents to read twice, moving the cursors is worth a call. */
 const MOST_OVERLAP = 10;
+
+type Wish = {
+  tables: readonly string[];
+  tokens: readonly string[];
+  until: number;
+};
 
 type PullerSetup<Standing> = Setup<Standing> & {
   manifest: Manifest<Standing>;
@@ -31,7 +37,7 @@ export class Puller<Standing> {
   /** The server has confirmed that the Membership is no longer active. */
   hasEnded = false;
   private readonly watch: StandingWatch<Standing>;
-  private readonly wants = new Map<Want[], { until: number }>();
+  private readonly wishes = new Set<Wish>();
   private readonly planning: Alarm;
   private readonly heartbeat: Alarm;
   private hasStanding = false;
@@ -79,20 +85,21 @@ export class Puller<Standing> {
     this.heartbeat.clear();
   }
 
-  want(wants: Want[]): () => void {
-    const held = { until: Infinity };
-    this.wants.set(wants, held);
+  want(tables: readonly string[], tokens: readonly string[]): () => void {
+    const wish = { tables, tokens, until: Infinity };
+    this.wishes.add(wish);
     this.replan();
     return () => {
-      held.until = this.setup.clock.now() + LINGER_MS;
+      wish.until = this.setup.clock.now() + LINGER_MS;
       if (!this.isStopped) this.planning.set(LINGER_MS);
     };
   }
 
+  /** The tokens of a table that have been asked for, and not let go. */
   askedOf(table: string): string[] {
-    return [...this.wants]
-      .flatMap(([wants, { until }]) => (until === Infinity ? wants : []))
-      .flatMap(([wanted, token]) => (wanted === table ? token : []));
+    return [...this.wishes].flatMap(({ tables, tokens, until }) =>
+      until === Infinity && tables.includes(table) ? tokens : [],
+    );
   }
 
   replan(): void {
@@ -156,12 +163,14 @@ export class Puller<Standing> {
 
   private plan(): void {
     const { model, manifest, clock, queueWants, enqueue } = this.setup;
-    for (const [wants, { until }] of this.wants) {
-      const left = until - clock.now();
-      if (left <= 0) this.wants.delete(wants);
+    for (const wish of this.wishes) {
+      const left = wish.until - clock.now();
+      if (left <= 0) this.wishes.delete(wish);
       else if (left < Infinity) this.planning.set(left);
     }
-    const wants = [...this.wants.keys(), queueWants()].flat();
+    const wants = [...this.wishes]
+      .flatMap(({ tables, tokens }) => wantsOf(tables, tokens))
+      .concat(queueWants());
     const standing = manifest.facts.standing ?? this.setup.assumed;
     const plan = planFor(model, standing, wants);
     this.isPlanStale = false;

@@ -14,7 +14,6 @@ import type { Want } from "../following/Plan";
 import type { News } from "../News";
 
 type Prediction<Standing> = {
-  checked: ChangeModel<Standing> | Refusal;
   standing: Standing;
   refusal: string | null;
   edits: RowEdit[];
@@ -47,6 +46,10 @@ export class Forecast<Standing> implements DeviceView {
   private overlay: Overlay<RowTypes>;
   private readonly predictions = new Map<string, Prediction<Standing>>();
   private shown = new Map<string, RowEdit[]>();
+  private readonly checked = new WeakMap<
+    SentChange,
+    ChangeModel<Standing> | Refusal
+  >();
   private readonly places = new WeakMap<Row, string | undefined>();
 
   constructor(
@@ -131,7 +134,8 @@ export class Forecast<Standing> implements DeviceView {
       known.standing !== standing ||
       !known.premises.every((holds) => holds(view))
     ) {
-      const checked = known?.checked ?? this.model.check(change);
+      const checked = this.checked.get(change) ?? this.model.check(change);
+      this.checked.set(change, checked);
       known = this.predict(change, checked, standing, view);
       this.predictions.set(change.id, known);
     }
@@ -160,7 +164,7 @@ export class Forecast<Standing> implements DeviceView {
       const token = after && this.model.tokenFor(table, after, standing);
       return token ? [[table, token]] : [];
     });
-    return { checked, standing, refusal, edits, follows, premises };
+    return { standing, refusal, edits, follows, premises };
   }
 
   private blankOverlay(): Overlay<RowTypes> {

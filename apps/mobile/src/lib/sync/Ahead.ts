@@ -8,7 +8,7 @@ import {
   userToken,
 } from "@hailstep/domain";
 import type { Membership } from "@hailstep/domain";
-import { countCellsIn, padBounds } from "@hailstep/geo";
+import { boundsOfPoints, countCellsIn, padBounds } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { isEqual, sortBy, sumBy, uniq } from "es-toolkit";
 import { doorTables } from "./Following";
@@ -20,14 +20,19 @@ const SMALL_COMPANY_PINS = 5000;
 const MARGIN_MILES = 5;
 const MOST_WEATHER_TOKENS = 60;
 const MOST_ADDRESS_BLOCKS = 120;
-/** A territory of more map cells than this, about a state, is left to the map. */
+/** An area of more map cells than this, about a state, is left to the map. */
 const MOST_CELLS = 200_000;
 
 type Ahead = { tables: readonly DeviceTable[]; tokens: string[] }[];
 
 function aheadOf(view: AppView, member: Membership): Ahead {
+  const walks = view
+    .all("routes")
+    .filter((r) => r.assigneeId === member.userId && r.status === "active")
+    .map(({ doors }) => boundsOfPoints(Object.values(doors)));
   const boxes = sortBy(view.all("territories"), ["squareMiles", "id"])
     .map(({ bounds }) => bounds)
+    .concat(walks)
     .filter((box) => countCellsIn(box) <= MOST_CELLS);
   const tokensOf = (most: number, of: (box: Bounds) => string[]): string[] => {
     let tokens: string[] = [];
@@ -59,7 +64,7 @@ function aheadOf(view: AppView, member: Membership): Ahead {
 
 /**
  * Follows, unasked, what a day without signal needs beyond the member's own
- * rows: the storms and houses of their territories, or a small company's doors.
+ * rows: the storms and houses of their territories and routes, or a small company's doors.
  */
 export function fetchAhead(replica: AppReplica): () => void {
   let followed: Ahead = [];
@@ -76,9 +81,9 @@ export function fetchAhead(replica: AppReplica): () => void {
     );
   }
 
-  const stops = (["territories", "cellTotals", "teammates"] as const).map(
-    (table) => replica.subscribe(table, () => void renew()),
-  );
+  const stops = (
+    ["territories", "routes", "cellTotals", "teammates"] as const
+  ).map((table) => replica.subscribe(table, () => void renew()));
   void renew();
   return () => [...stops, ...releases].forEach((stop) => stop());
 }

@@ -1,6 +1,7 @@
 import type { WorkspaceSummary } from "@hailstep/domain";
 import { hasFailed, unsentIn } from "@hailstep/sync";
 import { openStored, useSession } from "../../stores";
+import { checkInbox } from "../inbox/Receiving";
 import { drainPhotos, photoLane } from "../photos";
 import type { Services } from "../Services";
 import { leaseReplica } from "./Replicas";
@@ -37,8 +38,9 @@ export function drainInBackground(services: Services): void {
     }
     const { user, workspaces } = useSession.getState();
     if (!user) return;
-    await Promise.all(
-      workspaces.map((one) => drainWorkspace(services, user.id, one)),
-    );
+    await Promise.allSettled([
+      ...workspaces.map((one) => drainWorkspace(services, user.id, one)),
+      checkInbox(services),
+    ]);
   });
 }
