@@ -2,9 +2,11 @@ import { doorOf } from "@hailstep/domain";
 import type { Outcome } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, Row, Screen } from "../components";
+import { Button, IconButton, Row, Screen } from "../components";
 import { AddressSuggestion } from "../components/addresses";
 import { EraseHomeowner } from "../components/company";
+import { PinDeals } from "../components/deals";
+import { PinEvidence } from "../components/evidence";
 import { PinFollowUps } from "../components/followUps";
 import { PinPhotos } from "../components/photos";
 import {
@@ -21,7 +23,10 @@ import { t } from "../i18n";
 import { navigateTo } from "../lib/Links";
 import type { ScreenProps } from "../navigation/Routes";
 
-export function PinScreen({ route }: ScreenProps<"Pin">): ReactNode {
+export function PinScreen({
+  route,
+  navigation,
+}: ScreenProps<"Pin">): ReactNode {
   const { pinId } = route.params;
   const { pin, isLoading } = usePin(pinId);
   const [logging, setLogging] = useState<{ outcome?: Outcome } | null>(null);
@@ -44,17 +49,28 @@ export function PinScreen({ route }: ScreenProps<"Pin">): ReactNode {
       <DoNotKnockNotice pin={pin} />
       <PinSummary pin={pin} />
       <AddressSuggestion pin={pin} />
-      <Button
-        kind="secondary"
-        icon="calendar-plus"
-        label={t("pins.createAppointment")}
-        onPress={() => setLogging({ outcome: "appointment" })}
-      />
+      <Row style={{ alignItems: "stretch" }}>
+        <Button
+          fill
+          kind="secondary"
+          icon="calendar-plus"
+          label={t("pins.createAppointment")}
+          onPress={() => setLogging({ outcome: "appointment" })}
+        />
+        <IconButton
+          raised
+          icon="camera-outline"
+          label={t("photos.title")}
+          onPress={() => navigation.navigate("Photos", { pinId })}
+        />
+      </Row>
+      <PinDeals pinId={pinId} />
       <PinContact pin={pin} />
       <RoofHistory point={pin} />
       <PinFollowUps pinId={pinId} />
       <VisitHistory pinId={pinId} />
       <PinPhotos pinId={pinId} />
+      <PinEvidence pin={pin} />
       <PinUpkeep pin={pin} />
       <EraseHomeowner pinId={pinId} />
       {logging && (

@@ -5,6 +5,7 @@ import { memo, useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import {
   AttributionControl,
+  CircleMarker,
   Pane,
   Polyline,
   TileLayer,
@@ -65,15 +66,17 @@ export const Ground = memo(function Ground(): ReactNode {
           pathOptions={{ color: "#7E9187", weight: 1 }}
         />
         {towns.map(({ name, lat, lng }) => (
-          <Tooltip
+          <CircleMarker
             key={`${lat} ${lng}`}
-            permanent
-            className="town"
-            direction="center"
-            position={[lat, lng]}
+            center={[lat, lng]}
+            radius={2}
+            color="#DFE7E1"
+            interactive={false}
           >
-            {name}
-          </Tooltip>
+            <Tooltip permanent className="town" direction="top">
+              {name}
+            </Tooltip>
+          </CircleMarker>
         ))}
       </Pane>
     </>

@@ -26,6 +26,10 @@
   font-size: 13px;
 }
 
+.surface .town::before {
+  display: none;
+}
+
 .surface .leaflet-control-scale-line,
 .surface .leaflet-container .leaflet-control-attribution {
   border-color: #dfe7e1;

@@ -27,7 +27,8 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
   const [number, setNumber] = useState("");
   const around = roofBounds(position);
   const typed = { ...position, address: number.trim() || null };
-  const { address } = houseOfDoor(useHousesIn(around), typed) ?? typed;
+  const house = houseOfDoor(useHousesIn(around), typed);
+  const { address } = house ?? typed;
   const others = usePinsIn(around).rows.filter(({ id }) => id !== pinId);
   const near =
     others.find(({ doNotKnock }) => doNotKnock) ??
@@ -35,6 +36,8 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
 
   return (
     <OutcomeSheet
+      title={house ? undefined : t("map.knock.action")}
+      hasUnsaved={number !== ""}
       pinId={pinId}
       door={{ ...position, address }}
       onClose={onClose}

@@ -65,6 +65,8 @@ export class ClusterIndex<Item extends LatLng> {
       }
       this.tree.remove(held);
       this.entries.delete(id);
+      // Another item at that very place may now head its leaf, with an old sum.
+      this.clearSumsAbove(held);
     }
     if (!item) return;
     const { x, y } = toWorld(item);

@@ -9,7 +9,7 @@ import type { Viewport } from "./Viewport";
 /** The pins' share of a surface's markers. The rest are for the weather. */
 export const MAX_PIN_MARKERS = 240;
 /** In points: the least side of a cluster's square, and gap between two. */
-const SQUARE = 56;
+const SQUARE = 68;
 const GAP = 52;
 
 /** Puts each item with the first before it that lies within `gap` points. */
@@ -21,14 +21,18 @@ export function gather<Item extends LatLng>(
   const across = (gap * (bounds.east - bounds.west)) / width;
   const down = (gap * (bounds.north - bounds.south)) / height;
   const heaps: [Item, ...Item[]][] = [];
+  const firsts: Item[] = [];
   for (const item of items) {
-    const heap = heaps.find(
-      (near) =>
-        Math.abs(near[0].lat - item.lat) < down &&
-        Math.abs(near[0].lng - item.lng) < across,
-    );
-    if (heap) heap.push(item);
-    else heaps.push([item]);
+    const { lat, lng } = item;
+    let at = 0;
+    for (let first = firsts[0]; first; first = firsts[++at]) {
+      const isLevel = first.lat - lat < down && lat - first.lat < down;
+      if (isLevel && first.lng - lng < across && lng - first.lng < across)
+        break;
+    }
+    if (heaps[at]?.push(item)) continue;
+    heaps.push([item]);
+    firsts.push(item);
   }
   return heaps;
 }

@@ -4,7 +4,7 @@ import type { Bounds } from "@hailstep/geo";
 import type { Signal } from "@hailstep/storms";
 import type { MapDot, MapHit } from "./Hits";
 import type { PinSpot } from "./PinMarkers";
-import { framed, pointsBetween } from "./Viewport";
+import { framed, isAtRoofs, pointsBetween } from "./Viewport";
 import type { Viewport } from "./Viewport";
 import { areasAmong } from "./WeatherLayer";
 import type { ReportSpot } from "./WeatherLayer";
@@ -67,5 +67,8 @@ export function meaningOf(
       : { signals };
   }
   const house = houses.find(({ id }) => id === dotId);
-  return house ? { house } : { signals: areasAmong(weather.signals, shapeIds) };
+  if (house) return { house };
+  // Among the roofs no area is filled, and a press on none is a slip of the thumb.
+  const areaIds = isAtRoofs(viewport) ? [] : shapeIds;
+  return { signals: areasAmong(weather.signals, areaIds) };
 }

@@ -12,7 +12,8 @@ import type { Viewport } from "./Viewport";
 const MAX_REPORT_MARKERS = MAX_MARKERS - MAX_PIN_MARKERS - 1;
 const GAP = 44;
 /** How much one swath hides from afar, and all together from nearer. */
-const OPACITY = { each: 0.3, streets: 0.35, roofs: 0.16 };
+const OPACITY_OF_EACH = 0.3;
+const OPACITY_OF_ALL = 0.12;
 
 /** A marker, and the reports that it stands for, strongest first. */
 export type ReportSpot = { marker: MapMarker; signals: Signal[] };
@@ -51,19 +52,22 @@ export function reportSpots(
   );
 }
 
-/** A year of swaths lie over one another, and the roofs must still show. */
+/** A year of swaths lie over one another, and streets and roofs must show. */
+function mostOpacity(shapes: readonly MapShape[], viewport: Viewport): number {
+  if (isFarOut(viewport)) return OPACITY_OF_EACH;
+  if (isAtRoofs(viewport)) return 0;
+  const centre = centreOf(viewport.bounds);
+  const over = shapes.filter(({ area }) => contains(area, centre));
+  return OPACITY_OF_ALL / Math.max(1, over.length);
+}
+
 export function areaShapes(
   signals: readonly Signal[],
   viewport: Viewport,
 ): MapShape[] {
   const { bounds, width } = viewport;
   const shapes = signalShapes(signals, (bounds.east - bounds.west) / width);
-  let most = OPACITY.each;
-  if (!isFarOut(viewport)) {
-    const over = shapes.filter(({ area }) => contains(area, centreOf(bounds)));
-    const inAll = isAtRoofs(viewport) ? OPACITY.roofs : OPACITY.streets;
-    most = inAll / Math.max(2, over.length);
-  }
+  const most = mostOpacity(shapes, viewport);
   return shapes.map((shape) => ({
     ...shape,
     fillOpacity: Math.min(shape.fillOpacity, most),

@@ -4,6 +4,7 @@ import {
   boundsAround,
   boundsOfPoints,
   cornersOfBox,
+  isInBounds,
   toLatLng,
 } from "@hailstep/geo";
 import type { Bounds, LatLng } from "@hailstep/geo";
@@ -38,12 +39,17 @@ function cornersOf(box: Bounds): LatLng[] {
 export function boundsOfWork(work: Work): Bounds | undefined {
   const { route } = work;
   const stopsLeft = route ? difference(route.stops, route.doneStops) : [];
+  const outlying = work.totals
+    .flatMap(cellCountsOf)
+    .filter(
+      (cell) => !work.territories.some((it) => isInBounds(it.bounds, cell)),
+    )
+    .map((cell) => boundsAround(cell, AROUND_A_TOTAL_MILES));
   const places = [
     compact(stopsLeft.map((id) => route?.doors[id])),
-    work.totals
-      .flatMap(cellCountsOf)
-      .flatMap((cell) => cornersOf(boundsAround(cell, AROUND_A_TOTAL_MILES))),
-    work.territories.flatMap(({ bounds }) => cornersOf(bounds)),
+    [...work.territories.map(({ bounds }) => bounds), ...outlying].flatMap(
+      cornersOf,
+    ),
     work.pins,
     work.watchAreas.flatMap(({ bounds }) => cornersOf(bounds)),
   ].find((points) => points.length > 0);

@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 import { memo, useEffect, useState } from "react";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { Marker } from "react-native-maps";
 import type { MapMarkerProps } from "react-native-maps";
 import type { MapMarker, SurfaceProps } from "../../lib/map/Surface";
@@ -22,7 +23,8 @@ function PaintedMarker(props: MapMarkerProps): ReactNode {
   return <Marker {...props} tracksViewChanges={!isPainted} />;
 }
 
-type PhoneMarkerProps = MapMarker & Partial<Pick<SurfaceProps, "onDragEnd">>;
+type PhoneMarkerProps = MapMarker &
+  Partial<Pick<SurfaceProps, "onDragEnd">> & { isGoogle: boolean };
 
 /** A plain status is a bundled image, which costs the map far less than a view. */
 export const PhoneMarker = memo(function PhoneMarker(
@@ -40,6 +42,9 @@ export const PhoneMarker = memo(function PhoneMarker(
     onDragEnd: ({ nativeEvent }) =>
       marker.onDragEnd?.(id, fromCoordinate(nativeEvent.coordinate)),
   };
+  // Google's map on iOS wraps an `image` in a tracked view, and alone has `icon`.
+  if (image && marker.isGoogle && Platform.OS === "ios")
+    return <Marker {...shared} icon={image} />;
   if (image) return <Marker {...shared} image={image} />;
   return (
     <PaintedMarker key={JSON.stringify(look)} {...shared}>

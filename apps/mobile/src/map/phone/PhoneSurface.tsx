@@ -69,6 +69,7 @@ export function PhoneSurface(props: PhoneSurfaceProps): ReactNode {
         <PhoneMarker
           key={marker.id}
           {...marker}
+          isGoogle={props.provider === PROVIDER_GOOGLE}
           onDragEnd={marker.draggable ? props.onDragEnd : undefined}
         />
       ))}
