@@ -125,7 +125,7 @@ async function copyPart(
   return { ...copying, left, after, parts, done };
 }
 
-/** Reads every table as of one moment into temporary files, one a step. */
+/** Reads every table as of one moment into temporary files, in steps. */
 export const copyTables: Phase<CopyParams, CopyState> = async (
   context,
   params,
@@ -136,7 +136,10 @@ export const copyTables: Phase<CopyParams, CopyState> = async (
   const age = held && now().getTime() - Date.parse(held.createdAt);
   let { copying } = state;
   if (copying && held && Number(age) < MOMENT_MS) {
-    copying = await copyPart(context, held, copying);
+    const enough = copying.done + PAGE;
+    while (copying.left.length > 0 && copying.done < enough) {
+      copying = await copyPart(context, held, copying);
+    }
   } else {
     const starts = (copying?.starts ?? 0) + 1;
     if (starts > MAX_STARTS) throw new Refusal("server_error");

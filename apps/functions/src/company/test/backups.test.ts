@@ -66,7 +66,7 @@ test.each([
 ])("a backup %s", async (_, pause, rows) => {
   await office.knock(office.owner);
   await office.owner.call("backUpNow");
-  await server.runJobs(1 + backedUpTables.indexOf("visits"));
+  await server.runJobs(1);
   await office.knock(office.owner);
   server.advance(pause);
   await server.runJobs();
