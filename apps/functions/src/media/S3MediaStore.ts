@@ -32,6 +32,8 @@ export function createS3MediaStore(env: Env): MediaStore {
     },
     // "auto" would ask the instance metadata address where it runs.
     defaultsMode: "standard",
+    // By default a store that has gone silent is waited on for ever.
+    requestHandler: { connectionTimeout: 10_000, socketTimeout: 45_000 },
     // Stores other than Amazon's refuse the checksums that are sent by default.
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Missing } from "../components/deals";
 import { CaseEditor } from "../components/evidence";
-import { useFollowDoors, useRow } from "../hooks";
+import { useFollowDoors, usePinRows, useRow } from "../hooks";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
 
@@ -12,7 +12,9 @@ export function EvidenceCaseScreen({
   const { pinId, caseId } = route.params;
   const pin = useRow("pins", pinId);
   const saved = useRow("evidenceCases", caseId);
-  const door = caseId ? saved.row?.door : pin.row;
+  // An admin may hold a deal without its pin, until the door has been followed.
+  const [deal] = usePinRows("deals", pinId).rows;
+  const door = caseId ? saved.row?.door : (pin.row ?? deal?.door);
   useFollowDoors(door ? [door] : []);
   if (!door) {
     const isLoading = pin.isLoading || saved.isLoading;

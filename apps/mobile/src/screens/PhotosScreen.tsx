@@ -1,16 +1,13 @@
-import { photoTagSchema } from "@hailstep/domain";
 import type { PhotoTag } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
+import { EmptyState, Loading, Screen, Stack, Text } from "../components";
 import {
-  Choice,
-  EmptyState,
-  Loading,
-  Screen,
-  Stack,
-  Text,
-} from "../components";
-import { AddPhotos, PhotoGrid, PhotoTrouble } from "../components/photos";
+  AddPhotos,
+  PhotoGrid,
+  PhotoTrouble,
+  TagStrip,
+} from "../components/photos";
 import { Space } from "../constants";
 import { useFollowDoors, useRow } from "../hooks";
 import { usePinPhotos } from "../hooks/photos";
@@ -28,15 +25,8 @@ export function PhotosScreen(props: ScreenProps<"Photos">): ReactNode {
 
   const header = (
     <Stack gap="m" style={{ padding: Space.l }}>
-      <Choice
-        label={pin ? formatDoor(pin) : t("photos.label.tag")}
-        value={tag}
-        onChange={setTag}
-        options={[null, ...photoTagSchema.options].map((value) => ({
-          value,
-          label: t(value ? `photos.tag_${value}` : "photos.all"),
-        }))}
-      />
+      {pin && <Text variant="heading">{formatDoor(pin)}</Text>}
+      <TagStrip value={tag} onChange={setTag} />
       <PhotoTrouble photos={photos} error={error} />
       {tag && shown.length === 0 && (
         <Text colour="muted">{t("photos.noneTagged")}</Text>

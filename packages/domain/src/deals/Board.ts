@@ -1,4 +1,4 @@
-import { deburr, groupBy, sortBy, sumBy } from "es-toolkit";
+import { deburr, groupBy, sumBy } from "es-toolkit";
 import { stageSchema } from "./Deal";
 import type { Deal, Stage } from "./Deal";
 
@@ -15,13 +15,24 @@ export type BoardFilter = {
   closedSince: string;
 };
 
-const plain = (text: string): string => deburr(text).toLowerCase();
+function plain(text: string): string {
+  return (/[^ -~]/.test(text) ? deburr(text) : text).toLowerCase();
+}
 
-function matches(deal: Deal, words: string[]): boolean {
+/** Kept for each row, since a search goes through them all at every keystroke. */
+const texts = new WeakMap<Deal, string>();
+
+function textOf(deal: Deal): string {
   const { contactName, contactEmail, contactPhone, insurer, door } = deal;
   const digits = contactPhone.replace(/\D/g, "");
   const fields = [contactName, contactEmail, digits, insurer, door.address];
   const text = plain([...fields, deal.claimNumber].join(" "));
+  texts.set(deal, text);
+  return text;
+}
+
+function matches(deal: Deal, words: string[]): boolean {
+  const text = texts.get(deal) ?? textOf(deal);
   return words.every((word) => text.includes(word));
 }
 
@@ -37,7 +48,8 @@ export function boardOf(
         ? matches(deal, words)
         : deal.closedAt === null || deal.closedAt >= closedSince),
   );
-  const byStage = groupBy(sortBy(shown, ["rank", "id"]), (deal) => deal.stage);
+  shown.sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
+  const byStage = groupBy(shown, (deal) => deal.stage);
   return stageSchema.options.map((stage) => {
     const cards = byStage[stage] ?? [];
     const cents = sumBy(cards, ({ value }) => Math.round((value ?? 0) * 100));

@@ -1,6 +1,6 @@
 import { mayManage, rankAt } from "@hailstep/domain";
 import type { Deal } from "@hailstep/domain";
-import { memo, useCallback, useMemo, useRef } from "react";
+import { memo, useCallback, useMemo, useReducer, useRef } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
@@ -31,6 +31,7 @@ export const CardList = memo(function CardList(
   const { nameOf } = useTeam();
   // The card itself is kept, since a sync can shift the indexes during a drag.
   const held = useRef<Deal>(null);
+  const [makings, remake] = useReducer((count: number) => count + 1, 0);
 
   const lift = useCallback<CardDrag["lift"]>(
     (deal, ...grip) => {
@@ -52,25 +53,35 @@ export const CardList = memo(function CardList(
     [shift],
   );
 
-  function land(to: number | null): void {
+  async function land(to: number | null): Promise<void> {
     const deal = held.current;
     if (!deal) return;
     held.current = null;
     const others = deals.filter(({ id }) => id !== deal.id);
-    void drag.land(deal, to === null ? null : rankAt(others, to));
+    await drag.land(deal, to === null ? null : rankAt(others, to));
   }
-  // The list reports no reordering where the card needed no settling into place.
-  function landOnceSettled(isInPlace: boolean): void {
-    setTimeout(() => land(null), SETTLE_MS * (isInPlace ? 1 : 3));
+  // The list reports no reordering where a card is let go exactly on a place,
+  // old or new, and then leaves the other cards shifted until it is made anew.
+  function landUnreported(from: number, to: number): void {
+    const hasMoved = from !== to;
+    setTimeout(
+      async () => {
+        if (!held.current) return;
+        await land(hasMoved ? to : null);
+        if (hasMoved) remake();
+      },
+      SETTLE_MS * (hasMoved ? 3 : 1),
+    );
   }
   function onDragEnd({ from, to }: ReorderableListDragEndEvent): void {
     "worklet";
     release();
-    scheduleOnRN(landOnceSettled, from === to);
+    scheduleOnRN(landUnreported, from, to);
   }
 
   return (
     <ReorderableList
+      key={makings}
       data={deals}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

@@ -38,6 +38,6 @@ export function CarriedCard(props: CarriedCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { position: "absolute", opacity: 0.85, pointerEvents: "none" },
+  card: { position: "absolute", pointerEvents: "none" },
   bound: { alignItems: "center" },
 });

@@ -56,7 +56,8 @@ export function StageStrip(props: StageStripProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", height: STRIP_HEIGHT },
+  // A carried card passes under it, so the stage aimed at stays in sight.
+  strip: { flexDirection: "row", height: STRIP_HEIGHT, zIndex: 1 },
   stage: {
     flex: 1,
     flexDirection: "row",

@@ -59,7 +59,6 @@ export function CaseEditor(start: CaseStart): ReactNode {
         label={t("evidence.case.name")}
       />
       <CaseSignals form={form} />
-      <Disclaimer />
       <Section
         title={t("photos.title")}
         aside={
@@ -86,6 +85,11 @@ export function CaseEditor(start: CaseStart): ReactNode {
       <PhotoGrid
         photos={album.photos}
         header={header}
+        footer={
+          <Stack style={{ padding: Space.l }}>
+            <Disclaimer />
+          </Stack>
+        }
         chosenIds={field.value}
         onPress={(id) => field.onChange(xor(field.value, [id]))}
       />

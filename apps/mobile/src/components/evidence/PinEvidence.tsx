@@ -1,7 +1,7 @@
 import type { Door } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useMember, usePinRows } from "../../hooks";
+import { useMember, usePinRows, useSyncStatus } from "../../hooks";
 import { useSharePdf } from "../../hooks/evidence";
 import { useRoofHistory } from "../../hooks/weather";
 import { t } from "../../i18n";
@@ -19,6 +19,8 @@ export function PinEvidence({ pin }: PinEvidenceProps): ReactNode {
   const { storms, isLoading } = useRoofHistory(pin);
   const { share, isBusy } = useSharePdf();
   const entries = storms.flatMap(({ evidence }) => evidence.slice(0, 1));
+  // Offline, an empty history may only mean that the phone never loaded it.
+  const isOnline = useSyncStatus().connection === "online";
   return (
     <Section title={t("evidence.section")}>
       <Button
@@ -26,6 +28,7 @@ export function PinEvidence({ pin }: PinEvidenceProps): ReactNode {
         icon="share-variant-outline"
         label={t("evidence.shareHistory")}
         busy={isBusy || isLoading}
+        disabled={entries.length === 0 && !isOnline}
         onPress={() =>
           share({ title: t("evidence.pdf.history"), door: pin, entries })
         }

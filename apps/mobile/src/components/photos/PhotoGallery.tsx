@@ -42,6 +42,7 @@ export function PhotoGallery(props: PhotoGalleryProps): ReactNode {
         data={photos}
         initialIndex={index}
         windowSize={3}
+        maxScale={4}
         gap={Space.l}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}

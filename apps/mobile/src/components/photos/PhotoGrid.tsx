@@ -8,13 +8,14 @@ import { PhotoTile } from "./PhotoTile";
 type PhotoGridProps = {
   photos: readonly ShownPhoto[];
   header: ReactElement;
+  footer?: ReactElement;
   chosenIds?: readonly string[];
   onPress(photoId: string): void;
 };
 
 /** Fills the screen, and loads only the thumbnails that are in view. */
 export function PhotoGrid(props: PhotoGridProps): ReactNode {
-  const { photos, header, chosenIds, onPress } = props;
+  const { photos, header, footer, chosenIds, onPress } = props;
   const { width } = useWindowDimensions();
   return (
     <List
@@ -24,6 +25,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
       drawDistance={1}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       renderItem={({ item }) => (
         <PhotoTile
           photo={item}

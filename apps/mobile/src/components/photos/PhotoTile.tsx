@@ -35,7 +35,10 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
       <PhotoImage photo={photo} size="thumbnail" />
       <View style={styles.badge}>
         {photo.uploadState === "uploaded" ? (
-          <Tag label={t(`photos.tag_${photo.tag}`)} />
+          <Tag
+            icon="cloud-check-outline"
+            label={t(`photos.tag_${photo.tag}`)}
+          />
         ) : (
           <UploadTag photo={photo} />
         )}

@@ -7,3 +7,4 @@ export * from "./PhotoTrouble";
 export * from "./PhotoWatcher";
 export * from "./PinPhotos";
 export * from "./QueuedPhotos";
+export * from "./TagStrip";

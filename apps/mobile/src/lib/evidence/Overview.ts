@@ -16,13 +16,10 @@ const { ink, edge } = Palettes.light;
 const MARKS = [
   ["roof", ROOF_MARK],
   ["report", markup`<circle r="6" fill="${edge}" stroke="${ink}"/>`],
-  [
-    "area",
-    markup`<path d="M-8-3 5-8 8 4-5 8Z" fill="${edge}" stroke="${ink}" stroke-width="0.7"/>`,
-  ],
+  ["area", markup`<path d="M-6-6H6V6H-6Z" fill="${edge}" stroke="${ink}"/>`],
 ] as const;
 
-/** A warning is a forecast, and a changed record is in doubt: neither headlines. */
+/** A record that its source has changed or taken back makes no headline. */
 function peak(hazard: Hazard, entries: readonly Entry[]): Markup | undefined {
   const sound = entries.filter(
     ({ signal, change }) =>

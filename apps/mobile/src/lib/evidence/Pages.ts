@@ -8,8 +8,6 @@ import type { Markup } from "./Markup";
 export const TEXT_WIDTH = 720;
 /** A Letter page's height, less its margins, masthead and footer. */
 export const PAGE_ROOM = 810;
-/** Nearly that of capitals, in ems. */
-const LETTER_WIDTH = 0.66;
 
 /** Something that is never split between pages. */
 export type Block = Markup & { height: number };
@@ -21,6 +19,14 @@ export const TYPE = {
   small: { size: 10, line: 14 },
 };
 
+/** A text's width in ems, by its letters, its capitals and its widest letters. */
+function emsOf(text: string): number {
+  const count = (letters: RegExp): number => text.match(letters)?.length ?? 0;
+  return (
+    text.length * 0.58 + count(/[A-Z]/g) * 0.2 + count(/[mw@%]|[^ -~]/gi) * 0.4
+  );
+}
+
 export function paragraph(
   kind: keyof typeof TYPE,
   text: string,
@@ -30,7 +36,7 @@ export function paragraph(
   const content = link ? markup`<a href="${link}">${text}</a>` : text;
   return {
     ...markup`${text && markup`<p class="${kind}">${content}</p>`}`,
-    height: Math.ceil((text.length * size * LETTER_WIDTH) / width) * line,
+    height: Math.ceil((emsOf(text) * size) / width) * line,
   };
 }
 

@@ -3,15 +3,23 @@ import { compact } from "es-toolkit";
 import { t } from "../../i18n";
 import { formatCoordinate, formatDate, formatDateTime } from "../Format";
 import { localDate, signalTitle, signalWhen } from "../weather";
+import { badge } from "./Diagram";
 import { standingOf } from "./Entry";
 import type { Entry } from "./Entry";
+import { markup } from "./Markup";
 import { TEXT_WIDTH, group, paragraph } from "./Pages";
 import type { Block } from "./Pages";
 
-const INDENTED = { width: TEXT_WIDTH - 20 };
+const INDENTED = { width: TEXT_WIDTH - 44 };
 
 const joined = (...parts: (string | null)[]): string =>
   compact(parts).join(" · ");
+
+/** It hangs in the margin, and so takes no height. */
+function number(entry: Entry, index: number): Block {
+  const mark = markup`<svg viewBox="-10 -10 20 20">${badge(entry, index)}</svg>`;
+  return { ...mark, height: 0 };
+}
 
 /** Spelled out, since paper cannot be tapped. */
 function linkTo({ url }: SourceRef): Block {
@@ -27,7 +35,7 @@ function sourceBlock(signal: Signal, source: SourceRef, place: number): Block {
   const facts = compact([
     joined(
       `${version}: ${signalTitle({ hazard, magnitude })}`,
-      at(source.occurredAt),
+      signal.endedAt ? null : at(source.occurredAt),
       point && formatCoordinate(point),
     ),
     joined(
@@ -56,7 +64,8 @@ export function signalBlocks(entry: Entry, index: number): Block[] {
   const head = group(
     "signal",
     10,
-    paragraph("lead", `${index + 1}. ${signalTitle(signal)}`),
+    number(entry, index),
+    paragraph("lead", signalTitle(signal)),
     paragraph("body", signalWhen(signal)),
     paragraph("body", standingOf(entry)),
     group("changed", 0, paragraph("body", change)),
@@ -68,10 +77,11 @@ export function signalBlocks(entry: Entry, index: number): Block[] {
 export function stormRow(entry: Entry, index: number): Block {
   const { signal } = entry;
   const [source] = signal.sources;
-  const title = `${index + 1}. ${localDate(signal)}: ${signalTitle(signal)}`;
+  const title = `${localDate(signal)}: ${signalTitle(signal)}`;
   return group(
     "storm",
     7,
+    number(entry, index),
     paragraph("body", title),
     paragraph("small", joined(standingOf(entry), source.provider)),
     linkTo(source),

@@ -36,10 +36,12 @@ h2::after { content: ""; flex: 1; border-top: 2px solid ${chalk} }
 .peak { padding: 8px 14px; border: 1px solid ${edge}; border-bottom-width: 3px; border-radius: 3px 3px 12px 12px }
 .key { margin-top: auto }
 .key svg { width: 18px; height: 18px; margin: 1px 6px 1px 0; vertical-align: middle }
-.signal { padding-top: 10px }
+.signal { padding: 10px 0 0 30px }
+.signal > svg, .storm > svg { float: left; width: 21px; height: 21px; margin-left: -30px }
 .changed { background: ${cautionTint} }
-.source { margin-left: 6px; padding: 3px 0 3px 12px; border-left: 2px solid ${edge} }
-.storm { padding: 3px 0; border-bottom: 1px solid ${edge} }
+main > .source { margin-left: 30px }
+.source { padding: 3px 0 3px 12px; border-left: 2px solid ${edge} }
+.storm { padding: 3px 0 3px 30px; border-bottom: 1px solid ${edge} }
 .photos { display: flex; justify-content: space-between; padding-bottom: 14px }
 .photo { width: ${PHOTO_WIDTH}px }
 .photo img { display: block; width: 100%; height: ${PHOTO_HEIGHT}px; margin-bottom: 5px; object-fit: contain; background: ${ground} }

@@ -47,6 +47,7 @@ function linkOf({ firebase }: LaneServices, replica: AppReplica): PhotoLink {
     probe: ({ pinId }) =>
       callServer(firebase, "signPhotos", { workspaceId, pinId, photoIds: [] }),
     isEarly: ({ pinId }) =>
+      replica.standing.workspace.pausedBy !== null ||
       replica.status.unsent.some(
         ({ reason, dependencies }) =>
           reason === null && dependencies.alters.includes(pinId),

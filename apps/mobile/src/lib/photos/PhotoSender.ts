@@ -1,7 +1,7 @@
 import { PHOTO_SIZES, newPhotoSchema } from "@hailstep/domain";
 import type { NewPhoto, PhotoSize } from "@hailstep/domain";
 import { MAX_ATTEMPTS } from "@hailstep/sync";
-import { Failure, isUnreachable } from "../Failure";
+import { Failure } from "../Failure";
 import type { PhotoQueue, QueuedPhoto } from "./PhotoQueue";
 import { photoFileName } from "./Services";
 
@@ -14,16 +14,20 @@ export type PhotoLink = {
   upload(photo: NewPhoto, files: Record<PhotoSize, string>): Promise<unknown>;
   /** Any small call to the server. */
   probe(photo: NewPhoto): Promise<unknown>;
-  /** Whether a change that may make its pin is still on its way. */
+  /** Whether it must wait, for its pin or for a paused workspace. */
   isEarly(photo: NewPhoto): boolean;
   relabel(photo: NewPhoto): Promise<void>;
   withdraw(photo: NewPhoto): Promise<void>;
 };
 
+function reasonOf(error: unknown): string {
+  return error instanceof Failure ? error.reason : "unexpected";
+}
+
 function isAnswering(link: PhotoLink, photo: NewPhoto): Promise<boolean> {
   return link.probe(photo).then(
     () => true,
-    (error) => !isUnreachable(error),
+    (error) => ![...PASSING, "timed_out"].includes(reasonOf(error)),
   );
 }
 
@@ -57,7 +61,6 @@ export class PhotoSender {
       if (this.wasCutOff && !(await isAnswering(link, photo))) return;
       this.wasCutOff = false;
       await this.send(photo, link).catch((e) => this.fail(photo, e, link));
-      if (this.wasCutOff) return;
     }
   }
 
@@ -90,7 +93,7 @@ export class PhotoSender {
     error: unknown,
     link: PhotoLink,
   ): Promise<void> {
-    const reason = error instanceof Failure ? error.reason : "unexpected";
+    const reason = reasonOf(error);
     this.wasCutOff =
       PASSING.includes(reason) ||
       (reason === "timed_out" && !(await isAnswering(link, photo)));

@@ -47,15 +47,16 @@ export const evidence = {
     history: "Storm history of this roof",
     prepared: "Prepared %{date}",
     page: "Page %{page} of %{pages}",
-    hail: "Largest hail on record",
-    wind: "Strongest wind on record",
+    hail: "Largest hail in these records",
+    wind: "Strongest wind in these records",
     roof: "This roof",
     report: "Ground report",
-    area: "Radar estimate or warning area",
+    area: "Edge of a radar-estimated swath",
     drawn:
       "Drawn to scale from the records' own coordinates. Sources round the positions that they give.",
     north: "N",
-    within: "The strongest record of each storm near this roof.",
+    within:
+      "One record of each storm near this roof, chosen by size, status and distance.",
     more: {
       one: "1 more storm is on record.",
       other: "%{count} more storms are on record.",

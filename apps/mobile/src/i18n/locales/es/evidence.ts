@@ -50,15 +50,16 @@ export const evidence: typeof english = {
     history: "Historial de tormentas de este techo",
     prepared: "Preparado el %{date}",
     page: "Página %{page} de %{pages}",
-    hail: "Mayor granizo registrado",
-    wind: "Mayor viento registrado",
+    hail: "Mayor granizo de estos registros",
+    wind: "Mayor viento de estos registros",
     roof: "Este techo",
     report: "Reporte en tierra",
-    area: "Estimación de radar o zona de aviso",
+    area: "Borde de una franja estimada por radar",
     drawn:
       "Dibujado a escala con las coordenadas de los registros. Las fuentes redondean las posiciones.",
     north: "N",
-    within: "El registro más fuerte de cada tormenta cerca de este techo.",
+    within:
+      "Un registro de cada tormenta cercana, elegido por tamaño, estado y distancia.",
     more: {
       one: "Hay 1 tormenta más registrada.",
       other: "Hay %{count} tormentas más registradas.",
