@@ -9,6 +9,7 @@ import {
   field,
   mailTo,
   openFromMenu,
+  setOffline,
   shown,
   test,
 } from "./support";
@@ -26,6 +27,13 @@ async function openLink(page, code) {
   await page.evaluate((hash) => (location.hash = hash), `/invite?code=${code}`);
   await page.reload();
 }
+
+/** All that the preview keeps in the browser, as one text. */
+const storedOn = (page) =>
+  page
+    .context()
+    .storageState({ indexedDB: true })
+    .then((state) => JSON.stringify(state));
 
 test("Acceptance 8: a revoked invite is no longer valid, and a pending one opens the map", async ({
   backend,
@@ -75,7 +83,7 @@ test("Acceptance 8: a revoked invite is no longer valid, and a pending one opens
   await expect(shown(admin, codes.invite_invalid)).toHaveCount(0);
 });
 
-test("a removed rep's open app leaves the workspace, and the heir gets their deal and territory", async ({
+test("a removed rep's phone drops its copy when it connects, and the heir gets their deal and territory", async ({
   backend,
   openApp,
 }) => {
@@ -98,13 +106,18 @@ test("a removed rep's open app leaves the workspace, and the heir gets their dea
   await button(page, team.role.changeAction).click();
   await expect(row(page, "Sample admin")).toContainText(team.noTerritory);
 
+  await expect.poll(() => storedOn(phone)).toContain("1 Sample St");
+  await setOffline(phone, true);
   await row(page, "Sample rep").click();
   await button(page, team.remove.start).click();
   await choice(page, "Sample admin").click();
   await button(page, team.remove.action).click();
-  await expect(shown(phone, account.workspaces.none)).toBeVisible();
   await expect(row(page, "Sample admin")).toContainText(team.territories.one);
   await expect
     .poll(() => company.rows("deals"))
     .toMatchObject([{ assigneeId: heir.id }]);
+
+  await setOffline(phone, false);
+  await expect(shown(phone, account.workspaces.none)).toBeVisible();
+  await expect.poll(() => storedOn(phone)).not.toContain("1 Sample St");
 });

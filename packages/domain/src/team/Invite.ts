@@ -11,7 +11,6 @@ export const INVITE_CODE_LENGTH = 20;
 
 /** The roles that an admin can give. Ownership is only ever transferred. */
 export const givenRoleSchema = roleSchema.exclude(["owner"]);
-export type GivenRole = z.infer<typeof givenRoleSchema>;
 
 /** All that an admin is shown of an invite: never its code or the hash. */
 export const inviteSchema = z.object({

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { idSchema, inWorkspace, nameSchema } from "../core";
 import { colourSchema } from "./Territory";
 
-export const MAX_TERRITORIES_AT_ONCE = 200;
+const MAX_TERRITORIES_AT_ONCE = 200;
 /** So that one save fits one commit. */
 export const MAX_CORNERS_AT_ONCE = 150_000;
 const MAX_REPS = 200;

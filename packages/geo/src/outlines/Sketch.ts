@@ -1,6 +1,7 @@
 import { distanceMiles } from "../Distance";
 import { partsOf, toLatLng, toPosition } from "../Geometry";
 import type { Area, LatLng, Position, Ring } from "../Geometry";
+import { untangleArea } from "./Clipping";
 import { insideTest } from "./Inside";
 import { areaOfParts, closeRing } from "./Shapes";
 import { simplifyLine, spanOf } from "./Simplify";
@@ -19,6 +20,10 @@ export type Sketch = {
 
 export type Corner = { ring: number; at: number };
 
+function polygonOf(ring: Ring): Area {
+  return { type: "Polygon", coordinates: [ring] };
+}
+
 export function sketchOf(area: Area | null | undefined): Sketch {
   if (!area) return { rings: [[]], isOpen: true };
   const isClosed = (ring: Ring): boolean => `${ring[0]}` === `${ring.at(-1)}`;
@@ -34,7 +39,7 @@ export function areaOfSketch({ rings }: Sketch): Area | null {
     .filter((corners) => corners.length >= 3)
     .map((corners, order) => {
       const part = [closeRing(corners)];
-      const alone: Area = { type: "Polygon", coordinates: part };
+      const alone = polygonOf(closeRing(corners));
       const [size, holds] = [squareMilesOf(alone), insideTest(alone)];
       return {
         corners: corners.map(toLatLng),
@@ -106,7 +111,7 @@ export function addCorner(sketch: Sketch, point: LatLng): Sketch {
   if (sketch.isOpen) return spliced(sketch, { ring, at: Infinity }, 0, point);
   const [nearest] = sidesOf(sketch)
     .map(({ from, to, ...corner }) => {
-      const side: Area = { type: "Polygon", coordinates: [[from, to]] };
+      const side = polygonOf([from, to]);
       return { corner, miles: distanceMiles(point, side) };
     })
     .sort((a, b) => a.miles - b.miles);
@@ -131,11 +136,19 @@ export function startRing(sketch: Sketch): Sketch {
   return { rings: withRing(sketch, []), isOpen: true };
 }
 
+/** A finger seldom stops where it began, and the overshoot makes a small loop. */
+function mainLoopOf(ring: Ring): Ring {
+  const whole = ring.length > 3 && untangleArea(polygonOf(ring));
+  const loops = whole ? partsOf(whole).flat() : [];
+  const sizeOf = (loop: Ring): number => squareMilesOf(polygonOf(loop));
+  return loops.sort((a, b) => sizeOf(b) - sizeOf(a))[0] ?? [];
+}
+
 /** Adds a finger's path as a ring, with few enough corners to drag. */
 export function traceRing(sketch: Sketch, path: readonly LatLng[]): Sketch {
   const traced = closeRing(path.map(toPosition));
   const tolerance = spanOf(traced) * TRACE_TOLERANCE;
-  const corners = simplifyLine(traced, tolerance).slice(0, -1);
+  const corners = mainLoopOf(simplifyLine(traced, tolerance)).slice(0, -1);
   if (corners.length < 3) return sketch;
   return { rings: withRing(sketch, corners), isOpen: false };
 }

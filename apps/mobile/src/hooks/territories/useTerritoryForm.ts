@@ -6,7 +6,7 @@ import {
 } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
-import { xor } from "es-toolkit";
+import { intersection, xor } from "es-toolkit";
 import { useState } from "react";
 import { v4 as uuid } from "uuid";
 import { z } from "zod";
@@ -14,6 +14,7 @@ import {
   useCallMutation,
   useMember,
   useRows,
+  useTeam,
   useUnsavedGuard,
   useZodForm,
 } from "..";
@@ -43,6 +44,7 @@ export function useTerritoryForm(
 ): TerritoryForm {
   const { workspaceId } = useMember();
   const others = useRows("territories").rows.length;
+  const memberIds = useTeam().members.map((member) => member.id);
   const saving = useCallMutation("saveTerritories");
   const [{ id, outline, ...held }] = useState(() => ({
     id: territory?.id ?? uuid(),
@@ -56,9 +58,10 @@ export function useTerritoryForm(
 
   // Only what was altered is sent, so that another admin's edit stands.
   const form = useZodForm(schema, held, async ({ repIds, ...values }) => {
+    const isReassigned = !territory || xor(repIds, held.repIds).length > 0;
     const altered = {
       ...(drawn && { polygon: drawn }),
-      ...(xor(repIds, held.repIds).length > 0 && { repIds }),
+      ...(isReassigned && { repIds: intersection(repIds, memberIds) }),
     };
     const territories = [{ id, ...values, ...altered }];
     const { jobId } = await saving.mutateAsync({ workspaceId, territories });

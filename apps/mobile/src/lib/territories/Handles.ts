@@ -10,7 +10,7 @@ import type { Viewport } from "../map/Viewport";
 const MAX_CORNERS_SHOWN = 120;
 
 /** A corner, or the middle of the side that follows it, which makes a new one. */
-export type Handle = MapMarker & { corner: Corner; isMiddle: boolean };
+type Handle = MapMarker & { corner: Corner; isMiddle: boolean };
 
 /** Null where the map has to be zoomed in first. */
 export function handlesOf(

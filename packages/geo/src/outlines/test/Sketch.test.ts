@@ -3,6 +3,7 @@ import {
   areaOfSketch,
   contains,
   countCorners,
+  crossingOf,
   moveCorner,
   removeCorner,
   sketchOf,
@@ -71,4 +72,10 @@ test("a traced circle keeps few corners, and a straight stroke adds nothing", ()
   expect(countCorners(areaOfSketch(sketch))).toBeLessThan(30);
   expect(holds(sketch, at(0.9, 0))).toBe(true);
   expect(traceRing(sketch, [at(0, 0), at(1, 0), at(2, 0)])).toBe(sketch);
+});
+
+test("a trace that runs past its start does not cross itself", () => {
+  const path = [at(-2, 0), at(10, 0), at(10, 10), at(0, 10), at(0, -2)];
+  const area = areaOfSketch(traceRing(sketchOf(null), path));
+  expect([crossingOf(area), countCorners(area)]).toEqual([null, 4]);
 });
