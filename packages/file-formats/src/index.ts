@@ -1,4 +1,5 @@
-export * from "./imports/Columns";
+export { FIELDS } from "./imports/Columns";
+export type { ChosenField } from "./imports/Columns";
 export * from "./imports/FileProblem";
 export * from "./imports/OpenFile";
 export * from "./imports/Reports";

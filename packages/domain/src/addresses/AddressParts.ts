@@ -45,7 +45,8 @@ export function stateCode(text: string): string {
 
 /** Five digits, also where a spreadsheet took the ZIP for a number. */
 export function zipCode(text: string): string {
-  const digits = /^\d+/.exec(text.replace(/[,\s]/g, ""))?.[0] ?? "";
+  const digits =
+    /^\d+/.exec(text.replace(/[,\s]|\.(?=\d{3}$)(?!000)/g, ""))?.[0] ?? "";
   if (Number(digits) < 500) return "";
   return digits.padStart(digits.length > 5 ? 9 : 5, "0").slice(0, 5);
 }

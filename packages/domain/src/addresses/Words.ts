@@ -50,14 +50,12 @@ export function spellingsOf(word: string): string[] {
   return uniq(SPELLINGS.get(word) ?? [word]);
 }
 
-/** Whether this could be a street's type or direction: "Blvd", "NW", "TL". */
-export function isStreetAffix(text: string): boolean {
-  const word = shortForm(plainWords(text).join(""));
-  return (
-    /^[a-z]{2}$/.test(word) ||
-    SHORT_TYPES.has(word) ||
-    SHORT_DIRECTIONS.has(word)
-  );
+export function isStreetType(text: string): boolean {
+  return SHORT_TYPES.has(shortForm(plainWords(text).join("")));
+}
+
+export function isDirection(text: string): boolean {
+  return SHORT_DIRECTIONS.has(shortForm(plainWords(text).join("")));
 }
 
 /** The words of a street, the same however it was spelled. */

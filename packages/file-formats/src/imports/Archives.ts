@@ -52,10 +52,8 @@ function entryUnpacker(name: string, take: (data: Uint8Array) => void): Unzip {
 }
 
 export function openZip(stream: Stream): Zip {
-  const bytes = bytesOf(stream, {
-    check(size) {
-      if (size > MAX_ZIP_BYTES) throw new FileProblem("file_zip_too_large");
-    },
+  const bytes = bytesOf(stream, (size) => {
+    if (size > MAX_ZIP_BYTES) throw new FileProblem("file_zip_too_large");
   });
   const sizes = new Map<string, number>();
   const sizeOf = (name: string): number => sizes.get(name) ?? 0;
@@ -77,14 +75,20 @@ export function openZip(stream: Stream): Zip {
     names,
     stream: (name) => ({
       name,
-      chunks: () =>
-        unpacked(
-          "ZIP",
-          chunksOf(bytes.length, (at, length) =>
-            bytes.subarray(at, at + length),
-          ),
-          (take) => entryUnpacker(name, take),
-        ),
+      size: sizeOf(name),
+      *chunks() {
+        const packed = chunksOf(bytes.length, (at, length) =>
+          bytes.subarray(at, at + length),
+        );
+        let size = 0;
+        for (const { data } of unpacked("ZIP", packed, (take) =>
+          entryUnpacker(name, take),
+        )) {
+          size += data.length;
+          yield { data, share: size / sizeOf(name) };
+          if (size >= sizeOf(name)) return;
+        }
+      },
     }),
     unpack(isWanted) {
       const wanted = names.filter(isWanted);

@@ -32,7 +32,10 @@ export class FileProblem extends Error {
 /** What a parser's own error means for the file. */
 export function damaged(format: string, error: unknown): FileProblem {
   if (error instanceof FileProblem) return error;
-  const detail = error instanceof Error ? error.message.slice(0, 120) : "";
+  const detail =
+    error instanceof Error
+      ? error.message.replace(/\s+/g, " ").slice(0, 120)
+      : "";
   return new FileProblem("file_damaged", { format, detail });
 }
 

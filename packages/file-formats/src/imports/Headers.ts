@@ -3,7 +3,7 @@ import { mapValues } from "es-toolkit";
 
 const ADDRESS = "(add|addr|address|adr|adrs)";
 const STREET = "(st|stn|str|street|rd|road)";
-const NUMBER = "(no|nm|num|nbr|numb|number)";
+const NUMBER = "(no|nm|nu|num|nbr|numbe?|number)";
 const DIRECTION = "(dir|direction|directional)";
 const TYPE = "(typ|type)";
 
@@ -27,7 +27,7 @@ const NAMES = {
   ],
   preModifier: [`${STREET}?premod(ifier)?`],
   preDirection: [
-    `${STREET}?(name)?(pre|prefix)${DIRECTION}|${STREET}(prefix|pfx)|prd`,
+    `${STREET}?(name)?(pre|prefix)${DIRECTION}|${STREET}(prefix?|pfx|pre)|prd|fdpre|fedirp`,
     `${STREET}?${DIRECTION}|prefix|pre`,
   ],
   preType: [`${STREET}?(name)?(pre|prefix)${TYPE}`],
@@ -35,15 +35,15 @@ const NAMES = {
   street: [
     `${STREET}(nam|name|nme)`,
     `street1?|road|${STREET}nm|calle`,
-    "name|rd|stn|str",
+    "(fe?)?name|rd|stn|str",
   ],
   type: [
-    `${STREET}(name)?(post?|suf|suffix)?${TYPE}|(post?|suf|suffix)${TYPE}|sts`,
+    `${STREET}(name)?(post?|suf|suffix)?${TYPE}|(post?|suf|suffix)${TYPE}|sts|fe?type`,
     TYPE,
   ],
-  suffix: [`${STREET}?(suffix|suff|suf|sfx)`],
+  suffix: [`${STREET}?(suffix?|suff|sufx?|sfx)`],
   postDirection: [
-    `${STREET}?(name)?(post?|suf|suffix)${DIRECTION}|pod|quad(rant)?`,
+    `${STREET}?(name)?(post?|suf|suffix)${DIRECTION}|pod|fdsuf|fedirs|quad(rant)?`,
   ],
   postModifier: [`${STREET}?post?mod(ifier)?`],
   unitType: [`unit${TYPE}`],
@@ -56,7 +56,7 @@ const NAMES = {
     "(inc)?muni(cipality)?|(msag)?comm(unity)?|locality",
   ],
   state: ["state(code|abbr|name|province)?|st|region|province|estado"],
-  zip: ["zip(code|cd)?5?|(zip)?post(al)?code|postal|codigopostal"],
+  zip: ["zip(code|cd)?5?|(zip)?post(al)?(code)?|codigopostal"],
   lat: [
     "(gps|geo|point|wgs84)?lat(itude?)?(dd|deg|degrees|y|wgs84|n)?",
     "(point|gps|coord|centroid|sp)?y(coord|coordinate)?|northing",
@@ -103,7 +103,12 @@ const OF_SITE = /^(site|situs|property|prop|location|loc|physical|job|service)/;
 const OF_CONTACT = /^(contact|customer|lead|address1|address|addr)/;
 const OF_MAIL = /^(contact)?(owner|own)?(mailing|mail|billing|owner|own)/;
 
-const keyOf = (header: string): string => plainWords(header).join("");
+function keyOf(header: string): string {
+  return plainWords(header)
+    .join(" ")
+    .replace(/ (code|abbr|abbrev|value)$/, "")
+    .replace(/ /g, "");
+}
 
 export function isMailHeader(header: string): boolean {
   return OF_MAIL.test(keyOf(header));

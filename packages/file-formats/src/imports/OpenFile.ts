@@ -7,7 +7,7 @@ import { kmlSheet } from "./sheets/Kml";
 import { shapefileSheet } from "./sheets/Shapefile";
 import type { Sheet } from "./sheets/Sheet";
 import { workbookSheets } from "./sheets/Workbook";
-import { bytesOf, chunksOf } from "./Stream";
+import { chunksOf, headOf } from "./Stream";
 import type { Stream } from "./Stream";
 
 /** A file that a person picked. */
@@ -45,7 +45,7 @@ async function zipSheets(zip: Zip, depth: number): Promise<Sheet[]> {
 /** A format is told by its first bytes: names are often wrong. */
 async function sheetsOf(stream: Stream, depth: number): Promise<Sheet[]> {
   if (depth > MAX_NESTING) throw new FileProblem("file_nothing_in_zip");
-  const bytes = bytesOf(stream, { enough: HEAD_BYTES });
+  const bytes = headOf(stream, HEAD_BYTES);
   const startsWith = (...mark: number[]): boolean =>
     mark.every((byte, index) => bytes[index] === byte);
   if (startsWith(0x50, 0x4b, 3, 4)) return zipSheets(openZip(stream), depth);
@@ -60,7 +60,9 @@ async function sheetsOf(stream: Stream, depth: number): Promise<Sheet[]> {
     throw new FileProblem("file_not_text");
   }
   if (/^\s*</.test(head)) return [kmlSheet(stream, head)];
-  if (/^[\0- ]*(\{|\[\s*[{\]])/.test(head)) return [geoJsonSheet(stream, head)];
+  const isJson =
+    /^[\0- ]*(\{|\[\s*[{\]])/.test(head) || /json[ls]?$/i.test(stream.name);
+  if (isJson) return [geoJsonSheet(stream, head)];
   return [delimitedSheet(stream, head)];
 }
 
@@ -68,7 +70,7 @@ async function sheetsOf(stream: Stream, depth: number): Promise<Sheet[]> {
 export async function openFile(file: ImportFile): Promise<[Sheet, ...Sheet[]]> {
   const { name, size, read } = file;
   const sheets = await sheetsOf(
-    { name, chunks: () => chunksOf(size, read) },
+    { name, size, chunks: () => chunksOf(size, read) },
     0,
   );
   const [first, ...others] = sheets.filter(({ sample }) => sample.length > 0);

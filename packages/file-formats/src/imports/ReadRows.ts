@@ -62,7 +62,8 @@ function readDoor(
 
   const door = doorFields(row, plan.columns);
   const text = door.address + door.unit + door.city;
-  if (!door.address && (isBook || !place)) return "no_address";
+  const hasStreet = /[^\d ]/.test(door.address);
+  if (!hasStreet && (isBook || !place)) return "no_address";
   if (text.includes(UNREADABLE)) return "not_utf8";
   const isWhole = text === door.address && !door.state && !door.zip;
   if (text.length > (isWhole ? 200 : MAX_DOOR_LENGTH)) return "too_long";
@@ -77,6 +78,14 @@ function readDoor(
   const isTooLong =
     name.length > 100 || email.length > 254 || note.length > MAX_NOTE_LENGTH;
   return isTooLong ? "too_long" : { line, door, place, person };
+}
+
+/** A file that is on course for twice the limit is not read to the end to be sure. */
+function isOverLimit(rows: number, share: number): boolean {
+  const isTelling = rows > MAX_IMPORT_ROWS / 20;
+  return (
+    rows > MAX_IMPORT_ROWS || (isTelling && rows / share > MAX_IMPORT_ROWS * 2)
+  );
 }
 
 /** Each row of a sheet as the plan reads it, but for those outside its area. */
@@ -100,7 +109,7 @@ export function* readRows(
   let count = 0;
   for (const { data, share } of sheet.pieces()) {
     count += data.length;
-    if (count > MAX_IMPORT_ROWS) throw new FileProblem("file_too_many_rows");
+    if (isOverLimit(count, share)) throw new FileProblem("file_too_many_rows");
     const rows = data.map(readRow);
     const kept = isInside
       ? rows.filter(

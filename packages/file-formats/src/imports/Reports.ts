@@ -1,10 +1,15 @@
 import type { Lead, SkipReason, SkippedRow } from "@hailstep/domain";
-import Papa from "papaparse";
+import { csvHeader, csvLines, yesOrNo } from "../exports/Csv";
+import type { Cell } from "../exports/Csv";
 
-function csv(fields: string[], data: unknown[][]): string {
+function csv<Row>(
+  rows: readonly Row[],
+  columns: Record<string, (row: Row) => Cell>,
+): string {
+  const cells = Object.values(columns);
   return (
-    Papa.BYTE_ORDER_MARK +
-    Papa.unparse({ fields, data }, { escapeFormulae: /^'*[=+\-@\t\r]/ })
+    csvHeader(columns) +
+    csvLines(rows.map((row) => cells.map((cell) => cell(row))))
   );
 }
 
@@ -12,38 +17,24 @@ export function skippedCsv(
   rows: readonly SkippedRow[],
   word: (reason: SkipReason) => string,
 ): string {
-  return csv(
-    ["Line", "Reason"],
-    rows.map(({ line, reason }) => [line, word(reason)]),
-  );
+  return csv(rows, {
+    Line: ({ line }) => line,
+    Reason: ({ reason }) => word(reason),
+  });
 }
 
 /** It can be imported again, once its addresses or coordinates are mended. */
 export function unplacedCsv(leads: readonly Lead[]): string {
-  return csv(
-    [
-      "Line",
-      "Address",
-      "Latitude",
-      "Longitude",
-      "Status",
-      "Name",
-      "Phone",
-      "Email",
-      "Notes",
-      "Do Not Knock",
-    ],
-    leads.map((lead) => [
-      lead.line,
-      lead.address,
-      "",
-      "",
-      lead.status,
-      lead.name,
-      lead.phone,
-      lead.email,
-      lead.note,
-      lead.doNotKnock ? "yes" : "no",
-    ]),
-  );
+  return csv(leads, {
+    Line: ({ line }) => line,
+    Address: ({ address }) => address,
+    Latitude: () => null,
+    Longitude: () => null,
+    Status: ({ status }) => status,
+    Name: ({ name }) => name,
+    Phone: ({ phone }) => phone,
+    Email: ({ email }) => email,
+    Notes: ({ note }) => note,
+    "Do Not Knock": ({ doNotKnock }) => yesOrNo(doNotKnock),
+  });
 }

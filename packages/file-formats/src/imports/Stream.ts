@@ -8,7 +8,12 @@ const MAX_UNPACKED_BYTES = 50_000_000;
 export type Piece<Data> = { data: Data; share: number };
 
 /** Bytes that can be read any number of times, a little at a time. */
-export type Stream = { name: string; chunks(): Iterable<Piece<Uint8Array>> };
+export type Stream = {
+  name: string;
+  /** Where it is known without unpacking. */
+  size?: number;
+  chunks(): Iterable<Piece<Uint8Array>>;
+};
 
 export function* chunksOf(
   size: number,
@@ -31,22 +36,26 @@ export function checkUnpackedSize(bytes: number): void {
   if (bytes > MAX_UNPACKED_BYTES) throw new FileProblem("file_too_large");
 }
 
-/** The whole of a stream, or as much as gives `enough` bytes. */
-export function bytesOf(
-  stream: Stream,
-  { enough = Infinity, check = checkUnpackedSize } = {},
-): Uint8Array<ArrayBuffer> {
-  const chunks: [offset: number, data: Uint8Array][] = [];
+/** The first bytes of a stream, or all of a shorter one. */
+export function headOf(stream: Stream, most: number): Uint8Array {
+  const bytes = new Uint8Array(most);
   let size = 0;
   for (const { data } of stream.chunks()) {
-    chunks.push([size, data]);
+    bytes.set(data.subarray(0, most - size), size);
     size += data.length;
-    if (size >= enough) break;
-    check(size);
+    if (size >= most) break;
   }
-  const bytes = new Uint8Array(size);
-  for (const [offset, data] of chunks) bytes.set(data, offset);
-  return bytes.subarray(0, enough);
+  return bytes.subarray(0, size);
+}
+
+/** The whole of a stream. Its size is checked before any of it is held. */
+export function bytesOf(stream: Stream, check = checkUnpackedSize): Uint8Array {
+  let size = stream.size ?? 0;
+  check(size);
+  if (stream.size === undefined) {
+    for (const { data } of stream.chunks()) check((size += data.length));
+  }
+  return headOf(stream, size);
 }
 
 export function wholeTextOf(stream: Stream): string {

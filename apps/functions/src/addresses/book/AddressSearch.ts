@@ -8,14 +8,15 @@ import {
 } from "@hailstep/domain";
 import type { AddressParts, House, Lead } from "@hailstep/domain";
 import { haversineMiles } from "@hailstep/geo";
-import { chunk, compact, groupBy, isEqual, isSubset } from "es-toolkit";
+import { chunk, compact, groupBy, isEqual, isSubset, range } from "es-toolkit";
 import type { RowTarget } from "../../rows";
 import { matchingAny } from "../Queries";
 import { bookRef, storedHouses } from "./Book";
 
 const ROWS_AT_ONCE = 50;
+const MAX_STREET_WORDS = 5;
 /** The flats of one address lie within this. Namesakes farther apart are not guessed at. */
-const ONE_SITE_MILES = 0.25;
+const ONE_SITE_MILES = 0.5;
 
 type Candidate = { house: House; parts: AddressParts };
 type Test = (candidate: Candidate) => boolean;
@@ -57,12 +58,25 @@ function bestOf(
   return left.every(isAlike) ? first?.house : undefined;
 }
 
+/** With no comma, any of the first words may be the one that the town follows. */
+function townReadings(address: string): AddressParts[] {
+  if (address.includes(",")) return [];
+  const words = address.split(" ");
+  return range(2, Math.min(words.length, MAX_STREET_WORDS + 2)).map((end) =>
+    splitAddress(
+      `${words.slice(0, end).join(" ")}, ${words.slice(end).join(" ")}`,
+    ),
+  );
+}
+
 /** Reads the streets of these leads, and gives the way to find each one's house. */
 export async function houseFinder(
   target: RowTarget,
   leads: readonly Lead[],
 ): Promise<(lead: Lead) => House | undefined> {
-  const wanted = compact(leads.map(({ address }) => address)).map(splitAddress);
+  const wanted = compact(leads.map(({ address }) => address)).flatMap(
+    (address) => [splitAddress(address), ...townReadings(address)],
+  );
   const numbers = new Set(wanted.map(({ number }) => parseInt(number, 10)));
   // Ids come first: a row that holds many of the streets is then fetched once.
   const rows = await matchingAny(
@@ -80,14 +94,28 @@ export async function houseFinder(
   }
 
   const byKey = groupBy(candidates, ({ parts }) => keyOf(parts));
+  const namesakesOf = (parts: AddressParts): Candidate[] =>
+    (parts.number && byKey[keyOf(parts)]) || [];
+  const inItsTown = (reading: AddressParts): House | undefined =>
+    bestOf(
+      reading,
+      namesakesOf(reading).filter(
+        ({ parts }) =>
+          parts.city &&
+          isEqual(plainWords(parts.city), plainWords(reading.city)),
+      ),
+    );
+
   return ({ address, place }) => {
-    const parts = splitAddress(address ?? "");
-    const namesakes = (parts.number && byKey[keyOf(parts)]) || [];
+    if (!address) return undefined;
+    const parts = splitAddress(address);
+    const namesakes = namesakesOf(parts);
     return place
       ? sameDoorFinder(namesakes.map(({ house }) => house))({
           ...place,
           address,
         })
-      : bestOf(parts, namesakes);
+      : (bestOf(parts, namesakes) ??
+          townReadings(address).map(inItsTown).find(Boolean));
   };
 }

@@ -11,7 +11,7 @@ import type {
   DocumentSnapshot,
 } from "firebase-admin/firestore";
 import { crc32 } from "node:zlib";
-import { tableRef } from "../../core";
+import { Refusal, tableRef } from "../../core";
 import type { RowTarget } from "../../rows";
 
 // A file lists its houses in any order. They wait in buckets of whole blocks,
@@ -40,6 +40,8 @@ export async function storePieces(
   record: Import,
   rows: readonly HouseRow[],
 ): Promise<void> {
+  // More rows than were announced would overfill the buckets.
+  if (record.parts >= countBuckets(record)) throw new Refusal("malformed");
   const bucketOf = memoize((block: string) =>
     bucketName(record, crc32(block) % countBuckets(record)),
   );

@@ -6,7 +6,7 @@ import { chunk, compact } from "es-toolkit";
 import { commitRows } from "../../rows";
 import { housesInArea } from "../book/AreaHouses";
 import { NOTHING_DONE, stageParts } from "../Parts";
-import { placerOf } from "../Queries";
+import { placerOf } from "../../territories/Placer";
 import { importJob } from "./ImportJob";
 import type { ImportContext, ImportParams } from "./ImportJob";
 

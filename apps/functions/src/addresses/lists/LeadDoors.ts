@@ -2,16 +2,21 @@ import {
   SAME_DOOR_MILES,
   housePinId,
   joinAddress,
+  nearestWithin,
+  sameDoorFinder,
   splitAddress,
   unitKey,
 } from "@hailstep/domain";
 import type { Door, House, Lead, Pin } from "@hailstep/domain";
-import { boundsAround } from "@hailstep/geo";
+import { METRES_PER_MILE, boundsAround } from "@hailstep/geo";
 import { readAll } from "@hailstep/sync";
 import { compact } from "es-toolkit";
 import { tableRef } from "../../core";
 import type { RowTarget, StoreView } from "../../rows";
 import { houseFinder } from "../book/AddressSearch";
+
+/** With no addresses to compare, two points this near are on one roof. */
+const ONE_ROOF_MILES = 8 / METRES_PER_MILE;
 
 /** A lead with its door, and the id that a new pin there takes. */
 export type PlacedLead = { lead: Lead; door: Door; pinId: string };
@@ -72,4 +77,22 @@ export async function pinsAround(
     readAll(placed, ({ pinId }) => view.get("pins", pinId)),
   );
   return compact([...taken, ...named]);
+}
+
+/** The pin that a lead's door has already. */
+export function pinOf(
+  { lead, door, pinId }: PlacedLead,
+  pins: ReadonlyMap<string, Pin>,
+  importId: string,
+): Pin | undefined {
+  // Two exported pins are two doors, as on a duplex, whatever their address.
+  const others = [...pins.values()].filter(
+    (pin) => !lead.pinId || pin.lead?.importId !== importId,
+  );
+  const unnamed = others.filter((pin) => !pin.address || !door.address);
+  return (
+    pins.get(pinId) ??
+    sameDoorFinder(others)(door) ??
+    nearestWithin(unnamed, door, ONE_ROOF_MILES)
+  );
 }

@@ -1,32 +1,13 @@
-import {
-  insert,
-  newPin,
-  sameDoorFinder,
-  siteOf,
-  update,
-  withoutStop,
-} from "@hailstep/domain";
+import { insert, newPin, siteOf, update, withoutStop } from "@hailstep/domain";
 import type { Import, Lead, Pin, Write } from "@hailstep/domain";
 import { uniq } from "es-toolkit";
 import type { MemberContext } from "../../core";
 import type { StoreView } from "../../rows";
 import type { Outcome } from "../Parts";
-import { placerOf } from "../Queries";
+import { placerOf } from "../../territories/Placer";
 import { fillBetween, withLead } from "./Fills";
-import { pinsAround, placeLeads } from "./LeadDoors";
+import { pinOf, pinsAround, placeLeads } from "./LeadDoors";
 import type { PlacedLead } from "./LeadDoors";
-
-function pinOf(
-  { lead, door, pinId }: PlacedLead,
-  pins: ReadonlyMap<string, Pin>,
-  importId: string,
-): Pin | undefined {
-  // Two exported pins are two doors, as on a duplex, whatever their address.
-  const others = [...pins.values()].filter(
-    (pin) => !lead.pinId || pin.lead?.importId !== importId,
-  );
-  return pins.get(pinId) ?? sameDoorFinder(others)(door);
-}
 
 /** Marks these pins, which then leave every route. */
 async function markWrites(
@@ -98,7 +79,9 @@ export async function leadWrites(
     const before = existing ?? blankPin(row);
     const pin = withLead(before, lead, record.id);
     const fill = fillBetween(before, pin);
-    if (existing && (fill.fields.length === 0 || pin.id === lead.pinId)) {
+    // An old export must not bring back a mark or a name that has been cleared.
+    const isExported = !isMarkOnly && pin.id === lead.pinId;
+    if (existing && (fill.fields.length === 0 || isExported)) {
       const isOurs = existing.lead?.importId === record.id;
       outcome.skipped.push({ line, reason: isOurs ? "repeat" : "known" });
       continue;

@@ -1,9 +1,10 @@
 import { housePinId } from "@hailstep/domain";
 import { openFile, sendImport } from "@hailstep/file-formats";
+import { pick } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 import { importAs } from "../../../../../dev/imports/ImportAs";
 import { memoryFile } from "../../../../../dev/imports/MemoryFile";
-import { HOUSES, bookCsv, importScene } from "./Scene";
+import { HOUSES, STREET, bookCsv, importScene } from "./Scene";
 
 const scene = importScene();
 const list = (...rows) =>
@@ -35,7 +36,7 @@ beforeEach(() =>
 test("rows become pins, placed from the address book where they have no coordinates", async () => {
   const record = await scene.importText(
     list(
-      "102 N. Elm St.,Pat Example,405-555-0100,Sold,New roof in 2019",
+      "102 N. Elm Enid,Pat Example,405-555-0100,Sold,New roof in 2019",
       "103 Elm Apt 2,Lee Example",
       "7 Farm Rd,Sam Example,,Interested,,36.5123456,-97.5",
       "101 Elm,North or south",
@@ -178,6 +179,14 @@ test("a do-not-knock list marks its doors and takes them off routes, until taken
   expect(await marked()).toEqual([false, false, false, true]);
 });
 
+test("a do-not-knock row of bare coordinates marks the pin on that roof", async () => {
+  await drop(HOUSES[0]);
+  await scene.importText("Lat,Lng\n36.40003,-97.88", { kind: "doNotKnock" });
+  expect(await scene.pins()).toMatchObject([
+    { ...HOUSES[0], doNotKnock: true },
+  ]);
+});
+
 test("an import whose reply was lost goes on from where it stopped", async () => {
   const rows = Array.from({ length: 230 }, (_, index) =>
     index % 10 ? "Nowhere" : `${index} Farm Rd,Pat,,,,${36 + index / 1e3},-97`,
@@ -202,4 +211,55 @@ test("an import whose reply was lost goes on from where it stopped", async () =>
     counts: { added: 23, skipped: 207 },
   });
   expect(await scene.pins()).toHaveLength(23);
+});
+
+test("exported pins and territories import back unchanged", async () => {
+  await scene.company.addTerritory(STREET);
+  await scene.importText(
+    list('102 Elm,=Pat,+1 405 555 0100,Sold,"- 12 shingles\nDog"'),
+  );
+  await scene.admin.save("markDoNotKnock", {
+    pinId: housePinId(HOUSES[2]),
+    door: HOUSES[2],
+  });
+  for (const [lat, address] of [
+    [36.41234567891, "9 Duplex Dr"],
+    [36.41238, "9 Duplex Dr"],
+    [36.42, null],
+  ]) {
+    await scene.admin.save("dropPin", {
+      pinId: randomUUID(),
+      lat,
+      lng: -97.8,
+      address,
+    });
+  }
+  const exported = async (what) =>
+    (await scene.admin.call("exportRows", { what, after: null })).text;
+  const files = [await exported("territories"), await exported("pins")];
+  const held = async () => [
+    (await scene.company.rows("territories")).map((row) =>
+      pick(row, ["name", "colour", "polygon"]),
+    ),
+    (await scene.pins()).map((pin) => ({
+      ...pick(pin, [
+        "id",
+        "lat",
+        "lng",
+        "address",
+        "status",
+        "contact",
+        "doNotKnock",
+        "wasCustomer",
+      ]),
+      note: pin.lead?.note ?? "",
+    })),
+  ];
+  const before = await held();
+
+  for (scene.company of [scene.company, await scene.server.addCompany()]) {
+    scene.admin = scene.company.owner;
+    for (const file of files) await scene.importText(file);
+    expect(await held()).toEqual(before);
+  }
 });

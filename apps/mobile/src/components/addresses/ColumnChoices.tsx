@@ -42,7 +42,11 @@ export function ColumnChoices({ table, plan }: ColumnChoicesProps): ReactNode {
             <ListRow
               key={field}
               title={t(`addresses.field.${field}`)}
-              detail={names.join(" + ") || t("addresses.columns.none")}
+              detail={
+                names.length > 0
+                  ? t("addresses.columns.from", { names: names.join(" + ") })
+                  : t("addresses.columns.none")
+              }
               onPress={() => setOpen(field)}
             >
               {example ? <Text variant="caption">{example}</Text> : null}

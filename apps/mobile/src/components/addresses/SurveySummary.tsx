@@ -4,7 +4,7 @@ import { Callout, Fact, Panel, ProgressBar, Text } from "..";
 import type { Surveying } from "../../hooks/addresses/useSurvey";
 import { t } from "../../i18n";
 import { drawingOf } from "../../lib/addresses/Drawing";
-import { amountOf } from "../../lib/addresses/Wording";
+import { amountOf, counted } from "../../lib/addresses/Wording";
 import { formatCount } from "../../lib/Format";
 import { MapCanvas } from "../../map";
 
@@ -14,7 +14,7 @@ type SurveySummaryProps = Surveying & { fileName: string; kind: FileKind };
 export function SurveySummary(props: SurveySummaryProps): ReactNode {
   const { survey, problem } = props;
   const fact = (label: string, count: number): ReactNode =>
-    count > 0 && <Fact key={label} label={label} value={formatCount(count)} />;
+    count > 0 && <Fact label={label} value={formatCount(count)} />;
   return (
     <Panel>
       <Text variant="label" colour="muted">
@@ -44,15 +44,16 @@ export function SurveySummary(props: SurveySummaryProps): ReactNode {
           )}
           {fact(t("addresses.preview.unplaced"), survey.unplaced)}
           {fact(t("addresses.preview.outside"), survey.outside)}
-          {survey.skipped.map(({ reason, count, line }) =>
-            fact(
-              t("addresses.preview.skipped", {
+          {survey.skipped.map(({ reason, count, line }) => (
+            <Callout
+              key={reason}
+              tone="caution"
+              text={counted("addresses.preview.skipped", count, {
                 cause: t(`addresses.skip.${reason}`),
                 line,
-              }),
-              count,
-            ),
-          )}
+              })}
+            />
+          ))}
         </>
       )}
     </Panel>

@@ -5,8 +5,12 @@ import type { TextKey } from "../../i18n";
 import { formatCount } from "../Format";
 
 /** A text with `one` and `other` forms, whose `%{number}` has its commas. */
-export function counted(key: TextKey, count: number): string {
-  return t(key, { count, number: formatCount(count) });
+export function counted(
+  key: TextKey,
+  count: number,
+  values: Record<string, string | number> = {},
+): string {
+  return t(key, { ...values, count, number: formatCount(count) });
 }
 
 /** Such as "45,390 houses" or "78 territories". */

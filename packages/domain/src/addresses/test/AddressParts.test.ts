@@ -42,6 +42,7 @@ test("joining the parts writes the address as an envelope does", () => {
 
 test.each([
   ["24,348", "24348"],
+  ["73.701", "73701"],
   ["2139", "02139"],
   ["75087.0", "75087"],
   ["21391234", "02139"],

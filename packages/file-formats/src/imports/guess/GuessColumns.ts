@@ -37,7 +37,7 @@ function guessPlace(clues: Clues): Pick<Columns, "lat" | "lng" | "shape"> {
 function guessName({ named, valuesOf }: Clues, address: number[]): number[] {
   const isNoStreet = (value: string, row: number): boolean =>
     !address.some((column) => valuesOf(column)[row]?.includes(value));
-  const [first, last] = [named("firstName"), named("lastName")];
+  const [first, last] = [named("firstName", isNoStreet), named("lastName")];
   const whole = named("name", isNoStreet);
   return firstFound(
     last.length > 0 ? [...firstFound(first, whole), ...last] : whole,

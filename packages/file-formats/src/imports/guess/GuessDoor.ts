@@ -1,4 +1,9 @@
-import { isStreetAffix, stateCode, streetWords } from "@hailstep/domain";
+import {
+  isDirection,
+  isStreetType,
+  stateCode,
+  streetWords,
+} from "@hailstep/domain";
 import { difference, uniq } from "es-toolkit";
 import type { Columns } from "../Columns";
 import { isMailHeader } from "../Headers";
@@ -8,6 +13,9 @@ import { firstFound } from "./Clues";
 import type { Clues } from "./Clues";
 
 const hasLetters = (text: string): boolean => /[a-z]/i.test(text);
+/** Counties have two-letter types of their own, such as "TL". */
+const isAffix = (text: string): boolean =>
+  isStreetType(text) || isDirection(text) || /^[a-z]{2}$/i.test(text);
 const isShort = (text: string): boolean => text.length <= 4;
 
 /** The street's own columns, in the order in which they are read out. */
@@ -23,17 +31,29 @@ function streetColumns({ named, mostly, valuesOf }: Clues): number[] {
   if (name === undefined) return whole === undefined ? [] : [whole];
   if (whole !== undefined && repeats(whole, name)) return [whole];
 
-  const pieces = (role: Role, test = isStreetAffix): number[] =>
-    named(role, test).filter((piece) => !repeats(name, piece));
+  const isNew = (piece: number): boolean => !repeats(name, piece);
+  const pieces = (role: Role, test = isAffix): number[] =>
+    named(role, test).filter(isNew);
+  // Under a name that is not known, a piece is told by its values and its place.
+  const beside = (test: typeof isAffix, ...offsets: number[]): number[] =>
+    offsets
+      .map((offset) => name + offset)
+      .filter((piece) => mostly(piece, test) && isNew(piece))
+      .slice(0, 1);
+  const before = pieces("preDirection");
+  const after = [...pieces("type"), ...pieces("suffix")];
+  const last = pieces("postDirection");
   return [
     ...pieces("preModifier", hasLetters),
-    ...pieces("preDirection"),
+    ...firstFound(
+      before,
+      difference(beside(isDirection, -1), [...after, ...last]),
+    ),
     ...pieces("preType", hasLetters),
     ...pieces("preSeparator", hasLetters),
     name,
-    ...pieces("type"),
-    ...pieces("suffix"),
-    ...pieces("postDirection"),
+    ...firstFound(after, beside(isStreetType, 1, 2)),
+    ...firstFound(last, beside(isDirection, 2)),
     ...pieces("postModifier", hasLetters),
   ];
 }
@@ -62,6 +82,8 @@ export function guessDoor(
   const unit = [...named("unitType"), ...named("unit")];
   const whole = named("address", isAddress);
   const address = firstFound(
+    // In Hailstep's own export, most pins may have no address.
+    named("pinId").length > 0 ? named("address") : [],
     whole.filter((column) => mostly(column, isAddress)),
     joinedColumns(clues, unit),
     holding(isAddress),

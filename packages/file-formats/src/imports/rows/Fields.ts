@@ -11,7 +11,7 @@ import { cleanLine } from "../Values";
 /** What databases and spreadsheets write for a cell with nothing in it. */
 const NOTHING = /^(<?null>?|none|#?n\/a|nan|-|unincorporated|not stated)$/i;
 /** A house number that a spreadsheet took for an amount: "1,204.000". */
-const AS_AMOUNT = /^(\d{1,3}),(\d{3})(?:\.0+)?$|^(\d+)\.0+$/;
+const AS_AMOUNT = /^(\d{1,3})(?:[, ]|\.(?!000))(\d{3})(?:\.0+)?$|^(\d+)[.,]0+$/;
 
 export function cellValue({ cells }: SheetRow, column: number): string {
   const cell = cells[column];
@@ -24,13 +24,21 @@ export function cellValue({ cells }: SheetRow, column: number): string {
 }
 
 /** The text of a field: its columns, joined. */
-export function fieldText(row: SheetRow, columns: readonly number[]): string {
-  if (columns.length <= 1) return cellValue(row, columns[0] ?? -1);
-  return columns
-    .map((column) => cellValue(row, column))
-    .filter(Boolean)
-    .map((text) => text.replace(AS_AMOUNT, "$1$2$3"))
-    .join(" ");
+export function fieldText(
+  row: SheetRow,
+  columns: readonly number[],
+  valueOf = cellValue,
+): string {
+  let text = "";
+  for (const column of columns) {
+    const value = valueOf(row, column);
+    text = text && value ? `${text} ${value}` : text || value;
+  }
+  return text;
+}
+
+function addressValue(row: SheetRow, column: number): string {
+  return cellValue(row, column).replace(AS_AMOUNT, "$1$2$3");
 }
 
 /** The address as the file has it, and what other columns add to it. */
@@ -41,8 +49,8 @@ export type DoorFields = Record<
 
 export function doorFields(row: SheetRow, columns: Columns): DoorFields {
   return {
-    address: fieldText(row, columns.address),
-    unit: fieldText(row, columns.unit),
+    address: fieldText(row, columns.address, addressValue),
+    unit: fieldText(row, columns.unit, addressValue),
     city: fieldText(row, columns.city),
     state: stateCode(fieldText(row, columns.state)),
     zip: zipCode(fieldText(row, columns.zip)),

@@ -49,6 +49,21 @@ test.each([
     "OWNER_NAME=PAT EXAMPLE|MAIL_ADDR=9 Far Rd|MAIL_CITY=Miami|SITUS_ADDR=12 Elm St|SITUS_CITY=Enid",
     "12 Elm St, Enid",
   ],
+  [
+    "the Census Bureau's names",
+    "SITUS_FTYPE=AVE|SITUS_ADDR_NUM=444|SITUS_FDSUF=E|SITUS_FNAME=LOCUST",
+    "444 LOCUST AVE E",
+  ],
+  [
+    "a county with names of its own",
+    "StreetNumb=12|Compass=N|StreetName=ELM|Generic=ST",
+    "12 N ELM ST",
+  ],
+  [
+    "a spreadsheet that formats its numbers",
+    "NUMBER=1 204|STREET=ELM ST|UNIT=4.0",
+    "1204 ELM ST #4",
+  ],
   ["a column of an unknown name", "ADD_ID=7|LBL_TXT=12 Elm St", "12 Elm St"],
 ])("the address is found in the columns of %s", async (_, pairs, address) => {
   expect(await read(table(`${pairs}|${PLACE}`))).toMatchObject({

@@ -79,7 +79,11 @@ export const addresses = {
     status: "Status for rows that give none",
     unplaced: "To place from the address book",
     outside: "Outside the area",
-    skipped: "To skip: %{cause} (first on line %{line})",
+    skipped: {
+      one: "Line %{line} will be skipped. %{cause}.",
+      other:
+        "%{number} rows will be skipped, the first on line %{line}. %{cause}.",
+    },
     start: "Import %{amount}",
   },
   area: {
@@ -90,6 +94,7 @@ export const addresses = {
   },
   columns: {
     title: "Columns",
+    from: "From “%{names}”",
     none: "Not used",
     unnamed: "Column %{number}",
     choose: "Tap its columns, in the order in which they are read",
@@ -125,7 +130,7 @@ export const addresses = {
     working: "Saving. You can close Hailstep.",
     takingBack: "Removing what it added",
     interrupted:
-      "This import is unfinished. It will go on from where it stopped.",
+      "This import is unfinished. It can continue from where it stopped.",
     pickAgain: "Continue, and choose the same file again.",
     stopped:
       "It stopped part of the way. Import it again, which doubles nothing, or take it back.",
@@ -208,7 +213,7 @@ export const addresses = {
     file_too_many_rows:
       "The file is over the limit of 2,000,000 rows. Download one county at a time.",
     file_too_many_outlines:
-      "The file is over the limit of 2,000 boundaries. If they are parcels, import them as addresses.",
+      "The file is over the limit of 2,000 boundaries. Parcels can be imported as addresses, if a column holds those.",
     file_projected:
       "The coordinates are projected, in feet or meters such as state plane, not latitude and longitude (first on line %{line}). Download the file in WGS 84, or as a zipped shapefile with its .prj.",
     file_swapped:

@@ -88,7 +88,11 @@ export const addresses: typeof english = {
     status: "Estado para las filas que no lo indican",
     unplaced: "Por ubicar con el directorio",
     outside: "Fuera del área",
-    skipped: "Se omitirán: %{cause} (desde la línea %{line})",
+    skipped: {
+      one: "Se omitirá la línea %{line}. %{cause}.",
+      other:
+        "Se omitirán %{number} filas, la primera en la línea %{line}. %{cause}.",
+    },
     start: "Importar %{amount}",
   },
   area: {
@@ -99,6 +103,7 @@ export const addresses: typeof english = {
   },
   columns: {
     title: "Columnas",
+    from: "De “%{names}”",
     none: "No se usa",
     unnamed: "Columna %{number}",
     choose: "Toca sus columnas en el orden en que se leen",
@@ -133,7 +138,8 @@ export const addresses: typeof english = {
     sending: "Enviando. No cierres Hailstep.",
     working: "Guardando. Ya puedes cerrar Hailstep.",
     takingBack: "Quitando lo que agregó",
-    interrupted: "Esta importación no terminó. Seguirá desde donde se detuvo.",
+    interrupted:
+      "Esta importación no terminó. Puede continuar desde donde se detuvo.",
     pickAgain: "Continúa y vuelve a elegir el mismo archivo.",
     stopped:
       "Se detuvo a medias. Impórtala de nuevo, que no duplica nada, o reviértela.",
@@ -219,7 +225,7 @@ export const addresses: typeof english = {
     file_too_many_rows:
       "El archivo supera el límite de 2,000,000 de filas. Descarga un condado a la vez.",
     file_too_many_outlines:
-      "El archivo supera el máximo de 2,000 límites. Si son parcelas, impórtalas como direcciones.",
+      "El archivo supera el máximo de 2,000 límites. Las parcelas se pueden importar como direcciones, si una columna las contiene.",
     file_projected:
       "Las coordenadas están proyectadas, en pies o metros como las de State Plane, y no son latitud y longitud (desde la línea %{line}). Descarga el archivo en WGS 84, o como shapefile en zip con su .prj.",
     file_swapped:
