@@ -64,7 +64,7 @@ export function mapOn(page) {
     },
     trace,
     drag: (from, to) => trace([from, to]),
-    marker: (name) => element.getByRole("button", { name }),
+    marker: (name) => element.getByRole("img", { name }),
     /** `{ bounds, markers, shapes, lines, circles }`. Dots are among the circles. */
     drawn: () =>
       inPage(({ surface: { map, props } }) => {

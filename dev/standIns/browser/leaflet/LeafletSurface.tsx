@@ -30,7 +30,6 @@ export function LeafletSurface(props: SurfaceProps): ReactNode {
     <div role="group" aria-label={props.label} className="surface">
       <MapContainer
         ref={setMap}
-        preferCanvas
         bounds={cornersOf(camera)}
         maxBounds={WORLD}
         minZoom={2}

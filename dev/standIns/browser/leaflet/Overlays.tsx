@@ -90,7 +90,7 @@ export function BrowserMarker(props: BrowserMarkerProps): ReactNode {
       }}
     >
       {createPortal(
-        <div role="button" aria-label={props.label} className="centred">
+        <div role="img" aria-label={props.label} className="centred">
           <MarkerFace look={props.look} />
         </div>,
         html,

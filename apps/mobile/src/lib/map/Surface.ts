@@ -60,7 +60,7 @@ export type SurfaceProps = {
   label: string;
   /** The surface moves here each time that this is another object. */
   camera: Bounds;
-  /** Bottom first. Lines lie over shapes, then circles, then markers. */
+  /** Bottom first. Lines and circles lie over shapes, and markers over all. */
   shapes: readonly MapShape[];
   lines: readonly MapLine[];
   circles: readonly MapCircle[];
