@@ -11,9 +11,13 @@ import {
   shown,
   test,
 } from "./support";
+import { mapOn } from "./support/map";
 import { addStreet, nextStop } from "./support/street";
 
-const viewport = { width: 360, height: 740 };
+const phone = {
+  viewport: { width: 360, height: 740 },
+  reducedMotion: "reduce",
+};
 const { outcome } = en.common;
 
 async function openRoute(page) {
@@ -27,7 +31,7 @@ test("a rep works a route through every outcome", async ({
 }) => {
   const { company, rep, assignRoute } = await addStreet(backend, 10);
   await assignRoute();
-  const page = await openApp({ as: rep, company, viewport });
+  const page = await openApp({ as: rep, company, ...phone });
   const sheet = page.getByRole("dialog");
   const note = field(sheet, en.visits.fields.note);
   const save = button(sheet, en.common.save);
@@ -163,14 +167,14 @@ test("F18: 60 stops and 20 unpinned doors are logged offline, with no map", asyn
   const page = await openApp({
     as: rep,
     company,
-    viewport,
+    ...phone,
     geolocation: at(0),
-    reducedMotion: "reduce",
   });
   await openRoute(page);
   await expect(shown(page, "0 of 60")).toBeVisible();
   await setOffline(page, true);
   await page.clock.install();
+  await expect(mapOn(page).element).toBeHidden();
 
   for (const { address } of stops) {
     await expect(nextStop(page)).toHaveText(address);

@@ -21,7 +21,7 @@ function createReminderServices(): ReminderServices {
         timers.forEach((timer) => clearTimeout(timer));
         timers = reminders.flatMap(({ at, title, body }) => {
           const wait = at - now.getTime();
-          if (wait > LONGEST_TIMER_MS) return [];
+          if (wait <= 0 || wait > LONGEST_TIMER_MS) return [];
           return window.setTimeout(ring, wait, `${title} · ${body}`);
         });
         return true;

@@ -98,6 +98,13 @@ describe("making a route", () => {
     expect(route().doneStops).toEqual([pinIds[1]]);
   });
 
+  test("a door knocked while it was a draft is done once it starts", () => {
+    create(rep, { isDraft: true });
+    knock(pinIds[1]);
+    rep.save("startRoute", { routeId });
+    expect(route()).toMatchObject({ status: "active", doneStops: [pinIds[1]] });
+  });
+
   test("the assignee hears of a draft only once it is started", () => {
     const told = ({ edits }) => edits.flatMap(announcementsOf);
     expect(told(create(admin, { isDraft: true }))).toEqual([]);

@@ -8,7 +8,10 @@ import { askToNotify, onTap } from "./Notifications";
 const CHANNEL = "reminders";
 const PREFIX = "reminder:";
 
-async function replace(reminders: readonly Reminder[]): Promise<boolean> {
+async function replace(
+  reminders: readonly Reminder[],
+  now: Date,
+): Promise<boolean> {
   const isAllowed =
     reminders.length === 0 ||
     (await askToNotify(CHANNEL, t("followUps.reminder.channel")));
@@ -19,8 +22,9 @@ async function replace(reminders: readonly Reminder[]): Promise<boolean> {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
   }
+  const ahead = reminders.filter(({ at }) => isAllowed && at > now.getTime());
   // One that has the identifier of an earlier one takes its place.
-  for (const { id, at, title, body } of isAllowed ? reminders : []) {
+  for (const { id, at, title, body } of ahead) {
     await Notifications.scheduleNotificationAsync({
       identifier: PREFIX + id,
       content: { title, body, sound: true },
@@ -38,9 +42,9 @@ const turn = new Mutex();
 
 export const reminderServices: ReminderServices = {
   reminders: {
-    async replace(reminders) {
+    async replace(reminders, now) {
       await turn.acquire();
-      return replace(reminders).finally(() => turn.release());
+      return replace(reminders, now).finally(() => turn.release());
     },
     onOpen: (listener) => onTap(PREFIX, listener),
   },

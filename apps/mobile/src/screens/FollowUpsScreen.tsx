@@ -2,7 +2,7 @@ import { MIN_STOPS, agendaOf } from "@hailstep/domain";
 import type { Errand } from "@hailstep/domain";
 import { uniq } from "es-toolkit";
 import { openSettings } from "expo-linking";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Callout, EmptyState, Loading, Screen } from "../components";
@@ -11,6 +11,7 @@ import { WhoseChoice, WorkList } from "../components/routes";
 import { Column, Space } from "../constants";
 import { useMember, useNow } from "../hooks";
 import { useErrands } from "../hooks/followUps";
+import { useOneAtATime } from "../hooks/routes";
 import { t } from "../i18n";
 import { formatAs } from "../lib/Format";
 import type { TabProps } from "../navigation/Routes";
@@ -26,7 +27,8 @@ export function FollowUpsScreen({
   const [moving, setMoving] = useState<Errand>();
   const { errands, isLoading } = useErrands(isAdmin && isTeam ? null : userId);
   const now = useNow();
-  const agenda = agendaOf(errands, now);
+  const taps = useOneAtATime();
+  const agenda = useMemo(() => agendaOf(errands, now), [errands, now]);
   const duePinIds = uniq(
     [...agenda.overdue, ...agenda.today]
       .filter(({ kind }) => kind === "followUp")
@@ -88,6 +90,7 @@ export function FollowUpsScreen({
           <ErrandRow
             errand={errand}
             now={now}
+            taps={taps}
             onPress={() => open(errand)}
             onReschedule={() => setMoving(errand)}
           />

@@ -1,4 +1,7 @@
-import { difference } from "es-toolkit";
+import { readAll } from "@hailstep/sync";
+import { compact, difference } from "es-toolkit";
+import type { ChangeContext } from "../core";
+import { visiblePin } from "../pins/Reach";
 import type { Route, Stop } from "./Route";
 
 /** These stops of a route, each with its door. */
@@ -18,4 +21,15 @@ export function stopsAhead(route: Route): Stop[] {
   const from = stops.indexOf(doneStops.at(-1) ?? "") + 1;
   const onward = [...stops.slice(from), ...stops.slice(0, from)];
   return stopsOf(route, difference(onward, [...doneStops, ...skippedStops]));
+}
+
+/** The doors knocked while a route was a draft, or waited in a queue. */
+export function knockedSince(
+  time: string,
+  pinIds: readonly string[],
+  context: ChangeContext,
+): string[] {
+  return compact(readAll(pinIds, (id) => visiblePin(context, id)))
+    .filter(({ knocks }) => knocks.some(({ at }) => at > time))
+    .map(({ id }) => id);
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { idSchema, refuse, remove, update } from "../core";
 import type { Change, ChangeContext, Refused, Verdict } from "../core";
 import { assignedTo, assignmentFault, mayManage } from "./Assignment";
+import { knockedSince } from "./Progress";
 import { MAX_STOPS, tidyRoute } from "./Route";
 import type { Route } from "./Route";
 
@@ -52,7 +53,13 @@ function routeEdit<Schema extends RouteSchema>(
   });
 }
 
-export const startRoute = routeEdit(ofRoute, () => ({ status: "active" }));
+export const startRoute = routeEdit(
+  ofRoute,
+  ({ status, createdAt, stops }, _, context) =>
+    status === "draft"
+      ? { status: "active", doneStops: knockedSince(createdAt, stops, context) }
+      : {},
+);
 
 /** It adds and removes no stop. Any that are not named follow the others. */
 export const reorderRoute = routeEdit(ofStops, ({ stops }, { pinIds }) => ({

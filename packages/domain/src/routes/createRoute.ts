@@ -11,8 +11,9 @@ import {
   refuse,
 } from "../core";
 import type { Change, ChangeContext } from "../core";
-import { reachPin, visiblePin } from "../pins/Reach";
+import { reachPin } from "../pins/Reach";
 import { assignedTo, assignmentFault, isSentTo } from "./Assignment";
+import { knockedSince } from "./Progress";
 import { MAX_STOPS, MIN_STOPS, tidyRoute } from "./Route";
 import type { Stop } from "./Route";
 
@@ -60,10 +61,7 @@ export const createRoute: Change<typeof schema> = {
       name,
       start,
       stops,
-      // These were knocked while the route waited in a queue.
-      doneStops: stops.filter((id) =>
-        visiblePin(context, id)?.knocks.some((knock) => knock.at > at),
-      ),
+      doneStops: knockedSince(at, stops, context),
       skippedStops: [],
       doors: Object.fromEntries(kept.map((stop) => [stop.id, doorOf(stop)])),
       status: isDraft ? "draft" : "active",

@@ -5,15 +5,18 @@ import { StyleSheet, View } from "react-native";
 import { Button, IconButton, Row, Tag, Text, Touchable } from "..";
 import { Space } from "../../constants";
 import { useMember, usePalette, useRow, useSave, useTeam } from "../../hooks";
+import type { OneAtATime } from "../../hooks/routes";
 import { t } from "../../i18n";
 import { formatDue } from "../../lib/followUps/Wording";
 import { callPhone, navigateTo } from "../../lib/Links";
+import { offerUndo } from "../../lib/visits/Undo";
 import { shortDoor } from "../../lib/visits/Wording";
-import { toast, toastError } from "../../stores";
 
 type ErrandRowProps = {
   errand: Errand;
   now: Date;
+  /** Shared by a list, whose next row takes the place of one that is done. */
+  taps: OneAtATime;
   onPress(): void;
   onReschedule(): void;
 };
@@ -30,16 +33,10 @@ export function ErrandRow(props: ErrandRowProps): ReactNode {
   const isLate = kind === "followUp" && new Date(at) < props.now;
   const details = compact([contact?.name, note]).join(" · ");
 
-  function complete(): void {
+  async function complete(): Promise<void> {
     const ids = { followUpId: id, pinId };
-    const undo = {
-      label: t("common.undo"),
-      onPress: () => save("reopenFollowUp", ids).catch(toastError),
-    };
-    save("completeFollowUp", ids).then(
-      () => toast(t("changes.completeFollowUp"), undo),
-      toastError,
-    );
+    await save("completeFollowUp", ids);
+    offerUndo(t("changes.completeFollowUp"), () => save("reopenFollowUp", ids));
   }
 
   return (
@@ -86,7 +83,8 @@ export function ErrandRow(props: ErrandRowProps): ReactNode {
               kind="plain"
               icon="check-bold"
               label={t("common.done")}
-              onPress={complete}
+              disabled={props.taps.isResting}
+              onPress={() => props.taps.run(complete)}
             />
           </Row>
         )}

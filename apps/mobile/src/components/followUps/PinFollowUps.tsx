@@ -4,6 +4,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { IconButton, ListGroup, Section, Text } from "..";
 import { useNow, usePinRows } from "../../hooks";
+import { useOneAtATime } from "../../hooks/routes";
 import { t } from "../../i18n";
 import { ErrandRow } from "./ErrandRow";
 import { FollowUpSheet } from "./FollowUpSheet";
@@ -14,6 +15,7 @@ type PinFollowUpsProps = { pinId: string };
 export function PinFollowUps({ pinId }: PinFollowUpsProps): ReactNode {
   const { rows, isLoading } = usePinRows("followUps", pinId);
   const now = useNow();
+  const taps = useOneAtATime();
   const [sheet, setSheet] = useState<{ followUp?: Errand } | null>(null);
   const open = errandsOf(rows, []);
   return (
@@ -34,6 +36,7 @@ export function PinFollowUps({ pinId }: PinFollowUpsProps): ReactNode {
               key={followUp.id}
               errand={followUp}
               now={now}
+              taps={taps}
               onPress={() => setSheet({ followUp })}
               onReschedule={() => setSheet({ followUp })}
             />

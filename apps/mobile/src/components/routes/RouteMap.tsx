@@ -13,11 +13,20 @@ type RouteMapProps = Partial<ComponentProps<typeof MapCanvas>> & {
   stops: Stop[];
   /** The stops that wear their number, the foremost first. The rest are dots. */
   numbered: Stop[];
+  /** The stops of routes that are being built beside this one. */
+  others?: Stop[];
 };
 
 /** A route's line and stops. A map that fails leaves the rest of the screen. */
 export function RouteMap(props: RouteMapProps): ReactNode {
-  const { start, stops, numbered, markers = [], ...canvas } = props;
+  const {
+    start,
+    stops,
+    numbered,
+    others = [],
+    markers = [],
+    ...canvas
+  } = props;
   const numbers = numbered.map((stop, rank): MapMarker => {
     const text = String(stops.findIndex(({ id }) => id === stop.id) + 1);
     const colour = rank === 0 ? MapColours.chalk : MapColours.slate;
@@ -33,7 +42,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
       <MapCanvas
         {...canvas}
         label={t("routes.map")}
-        fit={boundsOfPoints(stops.length > 0 ? stops : [start])}
+        fit={boundsOfPoints(stops.length > 0 ? [...stops, ...others] : [start])}
         lines={[
           {
             id: "route",
@@ -42,7 +51,10 @@ export function RouteMap(props: RouteMapProps): ReactNode {
             width: 3,
           },
         ]}
-        dots={stops.map((stop) => ({ ...stop, colour: MapColours.white }))}
+        dots={[
+          ...others.map((stop) => ({ ...stop, colour: MapColours.chalk })),
+          ...stops.map((stop) => ({ ...stop, colour: MapColours.white })),
+        ]}
         markers={[...markers, ...numbers]}
       />
     </ErrorBoundary>

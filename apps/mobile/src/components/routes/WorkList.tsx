@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Chip, List, Row, Section, Text } from "..";
 import { Column, Space } from "../../constants";
 import { t } from "../../i18n";
@@ -50,11 +50,19 @@ export function WorkList<Item extends { id: string }>(
       group,
       ...group.items.map((item) => ({ item })),
     ]);
+  if (lines.length === 0) {
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+        {props.empty}
+        {props.footer}
+      </ScrollView>
+    );
+  }
   return (
     <List
       data={lines}
       getItemType={(line) => ("item" in line ? "row" : "heading")}
-      ListEmptyComponent={props.empty}
+
       ListFooterComponent={props.footer}
       renderItem={({ item: line }) =>
         "item" in line ? (

@@ -1,15 +1,16 @@
 import { MIN_STOPS, byStreet, stopsAhead, stopsOf } from "@hailstep/domain";
-import type { Pin, Route, Stop } from "@hailstep/domain";
+import type { Route, Stop } from "@hailstep/domain";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { intersectionBy } from "es-toolkit";
+import { difference } from "es-toolkit";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
-import { useRowsById, useSave } from "..";
+import { useRows, useRowsById, useSave } from "..";
 import { t } from "../../i18n";
 import { findPosition } from "../../lib/Location";
 import { shortened } from "../../lib/routes/Shorten";
 import { nameWith } from "../../lib/routes/Wording";
-import { confirm, toast, toastError } from "../../stores";
+import { offerUndo } from "../../lib/visits/Undo";
+import { confirm, toast } from "../../stores";
 
 type RouteActions = {
   /** The stops where nobody answered, if they are enough for a route. */
@@ -24,18 +25,18 @@ type RouteActions = {
 
 const idsOf = (stops: Stop[]): string[] => stops.map(({ id }) => id);
 
-function offerUndo(text: string, undo: () => Promise<void>): void {
-  toast(text, {
-    label: t("common.undo"),
-    onPress: () => undo().catch(toastError),
-  });
-}
-
-function unansweredOf(route: Route, pins: readonly Pin[]): Stop[] {
+/** Leaves out the doors that a second pass, or another route, already awaits. */
+function useUnanswered(route: Route): Stop[] {
+  const pins = useRowsById("pins", route.stops).rows;
+  const awaited = useRows("routes")
+    .rows.filter(
+      (r) => r.assigneeId === route.assigneeId && r.status === "active",
+    )
+    .flatMap(stopsAhead);
   const silent = pins.filter(
     ({ id, status }) => status === "no_answer" && route.doneStops.includes(id),
   );
-  const stops = intersectionBy(stopsOf(route), silent, ({ id }) => id);
+  const stops = stopsOf(route, difference(idsOf(silent), idsOf(awaited)));
   return stops.length < MIN_STOPS ? [] : stops;
 }
 
@@ -45,7 +46,7 @@ export function useRouteActions(route: Route): RouteActions {
   const navigation = useNavigation();
   const save = useSave();
   const [secondPassId] = useState(() => newId());
-  const unanswered = unansweredOf(route, useRowsById("pins", route.stops).rows);
+  const unanswered = useUnanswered(route);
   const reorder = (pinIds: string[]): Promise<void> =>
     save("reorderRoute", { routeId, pinIds });
 
@@ -60,6 +61,7 @@ export function useRouteActions(route: Route): RouteActions {
       );
     },
     async reorderRest(order) {
+      toast(t("routes.reordering"));
       const done = stopsOf(route, route.doneStops);
       const here = (await findPosition()) ?? done.at(-1) ?? route.start;
       const sort = order === "street" ? byStreet : shortened;

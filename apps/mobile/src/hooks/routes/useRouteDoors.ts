@@ -1,8 +1,7 @@
 import { doorOf } from "@hailstep/domain";
 import type { Door, Pin, Stop } from "@hailstep/domain";
 import { useMemo } from "react";
-import { useFollowDoors, useRowsById } from "..";
-import { useErrands } from "../followUps";
+import { useFollowDoors, useRows, useRowsById } from "..";
 
 export type RouteDoors = { stops: Stop[]; pins: readonly Pin[] };
 
@@ -14,10 +13,10 @@ export function useRouteDoors(
   pinIds: readonly string[],
 ): RouteDoors & { isLoading: boolean } {
   const { rows: pins, isLoading } = useRowsById("pins", pinIds);
-  const { errands } = useErrands(null);
+  const followUps = useRows("followUps").rows;
   const stops = useMemo(() => {
     const doors = new Map<string, Door | null>(
-      errands.map((e) => [e.pinId, e.door]),
+      followUps.map(({ pinId, door }) => [pinId, door]),
     );
     pins.forEach((pin) =>
       doors.set(pin.id, pin.doNotKnock ? null : doorOf(pin)),
@@ -26,7 +25,7 @@ export function useRouteDoors(
       const door = doors.get(id);
       return door ? { id, ...door } : [];
     });
-  }, [pinIds, pins, errands]);
+  }, [pinIds, pins, followUps]);
   useFollowDoors(stops);
   return { stops, pins, isLoading };
 }

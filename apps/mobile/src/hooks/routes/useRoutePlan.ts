@@ -2,7 +2,7 @@ import { byStreet, planRoutes } from "@hailstep/domain";
 import type { PlannedRoute, Stop } from "@hailstep/domain";
 import { pathMiles } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
-import { intersection, noop, sumBy } from "es-toolkit";
+import { noop, sortBy, sumBy } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 import { reorderItems } from "react-native-reorderable-list";
 import { shortened } from "../../lib/routes/Shorten";
@@ -21,15 +21,17 @@ export type RoutePlan = {
   move(route: PlannedRoute, from: number, to: number): void;
 };
 
-/** Another order of the routes in `of`, which lapses once those change. */
-type Variant = { of: PlannedRoute[]; routes: PlannedRoute[] };
+function inTurn(stops: Stop[], turn: readonly Stop[]): Stop[] {
+  const places = new Map(turn.map(({ id }, place) => [id, place]));
+  return sortBy(stops, [({ id }) => places.get(id) ?? turn.length]);
+}
 
 function milesOf(routes: PlannedRoute[]): number {
   return sumBy(routes, ({ start, stops }) => pathMiles(start, stops));
 }
 
 function useShortest(of: PlannedRoute[]): PlannedRoute[] | null {
-  const [found, setFound] = useState<Variant>();
+  const [found, setFound] = useState<Record<"of" | "routes", PlannedRoute[]>>();
   useEffect(() => {
     const search = new AbortController();
     async function shortenEach(): Promise<void> {
@@ -52,7 +54,7 @@ export function useRoutePlan(
   stops: Stop[],
   assigneeIds: string[],
 ): RoutePlan {
-  // A teammate's knock renews the rows, and must not undo a dragged order.
+  // A teammate's knock renews the rows, and need not start the search again.
   const given = useSame({ start, stops, assigneeIds });
   const nearest = useMemo(
     () =>
@@ -62,10 +64,9 @@ export function useRoutePlan(
     [given],
   );
   const shortest = useShortest(nearest);
-  const [order, setOrder] = useState<Order>("nearest");
-  const [moved, setMoved] = useState<Variant>();
+  const [order, setOrder] = useState<Order | Stop[]>("nearest");
 
-  const ordered = useMemo(() => {
+  const routes = useMemo(() => {
     if (order === "nearest") return nearest;
     if (order === "shortest") return shortest ?? nearest;
     return nearest.map((route) => ({
@@ -73,28 +74,22 @@ export function useRoutePlan(
       stops:
         order === "street"
           ? byStreet(route.start, route.stops)
-          : intersection(given.stops, route.stops),
+          : inTurn(route.stops, order === "given" ? given.stops : order),
     }));
   }, [order, nearest, shortest, given]);
-  const routes = moved?.of === nearest ? moved.routes : ordered;
+  const longer = routes === shortest ? nearest : routes;
 
   return {
     routes,
     miles: milesOf(routes),
-    order: routes === ordered ? order : undefined,
-    saving:
-      shortest &&
-      milesOf(routes === shortest ? nearest : routes) - milesOf(shortest),
-    setOrder(chosen) {
-      setOrder(chosen);
-      setMoved(undefined);
-    },
-    move(route, from, to) {
-      const altered = { ...route, stops: reorderItems(route.stops, from, to) };
-      setMoved({
-        of: nearest,
-        routes: routes.map((r) => (r === route ? altered : r)),
-      });
-    },
+    order: Array.isArray(order) ? undefined : order,
+    saving: shortest && milesOf(longer) - milesOf(shortest),
+    setOrder,
+    move: (moved, from, to) =>
+      setOrder(
+        routes.flatMap((route) =>
+          route === moved ? reorderItems(route.stops, from, to) : route.stops,
+        ),
+      ),
   };
 }

@@ -5,8 +5,9 @@ import { useSave } from "..";
 import { t } from "../../i18n";
 import { placeOf } from "../../lib/visits/Draft";
 import type { KnockedDoor, OutcomeValues } from "../../lib/visits/Draft";
+import { offerUndo } from "../../lib/visits/Undo";
 import { shortDoor } from "../../lib/visits/Wording";
-import { toast, toastError } from "../../stores";
+import { toast } from "../../stores";
 
 type Entry = OutcomeValues & {
   pinId: string;
@@ -27,13 +28,10 @@ export function useLogOutcome(): (entry: Entry) => Promise<void> {
     });
     // In the sun, a buzz is noticed before a toast is.
     notificationAsync(NotificationFeedbackType.Success).catch(noop);
-    toast(`${t(`common.outcome.${values.outcome}`)} · ${shortDoor(door)}`, {
-      label: t("common.undo"),
-      onPress: () =>
-        save("undoOutcome", visit).then(
-          () => toast(t("changes.undoOutcome")),
-          toastError,
-        ),
+    const outcome = t(`common.outcome.${values.outcome}`);
+    offerUndo(`${outcome} · ${shortDoor(door)}`, async () => {
+      await save("undoOutcome", visit);
+      toast(t("changes.undoOutcome"));
     });
   };
 }

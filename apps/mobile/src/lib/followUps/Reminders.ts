@@ -9,19 +9,20 @@ const MINUTES_AHEAD = { followUp: 15, appointment: 30 };
 /** iOS holds 64 for the whole app. Later ones are set as these pass. */
 const MOST_SET = 50;
 
-/** A reminder shortly before each of the next errands, given soonest first. */
+/**
+ * A reminder shortly before each of the next errands, given soonest first. Each
+ * stays until its errand is due, so one that the phone is late with still rings.
+ */
 export function remindersFor(
   errands: readonly Errand[],
   now: Date,
 ): Reminder[] {
-  const ringsAt = ({ at, kind }: Errand): number =>
-    Date.parse(at) - MINUTES_AHEAD[kind] * 60_000;
   return errands
-    .filter((errand) => ringsAt(errand) > now.getTime())
+    .filter(({ at }) => new Date(at) > now)
     .slice(0, MOST_SET)
     .map((errand) => ({
-      id: `${errand.kind}:${errand.id}`,
-      at: ringsAt(errand),
+      id: `${errand.kind}:${errand.id}:${errand.at}`,
+      at: Date.parse(errand.at) - MINUTES_AHEAD[errand.kind] * 60_000,
       title: t(`followUps.reminder.${errand.kind}`, {
         time: formatTime(errand.at),
       }),

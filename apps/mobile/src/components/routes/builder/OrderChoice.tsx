@@ -28,6 +28,7 @@ export function OrderChoice({ plan, isTimed }: OrderChoiceProps): ReactNode {
   return (
     <Choice
       label={t("routes.order.label")}
+      hint={plan.order === "street" ? t("routes.order.streetHint") : undefined}
       value={plan.order}
       options={orders.map((value) => ({
         value,

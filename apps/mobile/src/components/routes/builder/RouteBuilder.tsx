@@ -97,6 +97,9 @@ export function RouteBuilder({
           start={shown.start}
           stops={shown.stops}
           numbered={shown.stops.slice(0, 1)}
+          others={routes.flatMap((route) =>
+            route === shown ? [] : route.stops,
+          )}
           height={180}
           movable={false}
         />
@@ -164,7 +167,10 @@ export function RouteBuilder({
         header={header}
         stops={shown?.stops ?? []}
         onMove={(from, to) => shown && plan.move(shown, from, to)}
-        onStartAt={start.startAt}
+        onStartAt={(pinId) => {
+          start.startAt(pinId);
+          plan.setOrder(plan.order ?? "nearest");
+        }}
         onLeaveOut={choice.leaveOut}
       />
     </Screen>

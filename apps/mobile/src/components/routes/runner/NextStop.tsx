@@ -6,7 +6,7 @@ import { compact, maxBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Panel, Row, Text } from "../..";
 import { Space } from "../../../constants";
-import { useNow, usePinRows, useTeam } from "../../../hooks";
+import { useNow, usePinRows, useRow, useTeam } from "../../../hooks";
 import { t } from "../../../i18n";
 import { formatFromNow } from "../../../lib/Format";
 import { formatWalk } from "../../../lib/routes/Wording";
@@ -23,10 +23,11 @@ function distanceTo({ route, stop, position }: NextStopProps): string {
 
 function useLastVisit(pinId: string): string {
   const { rows } = usePinRows("visits", pinId);
+  const pin = useRow("pins", pinId).row;
   const { nameOf } = useTeam();
   const now = useNow();
   const visit = maxBy(rows, ({ at }) => Date.parse(at));
-  if (!visit) return t("routes.next.noVisit");
+  if (!visit) return pin?.knocks.length === 0 ? t("routes.next.noVisit") : "";
   return compact([
     t("routes.next.lastVisit", {
       outcome: t(`common.outcome.${visit.outcome}`),

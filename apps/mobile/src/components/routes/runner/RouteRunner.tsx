@@ -3,20 +3,18 @@ import type { Route, Stop } from "@hailstep/domain";
 import { asyncNoop } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, List, Screen, Stack, Text } from "../..";
+import { List, Screen, Stack } from "../..";
 import { Space } from "../../../constants";
 import { useFollowDoors, useRowsById } from "../../../hooks";
 import { usePosition } from "../../../hooks/map";
-import { useOneAtATime, useRouteActions } from "../../../hooks/routes";
-import { t } from "../../../i18n";
-import { shortDoor } from "../../../lib/visits/Wording";
+import { useOneAtATime } from "../../../hooks/routes";
 import { pinMarker } from "../../../map";
 import { OutcomeSheet } from "../../visits";
 import { RouteMap } from "../RouteMap";
 import { RouteProgress } from "../RouteProgress";
-import { DoorButtons } from "./DoorButtons";
 import { NextStop } from "./NextStop";
 import { RouteSummary } from "./RouteSummary";
+import { RunnerFooter } from "./RunnerFooter";
 import { StopRow } from "./StopRow";
 
 /** How far the list scrolls before the next stop's address has left the screen. */
@@ -31,47 +29,23 @@ export function RouteRunner({ route, showsMap }: RouteRunnerProps): ReactNode {
   useFollowDoors(stops);
   const pins = useRowsById("pins", route.stops).rows;
   const { position } = usePosition();
-  const actions = useRouteActions(route);
   const taps = useOneAtATime();
   const [logging, setLogging] = useState<Stop>();
   const [isScrolled, setIsScrolled] = useState(false);
 
-  function footer(): ReactNode {
-    const button = (label: string, act: () => Promise<void>): ReactNode => (
-      <Button
-        label={label}
-        disabled={taps.isResting}
-        onPress={() => taps.run(act)}
-      />
-    );
-    if (route.status === "draft")
-      return button(t("routes.menu.start"), actions.start);
-    if (!next) {
-      const count = actions.unanswered.length;
-      return (
-        count > 0 &&
-        button(t("routes.secondPass", { count }), actions.startSecondPass)
-      );
-    }
-    return (
-      <>
-        {(showsMap || isScrolled) && (
-          <Text variant="heading" numberOfLines={1}>
-            {t("routes.next.named", { door: shortDoor(next) })}
-          </Text>
-        )}
-        <DoorButtons
-          stop={next}
-          taps={taps}
-          onLog={() => setLogging(next)}
-          onSkip={() => actions.skip([next])}
-        />
-      </>
-    );
-  }
-
   return (
-    <Screen scrolls={false} footer={footer()}>
+    <Screen
+      scrolls={false}
+      footer={
+        <RunnerFooter
+          route={route}
+          next={next}
+          taps={taps}
+          namesDoor={showsMap || isScrolled}
+          onLog={() => setLogging(next)}
+        />
+      }
+    >
       {showsMap ? (
         <RouteMap
           start={route.start}

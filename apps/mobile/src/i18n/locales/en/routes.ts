@@ -30,6 +30,8 @@ export const routes = {
     shortened: "%{distance} shorter",
     shortest: "Shortest",
     street: "By street",
+    streetHint:
+      "Up one side and down the other, from each street's nearer end.",
     given: "By time",
   },
   start: {
@@ -85,12 +87,14 @@ export const routes = {
     noVisit: "No earlier visit",
     lastVisit: "Last visit: %{outcome}",
   },
+  reordering: "Re-ordering…",
   skip: "Skip",
   skipped: { one: "Stop skipped", other: "%{count} stops skipped" },
   skippedShort: { one: "1 skipped", other: "%{count} skipped" },
   showMap: "Show the map",
   showList: "Show the stop list",
   complete: "Route complete",
+  all: "All routes",
   secondPass: "Second pass: %{count} no-answers",
   secondPassEnding: ", second pass",
   menu: {

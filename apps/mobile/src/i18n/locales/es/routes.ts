@@ -32,6 +32,8 @@ export const routes: typeof english = {
     shortened: "%{distance} menos",
     shortest: "La más corta",
     street: "Por calle",
+    streetHint:
+      "De ida por una acera y de vuelta por la otra, desde el extremo más cercano.",
     given: "Por hora",
   },
   start: {
@@ -88,12 +90,14 @@ export const routes: typeof english = {
     noVisit: "Sin visitas anteriores",
     lastVisit: "Última visita: %{outcome}",
   },
+  reordering: "Reordenando…",
   skip: "Omitir",
   skipped: { one: "Parada omitida", other: "%{count} paradas omitidas" },
   skippedShort: { one: "1 omitida", other: "%{count} omitidas" },
   showMap: "Ver el mapa",
   showList: "Ver la lista de paradas",
   complete: "Ruta terminada",
+  all: "Todas las rutas",
   secondPass: "Segunda vuelta: %{count} sin abrir",
   secondPassEnding: ", segunda vuelta",
   menu: {

@@ -1,0 +1,80 @@
+import type { Route, Stop } from "@hailstep/domain";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Button, IconButton, Row, Text } from "../..";
+import { useRouteActions } from "../../../hooks/routes";
+import type { OneAtATime } from "../../../hooks/routes";
+import { useLogOutcome } from "../../../hooks/visits";
+import { t } from "../../../i18n";
+import { navigateTo } from "../../../lib/Links";
+import { shortDoor } from "../../../lib/visits/Wording";
+import { ONE_TAP, OutcomeButtons } from "../../visits";
+
+type RunnerFooterProps = {
+  route: Route;
+  next: Stop | undefined;
+  taps: OneAtATime;
+  /** For when the screen above does not show which stop is next. */
+  namesDoor: boolean;
+  onLog(): void;
+};
+
+/** All that is done at the next stop, under one thumb. */
+export function RunnerFooter(props: RunnerFooterProps): ReactNode {
+  const { route, next } = props;
+  const { isResting, run } = props.taps;
+  const navigation = useNavigation();
+  const logOutcome = useLogOutcome();
+  const actions = useRouteActions(route);
+  const count = actions.unanswered.length;
+
+  const only = (label: string, act: () => Promise<void>): ReactNode => (
+    <Button label={label} disabled={isResting} onPress={() => run(act)} />
+  );
+  if (route.status === "draft")
+    return only(t("routes.menu.start"), actions.start);
+  if (!next) {
+    return count > 0
+      ? only(t("routes.secondPass", { count }), actions.startSecondPass)
+      : only(t("routes.all"), async () =>
+          navigation.navigate("Tabs", { screen: "Routes" }, { pop: true }),
+        );
+  }
+
+  return (
+    <>
+      {props.namesDoor && (
+        <Text variant="heading" numberOfLines={1}>
+          {t("routes.next.named", { door: shortDoor(next) })}
+        </Text>
+      )}
+      <Row>
+        <IconButton
+          raised
+          icon="navigation-variant"
+          label={t("common.navigate")}
+          onPress={() => navigateTo(next)}
+        />
+        <Button
+          kind="plain"
+          label={t("routes.skip")}
+          disabled={isResting}
+          onPress={() => run(() => actions.skip([next]))}
+        />
+        <Button
+          fill
+          kind="secondary"
+          label={t("visits.log")}
+          onPress={props.onLog}
+        />
+      </Row>
+      <OutcomeButtons
+        outcomes={ONE_TAP}
+        disabled={isResting}
+        onPress={(outcome) =>
+          run(() => logOutcome({ pinId: next.id, door: next, outcome }))
+        }
+      />
+    </>
+  );
+}
