@@ -2,6 +2,7 @@ import type { Count } from "../core";
 import { daysAfter, firstOfMonth, mondayOf } from "./Days";
 import type { DayRange } from "./Days";
 import type { Fact } from "./Facts";
+import { pack, unpack } from "./Packing";
 
 /** Marks a place whose counts repeat those of a smaller territory. */
 export const OVERLAP = "+";
@@ -18,7 +19,7 @@ export type Reading = {
 
 /**
  * One rep's week or month, so that no two reps write the same document. Its
- * counts are keyed `<place>|<day>|<measure>`.
+ * counts are keyed `<place>|<day>|<measure>`, and packed.
  */
 export type PeriodTotal = {
   repId: string;
@@ -48,20 +49,24 @@ export function readingsOf({ territoryIds, counts, ...fact }: Fact): Reading[] {
 /** A week keeps every count by day, and a month only its doors. */
 export function countsOf(fact: Fact): Count[] {
   const { repId, day } = fact;
-  const week: Count["counts"] = {};
-  const month: Count["counts"] = {};
-  for (const { place, measure, count } of readingsOf(fact)) {
-    week[`${place}|${day}|${measure}`] = count;
-    month[`${place}|${measure === "doors" ? day : ""}|${measure}`] = count;
-  }
-  const of = (start: string): Pick<Count, "id" | "labels"> => ({
+  const period = (
+    collection: string,
+    start: string,
+  ): Omit<Count, "counts"> => ({
+    collection,
     id: `${repId}_${start}`,
     labels: { repId, start },
   });
-  return [
-    { collection: "weekTotals", ...of(mondayOf(day)), counts: week },
-    { collection: "monthTotals", ...of(firstOfMonth(day)), counts: month },
-  ];
+  const week = period("weekTotals", mondayOf(day));
+  const month = period("monthTotals", firstOfMonth(day));
+  return readingsOf(fact).flatMap(({ place, measure, count }) => {
+    const [name, stored] = pack(measure, count);
+    const monthDay = measure === "doors" ? day : "";
+    return [
+      { ...week, counts: { [`${place}|${day}|${name}`]: stored } },
+      { ...month, counts: { [`${place}|${monthDay}|${name}`]: stored } },
+    ];
+  });
 }
 
 export function readingsIn(
@@ -74,8 +79,10 @@ export function readingsIn(
     const [first, second] = [key.indexOf("|"), key.lastIndexOf("|")];
     const day = key.slice(first + 1, second);
     if (day !== "" && (day < from || day > to)) continue;
-    const [place, measure] = [key.slice(0, first), key.slice(second + 1)];
-    readings.push({ repId, place, day, measure, count: counts[key] ?? 0 });
+    const [place, name] = [key.slice(0, first), key.slice(second + 1)];
+    for (const [measure, count] of unpack(name, counts[key] ?? 0)) {
+      if (count !== 0) readings.push({ repId, place, day, measure, count });
+    }
   }
   return readings;
 }

@@ -45,7 +45,7 @@ export function reportOf(
   for (const { repId, place, day, measure, count } of readings) {
     const id = place.startsWith(OVERLAP) ? place.slice(1) : place;
     const isAsked = id === (territoryId ?? place);
-    if (count === 0 || (territoryId && !isAsked)) continue;
+    if (territoryId && !isAsked) continue;
     const [kind, name = ""] = partsOf(measure);
     if (kind === "opened" || kind === "shut") {
       if (isAsked) add(report.hours[kind], name, count);
