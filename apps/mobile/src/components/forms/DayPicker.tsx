@@ -36,7 +36,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactNode {
   const colour = isOff ? "outline" : state === "today" ? "chalk" : "ink";
   return (
     <Touchable
-      aria-label={formatAs(parseISO(date.dateString), "PPPP")}
+      aria-label={formatAs(parseISO(date.dateString), "EEEE, PP")}
       disabled={isOff}
       onPress={() => onPress?.(date)}
       style={[
