@@ -137,7 +137,7 @@ test("another rep's appointment joins the open deal as a note", async () => {
     { contactName: "First", aliases: [second.visitId] },
   ]);
   expect(await company.rows("dealNotes")).toMatchObject([
-    { appointment: { contactName: "Second" } },
+    { details: { contactName: "Second" } },
   ]);
 });
 

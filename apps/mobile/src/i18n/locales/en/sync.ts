@@ -29,7 +29,7 @@ export const sync = {
       "The workspace is busy with a restore or recount. Your work is saved, and goes out afterwards.",
     notices: "Your work was sent, but not all of it landed as you entered it.",
     failed:
-      "The server refused these five times. They stay on this phone until you retry or discard them.",
+      "Nothing is lost. A failed change stays on this phone until you retry or discard it.",
     signed_out:
       "Your sign-in has ended. Nothing is lost: your work stays on this phone, and goes out once you sign in.",
     not_member:

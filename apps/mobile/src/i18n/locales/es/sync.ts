@@ -34,7 +34,7 @@ export const sync: typeof english = {
       "Hay una restauración o un recuento en curso. Tu trabajo está guardado y se enviará después.",
     notices: "Tu trabajo se envió, pero no todo quedó como lo anotaste.",
     failed:
-      "El servidor los rechazó cinco veces. Quedan en este teléfono hasta que los reintentes o descartes.",
+      "No se pierde nada. Un cambio fallido queda en este teléfono hasta que lo reintentes o descartes.",
     signed_out:
       "Tu sesión terminó. No se pierde nada: tu trabajo queda en este teléfono y se envía cuando entres.",
     not_member:
