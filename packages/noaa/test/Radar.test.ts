@@ -108,4 +108,25 @@ describeWithShared("radar", "MRMS's real grids", () => {
       }
     }
   });
+
+  test("each swath of two real hours leads to one of its size in the closed day", async () => {
+    const stamps = [
+      "60min_00.50_20240527-23",
+      "60min_00.50_20240528-00",
+      "1440min_00.50_20240528-12",
+    ];
+    const archive = await archiveOf(
+      ...stamps.map((stamp) =>
+        sharedFile("radar/files", `MRMS_MESH_Max_${stamp}0000.grib2.gz`),
+      ),
+    );
+    const sizes = new Map(archive.onMap().map((s) => [s.id, s.magnitude]));
+    const hourly = archive.all().filter(({ retired }) => retired);
+
+    expect([...sizes.values()].filter((size) => size === 1)).toHaveLength(388);
+    expect(hourly.length).toBeGreaterThan(100);
+    expect(hourly.map((s) => sizes.get(s.replacedBy))).toEqual(
+      hourly.map((s) => s.magnitude),
+    );
+  });
 });

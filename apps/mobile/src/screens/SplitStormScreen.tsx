@@ -1,28 +1,20 @@
 import { TERRITORY_COLOURS } from "@hailstep/domain";
-import { boundsOf, squareMilesOf } from "@hailstep/geo";
 import type { Area } from "@hailstep/geo";
-import { boxAround, sizeBandsOf } from "@hailstep/storms";
+import { sizeBandsOf } from "@hailstep/storms";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { v4 as uuid, v5 as uuidFromName } from "uuid";
-import {
-  Button,
-  Callout,
-  Choice,
-  Fact,
-  ListGroup,
-  Screen,
-} from "../components";
+import { Button, Callout, Choice, Screen } from "../components";
 import { PeopleChoice } from "../components/team";
 import { NotOnPhone } from "../components/weather/NotOnPhone";
 import { PartPicker } from "../components/weather/PartPicker";
+import { SharesPreview } from "../components/weather/SharesPreview";
 import { useCallMutation, useMember } from "../hooks";
 import { useStorm, useStormSignals } from "../hooks/weather";
 import { t } from "../i18n";
 import { describeError } from "../lib/Failure";
-import { formatArea, formatMagnitude, workName } from "../lib/weather";
+import { formatMagnitude, workName } from "../lib/weather";
 import { sharesOf } from "../lib/weather/Shares";
-import { MapCanvas } from "../map";
 import type { ScreenProps } from "../navigation/Routes";
 import { toast } from "../stores";
 
@@ -107,22 +99,14 @@ export function SplitStormScreen({
         value={band.inches}
         onChange={setInches}
       />
-      <ListGroup>
-        <MapCanvas
-          height={200}
-          movable={false}
-          fit={shares.length ? boxAround(shares.map(boundsOf)) : storm.bounds}
-          shapes={territories.map(({ id, polygon: area, colour }) => {
-            return { id, area, colour, fillOpacity: 0.5, width: 2 };
-          })}
-        />
-      </ListGroup>
-      {shares[0] ? (
-        <Fact
-          label={t("weather.split.each")}
-          value={formatArea(squareMilesOf(shares[0]))}
-        />
-      ) : (
+      <PeopleChoice
+        label={t("weather.split.reps")}
+        hint={t("weather.split.repsHint")}
+        values={repIds}
+        onChange={setRepIds}
+      />
+      <SharesPreview shares={territories} bounds={storm.bounds} />
+      {shares.length === 0 && (
         <Callout tone="caution" text={t("weather.split.outside")} />
       )}
       <Button
@@ -130,12 +114,6 @@ export function SplitStormScreen({
         icon="vector-polygon"
         label={t(part ? "weather.split.changePart" : "weather.split.part")}
         onPress={() => setIsDrawing(true)}
-      />
-      <PeopleChoice
-        label={t("weather.split.reps")}
-        hint={t("weather.split.repsHint")}
-        values={repIds}
-        onChange={setRepIds}
       />
     </Screen>
   );

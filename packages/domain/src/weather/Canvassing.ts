@@ -8,8 +8,12 @@ import type { CellCount, Pin } from "../pins";
 export type ScoredPin = { pin: Pin; score: number };
 export type DoorCounts = Pick<CellCount, "pins" | "unknocked" | "customers">;
 
-/** No corner of a map cell lies farther than this from its centre. */
-const CELL_REACH_MILES = 0.45;
+/** No two points in a map cell lie farther apart than this. */
+export const CELL_SPAN_MILES = 0.9;
+
+/** The fewest and the most pins that a phone fetches to choose the best from. */
+export const FEWEST_PINS = 1000;
+const MOST_PINS = 10_000;
 
 /** A door that has answered since the storm has been asked about it. */
 export function isDueAKnock({ status, knocks }: Pin, stormAt: string): boolean {
@@ -40,6 +44,22 @@ export function rankDoors(scored: readonly ScoredPin[], most: number): Pin[] {
     .map(({ pin }) => pin);
 }
 
+/** The first of these cells, with unknocked doors to spare for `doors` stops. */
+export function enoughCells(
+  ranked: readonly CellCount[],
+  doors: number,
+): string[] {
+  const cells: string[] = [];
+  let [pins, unknocked] = [0, 0];
+  for (const count of ranked) {
+    if (pins >= (unknocked >= 2 * doors ? FEWEST_PINS : MOST_PINS)) break;
+    cells.push(count.cell);
+    pins += count.pins;
+    unknocked += count.unknocked;
+  }
+  return cells;
+}
+
 /** The map cells that lie wholly under a storm, and those on its edge. */
 export function cellsUnder(
   signals: readonly Signal[],
@@ -49,7 +69,7 @@ export function cellsUnder(
     ...centreOf(cellBounds(count.cell)),
     count,
   }));
-  const near = pointsUnder(signals, centres, CELL_REACH_MILES).map(
+  const near = pointsUnder(signals, centres, CELL_SPAN_MILES / 2).map(
     ({ count }) => count,
   );
   const corners = near.flatMap(({ cell }) => {

@@ -1,7 +1,14 @@
-import { boundsOf, boundsOverlap } from "@hailstep/geo";
+import {
+  boundsOf,
+  distanceMiles,
+  isInBounds,
+  partsOf,
+  toLatLng,
+} from "@hailstep/geo";
+import type { Position } from "@hailstep/geo";
 import { isOnMap, qualifies } from "@hailstep/storms";
 import type { SignalKind, StormSignal } from "@hailstep/storms";
-import { isEqual, maxBy, memoize, orderBy, uniqBy } from "es-toolkit";
+import { isEqual, maxBy, orderBy, uniqBy } from "es-toolkit";
 import type { Delivery } from "../Delivery";
 import { isOfClosedDay } from "../radar/Swaths";
 import { linkReports } from "./Linking";
@@ -30,22 +37,16 @@ function retrace(held: StormSignal, fresh: StormSignal): StormSignal {
   return isSame ? held : fresh;
 }
 
-/** Points each swath that has gone at the largest size now traced over it. */
-function superseder({ signals }: Delivery): (held: StormSignal) => StormSignal {
-  const boxOf = memoize(({ geometry }: StormSignal) => boundsOf(geometry));
-  return (held) => {
-    if (!isOnMap(held)) return held;
-    const heirs = signals.filter(
-      (fresh) =>
-        fresh.magnitude <= held.magnitude &&
-        boundsOverlap(boxOf(fresh), boxOf(held)),
-    );
-    const heir = maxBy(heirs, (fresh) => {
-      const { south, north, west, east } = boxOf(fresh);
-      return fresh.magnitude * 1e6 + (north - south) * (east - west);
-    });
-    return { ...held, retired: "replaced", replacedBy: heir?.id ?? null };
-  };
+/** Points a swath that has gone at the largest size now traced over it. */
+function supersede(held: StormSignal, { signals }: Delivery): StormSignal {
+  if (!isOnMap(held) || held.geometry.type === "Point") return held;
+  const corner = toLatLng(partsOf(held.geometry).flat(2)[0] as Position);
+  const isOver = ({ magnitude, geometry }: StormSignal): boolean =>
+    magnitude <= held.magnitude &&
+    isInBounds(boundsOf(geometry), corner) &&
+    distanceMiles(corner, geometry) < (held.precisionMiles ?? 0) / 4;
+  const heir = maxBy(signals.filter(isOver), ({ magnitude }) => magnitude);
+  return { ...held, retired: "replaced", replacedBy: heir?.id ?? null };
 }
 
 const MERGERS: Record<SignalKind, typeof retrace> = {
@@ -71,8 +72,7 @@ export function mergeDelivery(
 ): StormSignal[] {
   if (isOutdated(held, delivery)) return [...held];
   const listed = new Set(delivery.signals.map(({ id }) => id));
-  const unlist =
-    delivery.feed === "radar" ? superseder(delivery) : unlistReport;
+  const unlist = delivery.feed === "radar" ? supersede : unlistReport;
   const signals = new Map(
     held.map((signal) => {
       const hasGone =

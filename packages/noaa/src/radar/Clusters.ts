@@ -1,3 +1,4 @@
+import { areaOfParts } from "@hailstep/geo";
 import type { Area, Position, Ring } from "@hailstep/geo";
 import { contours } from "d3-contour";
 import { round } from "es-toolkit";
@@ -54,40 +55,35 @@ function withoutStraightCorners(ring: Ring): Ring {
   return [...corners, corners[0] as Position];
 }
 
-/**
- * Outlines a cluster at any level. An outline runs halfway between the centres
- * of the cells that reach the level and those that do not.
- */
-export function tracerOf(
-  cluster: Cluster,
+/** An outline that runs halfway between these cells' centres and all others'. */
+export function outlineOf(
+  cells: readonly number[],
   { north, west, step, columns }: HailGrid,
-): (level: number) => Area {
+): Area {
   let [left, right, top, bottom] = [Infinity, 0, Infinity, 0];
-  for (const index of cluster.keys()) {
+  for (const index of cells) {
     left = Math.min(left, index % columns);
     right = Math.max(right, index % columns);
     top = Math.min(top, Math.floor(index / columns));
     bottom = Math.max(bottom, Math.floor(index / columns));
   }
   const [width, height] = [right - left + 1, bottom - top + 1];
-  const levels = new Array<number>(width * height).fill(0);
-  cluster.forEach((level, index) => {
+  const crop = new Array<number>(width * height).fill(0);
+  for (const index of cells) {
     const row = Math.floor(index / columns) - top;
-    levels[row * width + (index % columns) - left] = level;
-  });
+    crop[row * width + (index % columns) - left] = 1;
+  }
 
-  const tracer = contours().size([width, height]).smooth(false);
   const onEarth = ([x, y]: Position): Position => [
     round(west + (left + x - 0.5) * step, 5),
     round(north - (top + y - 0.5) * step, 5),
   ];
-  return (level) => {
-    const traced = tracer.contour(levels, level).coordinates as Ring[][];
-    const parts = traced.map((rings) =>
-      rings.map((ring) => withoutStraightCorners(ring).map(onEarth)),
-    );
-    return parts.length === 1
-      ? { type: "Polygon", coordinates: parts[0] as Ring[] }
-      : { type: "MultiPolygon", coordinates: parts };
-  };
+  const traced = contours()
+    .size([width, height])
+    .smooth(false)
+    .contour(crop, 1);
+  const parts = (traced.coordinates as Ring[][]).map((rings) =>
+    rings.map((ring) => withoutStraightCorners(ring).map(onEarth)),
+  );
+  return areaOfParts(parts) as Area;
 }

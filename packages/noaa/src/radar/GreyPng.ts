@@ -17,52 +17,81 @@ function compressedDataOf(png: Buffer): Buffer {
   return Buffer.concat(pieces);
 }
 
-/** Rows start with this many zeros, which stand for the pixels to their left. */
-const MARGIN = 4;
+/** Rows are decoded in blocks of this many bytes, after one block of zeros. */
+const BLOCK = 32;
 
-type Unfilter = (row: Uint8Array, above: Uint8Array, step: number) => void;
-
-/** PNG's five row filters, by their numbers. */
-const UNFILTERS: Unfilter[] = [
-  () => {},
-  (row, _, step) => {
-    for (let lane = MARGIN; lane < MARGIN + step; lane++) {
-      for (let at = lane, left = 0; at < row.length; at += step) {
-        row[at] = left = (left + (row[at] as number)) & 0xff;
-      }
-    }
-  },
-  (row, above) => {
-    for (let at = MARGIN; at < row.length; at++) {
-      row[at] = (row[at] as number) + (above[at] as number);
-    }
-  },
-  (row, above, step) => {
-    for (let lane = MARGIN; lane < MARGIN + step; lane++) {
-      for (let at = lane, left = 0; at < row.length; at += step) {
-        const mean = (left + (above[at] as number)) >> 1;
-        row[at] = left = (mean + (row[at] as number)) & 0xff;
-      }
-    }
-  },
-  (row, above, step) => {
-    for (let lane = MARGIN; lane < MARGIN + step; lane++) {
-      for (let at = lane, left = 0, corner = 0; at < row.length; at += step) {
-        const up = above[at] as number;
-        const guess = up === corner ? left : paeth(left, up, corner);
-        row[at] = left = (guess + (row[at] as number)) & 0xff;
-        corner = up;
-      }
-    }
-  },
-];
-
-function paeth(left: number, up: number, corner: number): number {
+/** What each of PNG's five filters expects a byte to be. */
+function predict(
+  filter: number,
+  left: number,
+  up: number,
+  corner: number,
+): number {
+  if (filter === 0) return 0;
+  if (filter === 1) return left;
+  if (filter === 2) return up;
+  if (filter === 3) return (left + up) >> 1;
   const fromLeft = Math.abs(up - corner);
   const fromUp = Math.abs(left - corner);
   const fromCorner = Math.abs(left + up - 2 * corner);
   if (fromLeft <= fromUp && fromLeft <= fromCorner) return left;
   return fromUp <= fromCorner ? up : corner;
+}
+
+/**
+ * Decodes one row after another, and gives each one's values of `least` or more.
+ * Nearly all of a grid is flat. Under a flat block, every filter but the first
+ * turns zeros into the same block again, so that block is left as it stands.
+ */
+function rowDecoder(
+  { columns, bytesPerValue: step }: PngShape,
+  least: number,
+): (filter: number, bytes: Uint8Array) => [column: number, value: number][] {
+  const length = BLOCK + columns * step;
+  const [row, above] = [new Uint8Array(length), new Uint8Array(length)];
+  const isFlat = new Uint8Array(Math.ceil(length / BLOCK));
+  const given = new Uint8Array(isFlat.length * BLOCK);
+  const words = new Int32Array(given.buffer);
+  const pixels = new DataView(row.buffer);
+
+  return (filter, bytes) => {
+    const found: [number, number][] = [];
+    given.set(bytes, BLOCK);
+    above.set(row);
+    for (let block = 1; block < isFlat.length; block++) {
+      const start = block * BLOCK;
+      let changes = 0;
+      for (let at = start >> 2; at < (start + BLOCK) >> 2; at++) {
+        changes |= words[at] as number;
+      }
+      const isLeftSame =
+        row[start - 1] === above[start - 1] &&
+        row[start - step] === above[start - step];
+      if (changes === 0 && isFlat[block] && isLeftSame && filter > 0) continue;
+
+      const end = Math.min(start + BLOCK, length);
+      let unevenness = 0;
+      for (let at = start; at < end; at++) {
+        const left = row[at - step] as number;
+        row[at] =
+          (given[at] as number) +
+          predict(
+            filter,
+            left,
+            above[at] as number,
+            above[at - step] as number,
+          );
+        unevenness |= (row[at] as number) ^ left;
+      }
+      const foundBefore = found.length;
+      for (let at = start; at < end; at += step) {
+        const value = step === 2 ? pixels.getUint16(at) : pixels.getUint8(at);
+        if (value >= least) found.push([(at - BLOCK) / step, value]);
+      }
+      isFlat[block] = unevenness === 0 && found.length === foundBefore ? 1 : 0;
+    }
+    return found;
+  };
 }
 
 /** Whether a PNG is greyscale, not interlaced, and of this shape. */
@@ -77,27 +106,14 @@ export function hasShape(png: Buffer, shape: PngShape): boolean {
   );
 }
 
-/** The columns of a row that hold `least` or more. */
-function columnsFrom(
-  row: DataView,
-  step: number,
-  least: number,
-): [column: number, value: number][] {
-  const columns: [number, number][] = [];
-  for (let at = 0, end = row.byteLength; at < end; at += step) {
-    const value = step === 2 ? row.getUint16(at) : row.getUint8(at);
-    if (value >= least) columns.push([at / step, value]);
-  }
-  return columns;
-}
-
 /** Each pixel of `least` or more, by its index. Null where data is missing. */
 export function valuesFrom(
   png: Buffer,
-  { columns, rows, bytesPerValue: step }: PngShape,
+  shape: PngShape,
   least: number,
 ): Map<number, number> | null {
-  const stride = 1 + columns * step;
+  const { columns, rows, bytesPerValue } = shape;
+  const stride = 1 + columns * bytesPerValue;
   const size = stride * rows;
   const filtered = inflateSync(compressedDataOf(png), {
     chunkSize: size + 64,
@@ -106,18 +122,14 @@ export function valuesFrom(
   if (filtered.length < size) return null;
 
   const values = new Map<number, number>();
-  let above = new Uint8Array(MARGIN + stride - 1);
-  let row = above.slice();
+  const decodeRow = rowDecoder(shape, least);
   for (let y = 0; y < rows; y++) {
-    const unfilter = UNFILTERS[filtered[y * stride] as number];
-    if (!unfilter) return null;
-    row.set(filtered.subarray(y * stride + 1, (y + 1) * stride), MARGIN);
-    unfilter(row, above, step);
-    const view = new DataView(row.buffer, MARGIN);
-    for (const [x, value] of columnsFrom(view, step, least)) {
+    const filter = filtered.readUInt8(y * stride);
+    if (filter > 4) return null;
+    const bytes = filtered.subarray(y * stride + 1, (y + 1) * stride);
+    for (const [x, value] of decodeRow(filter, bytes)) {
       values.set(y * columns + x, value);
     }
-    [above, row] = [row, above];
   }
   return values;
 }

@@ -6,7 +6,7 @@ import { subMinutes } from "date-fns/subMinutes";
 import { round, sortBy, uniqBy } from "es-toolkit";
 import { newSignal, sourceRef } from "../Delivery";
 import type { Delivery } from "../Delivery";
-import { clustersOf, tracerOf } from "./Clusters";
+import { clustersOf, outlineOf } from "./Clusters";
 import { meshKey } from "./HailGrid";
 import type { HailGrid } from "./HailGrid";
 
@@ -76,9 +76,9 @@ export function traceSwaths(
     .reverse();
 
   const signals = clustersOf(grids, latest.columns).flatMap((cluster) => {
-    const cells = [...cluster.keys()];
-    const trace = tracerOf(cluster, latest);
+    const all = [...cluster.keys()];
     return HAIL_SIZES.flatMap((magnitude, below) => {
+      const cells = all.filter((at) => (cluster.get(at) ?? 0) > below);
       const [newest, ...earlier] = layers
         .filter(({ levels }) =>
           cells.some((at) => (levels.get(at) ?? 0) > below),
@@ -86,7 +86,7 @@ export function traceSwaths(
         .map(({ source }) => ({ ...source, magnitude }));
       if (!newest) return [];
       return newSignal(
-        `${series}/${version}/${cells[0]}/${magnitude}`,
+        `${series}/${version}/${all[0]}/${magnitude}`,
         {
           kind: "radar",
           hazard: "hail",
@@ -95,7 +95,7 @@ export function traceSwaths(
           occurredAt: (earlier.at(-1) ?? newest).occurredAt,
           endedAt: newest.issuedAt,
           day: latest.day,
-          geometry: trace(below + 1),
+          geometry: outlineOf(cells, latest),
           status: "preliminary",
           precisionMiles: round(latest.step * MILES_PER_DEGREE, 3),
           sources: [newest, ...earlier],

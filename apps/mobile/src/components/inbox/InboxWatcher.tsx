@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useMember, useServices } from "../../hooks";
 import { useOpenMessage } from "../../hooks/inbox/useOpenMessage";
 import { watchInbox } from "../../lib/firebase/Inbox";
-import { receive } from "../../lib/inbox/Receiving";
+import { receive, unheardRange } from "../../lib/inbox/Receiving";
 import { openStored, useSession } from "../../stores";
 import { NO_INBOX, useInboxStore } from "../../stores/Inbox";
 
@@ -30,7 +30,7 @@ export function InboxWatcher(): null {
     if (!isRead) return;
     notifier.register().catch(noop);
     const stops = [
-      watchInbox(firebase, userId, (messages) =>
+      watchInbox(firebase, unheardRange(userId), (messages) =>
         receive({ notifier }, userId, messages),
       ),
       notifier.onOpen(open),

@@ -1,13 +1,15 @@
-import { MAX_STOPS, isDueAKnock } from "@hailstep/domain";
+import { CELL_SPAN_MILES, MAX_STOPS, isDueAKnock } from "@hailstep/domain";
+import type { CellCount } from "@hailstep/domain";
 import { padBounds } from "@hailstep/geo";
 import { REPORT_REACH_MILES, bestSignals, pointsUnder } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { sortBy } from "es-toolkit";
+import { useCallback, useMemo } from "react";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Sheet } from "..";
 import { useMember } from "../../hooks";
-import { usePinsIn } from "../../hooks/pins";
+import { useLikelyPins } from "../../hooks/weather/useLikelyPins";
 import { t } from "../../i18n";
 import { workName } from "../../lib/weather";
 import { RouteOffer } from "./RouteOffer";
@@ -25,22 +27,36 @@ export function CanvassSheet({
 }: CanvassSheetProps): ReactNode {
   const navigation = useNavigation();
   const { isAdmin } = useMember();
-  const { rows, isLoading } = usePinsIn(
-    padBounds(storm.bounds, REPORT_REACH_MILES),
+  const box = useMemo(
+    () => padBounds(storm.bounds, REPORT_REACH_MILES),
+    [storm],
   );
+  const strongestFirst = useCallback(
+    (cells: CellCount[]) => {
+      const best = bestSignals(
+        signals,
+        pointsUnder(signals, cells, CELL_SPAN_MILES),
+      );
+      return sortBy(
+        [...best],
+        [([, { score }]) => -score, ([, { miles }]) => miles],
+      ).map(([cell]) => cell);
+    },
+    [signals],
+  );
+  const { pins, ...state } = useLikelyPins(box, strongestFirst, MAX_STOPS);
   const found = useMemo(() => {
-    if (isLoading) return [];
-    const due = rows.filter((pin) => isDueAKnock(pin, storm.occurredAt));
+    const due = pins.filter((pin) => isDueAKnock(pin, storm.occurredAt));
     const best = bestSignals(signals, pointsUnder(signals, due));
     return Array.from(best, ([pin, { score }]) => ({ pin, score }));
-  }, [storm, signals, rows, isLoading]);
+  }, [storm, signals, pins]);
 
   return (
     <Sheet title={t("weather.storm.canvass")} onClose={onClose}>
       <RouteOffer
         found={found}
         most={MAX_STOPS}
-        isLoading={isLoading}
+        {...state}
         name={workName(storm)}
         onLeave={onClose}
       />

@@ -1,11 +1,13 @@
-import { MAX_PLANNED } from "@hailstep/domain";
+import { CELL_SPAN_MILES, MAX_PLANNED } from "@hailstep/domain";
+import type { CellCount } from "@hailstep/domain";
 import { padBounds } from "@hailstep/geo";
 import { pointsNear, scoreOf } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
-import { useMemo } from "react";
+import { sortBy } from "es-toolkit";
+import { useCallback, useMemo } from "react";
 import type { ReactNode } from "react";
 import { Choice, Sheet } from "..";
-import { usePinsIn } from "../../hooks/pins";
+import { useLikelyPins } from "../../hooks/weather/useLikelyPins";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
 import { workName } from "../../lib/weather";
@@ -26,16 +28,22 @@ export function FindPinsSheet({
   onChange,
   onClose,
 }: FindPinsSheetProps): ReactNode {
-  const { rows, isLoading } = usePinsIn(padBounds(signal.bounds, within));
+  const box = useMemo(() => padBounds(signal.bounds, within), [signal, within]);
+  const nearestFirst = useCallback(
+    (cells: CellCount[]) =>
+      sortBy(pointsNear(signal, cells, within + CELL_SPAN_MILES), [
+        "miles",
+      ]).map(({ point }) => point),
+    [signal, within],
+  );
+  const { pins, ...state } = useLikelyPins(box, nearestFirst, MAX_PLANNED);
   const found = useMemo(
     () =>
-      pointsNear(signal, isLoading ? [] : rows, within).map(
-        ({ point, miles }) => ({
-          pin: point,
-          score: signal.kind === "warning" ? 0 : scoreOf(signal, miles).total,
-        }),
-      ),
-    [signal, rows, isLoading, within],
+      pointsNear(signal, pins, within).map(({ point, miles }) => ({
+        pin: point,
+        score: signal.kind === "warning" ? 0 : scoreOf(signal, miles).total,
+      })),
+    [signal, pins, within],
   );
   return (
     <Sheet title={t("weather.find.title")} onClose={onClose}>
@@ -51,7 +59,7 @@ export function FindPinsSheet({
       <RouteOffer
         found={found}
         most={MAX_PLANNED}
-        isLoading={isLoading}
+        {...state}
         name={workName(signal)}
         onLeave={onClose}
       />

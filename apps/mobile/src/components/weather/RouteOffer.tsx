@@ -12,6 +12,8 @@ import { selectPins } from "../../stores";
 type RouteOfferProps = {
   found: readonly ScoredPin[];
   isLoading: boolean;
+  /** Whether there are more than were found. */
+  isPartial: boolean;
   most: number;
   /** Suggested for the route. */
   name: string;
@@ -22,6 +24,7 @@ type RouteOfferProps = {
 export function RouteOffer({
   found,
   isLoading,
+  isPartial,
   most,
   name,
   onLeave,
@@ -43,7 +46,10 @@ export function RouteOffer({
   return (
     <>
       <Text variant="heading">
-        {t("weather.find.count", { count, pins: formatCount(count) })}
+        {t("weather.find.count", {
+          count,
+          pins: formatCount(count) + (isPartial ? "+" : ""),
+        })}
       </Text>
       {count > most && (
         <Text colour="muted">

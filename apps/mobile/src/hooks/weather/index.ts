@@ -1,3 +1,4 @@
 export * from "./useRoofs";
 export * from "./useSignals";
+export * from "./useStaleText";
 export * from "./useStorms";

@@ -10,18 +10,26 @@ import {
   orderBy,
   query,
   updateDoc,
+  where,
 } from "firebase/firestore";
 import type { Query, QuerySnapshot } from "firebase/firestore";
 import type { FirebaseClient } from "./Client";
 
-const MOST_MESSAGES = 50;
+export const MOST_MESSAGES = 50;
 
 /** `isSent` once the server's `Notifier` has left it for phones to raise. */
 export type Received = Message & { isSent: boolean };
 
-function newest({ db }: FirebaseClient, userId: string): Query {
-  const inbox = collection(db, "users", userId, "inbox");
-  return query(inbox, orderBy("createdAt", "desc"), limit(MOST_MESSAGES));
+/** A user's messages that were made after `since`. */
+export type InboxRange = { userId: string; since: string };
+
+function newest({ db }: FirebaseClient, { userId, since }: InboxRange): Query {
+  return query(
+    collection(db, "users", userId, "inbox"),
+    where("createdAt", ">", since),
+    orderBy("createdAt", "desc"),
+    limit(MOST_MESSAGES),
+  );
 }
 
 /** A kind of message that this version does not know is left out. */
@@ -34,18 +42,18 @@ function messagesIn({ docs }: QuerySnapshot): Received[] {
 
 export async function fetchInbox(
   firebase: FirebaseClient,
-  userId: string,
+  range: InboxRange,
 ): Promise<Received[]> {
-  return messagesIn(await getDocsFromServer(newest(firebase, userId)));
+  return messagesIn(await getDocsFromServer(newest(firebase, range)));
 }
 
 export function watchInbox(
   firebase: FirebaseClient,
-  userId: string,
+  range: InboxRange,
   onMessages: (messages: Received[]) => void,
 ): () => void {
   return onSnapshot(
-    newest(firebase, userId),
+    newest(firebase, range),
     { includeMetadataChanges: true },
     (snapshot) =>
       snapshot.metadata.fromCache || onMessages(messagesIn(snapshot)),

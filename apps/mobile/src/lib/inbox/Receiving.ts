@@ -1,9 +1,18 @@
+import { subMinutes } from "date-fns/subMinutes";
+import { unionBy } from "es-toolkit";
 import { openStored, useSession } from "../../stores";
 import { useInboxStore } from "../../stores/Inbox";
-import { fetchInbox } from "../firebase/Inbox";
-import type { Received } from "../firebase/Inbox";
+import { MOST_MESSAGES, fetchInbox } from "../firebase/Inbox";
+import type { InboxRange, Received } from "../firebase/Inbox";
 import type { Services } from "../Services";
 import { wordMessage } from "./Wording";
+
+/** Messages are not stored in the order of their times, so it looks back a little. */
+export function unheardRange(userId: string): InboxRange {
+  const held = useInboxStore.getState();
+  const newest = held.userId === userId && held.messages[0]?.createdAt;
+  return { userId, since: newest ? subMinutes(newest, 2).toISOString() : "" };
+}
 
 /**
  * Keeps the messages, and raises each one that has been sent since the last
@@ -15,8 +24,10 @@ export async function receive(
   messages: Received[],
 ): Promise<void> {
   const held = useInboxStore.getState();
-  useInboxStore.setState({ userId, messages });
-  if (held.userId !== userId) return;
+  if (held.userId !== userId)
+    return void useInboxStore.setState({ userId, messages });
+  const all = unionBy(messages, held.messages, ({ id }) => id);
+  useInboxStore.setState({ messages: all.slice(0, MOST_MESSAGES) });
   const raised = held.messages.filter((m) => m.isSent).map(({ id }) => id);
   await Promise.allSettled(
     messages
@@ -34,5 +45,6 @@ export async function checkInbox(
   const userId = useSession.getState().user?.id;
   if (!userId) return;
   await openStored(useInboxStore, services.store);
-  await receive(services, userId, await fetchInbox(services.firebase, userId));
+  const messages = await fetchInbox(services.firebase, unheardRange(userId));
+  await receive(services, userId, messages);
 }

@@ -1,4 +1,4 @@
-export type Push = { id: string; title: string; body: string };
+type Push = { id: string; title: string; body: string };
 
 export type InboxServices = {
   /** A phone's half of push. The server's half is `send`. */

@@ -174,7 +174,6 @@ export const weather: typeof english = {
     repsHint:
       "Cada uno recibe un territorio del mismo tamaño y una notificación.",
     part: "Usar solo una parte",
-    each: "Cada territorio",
     changePart: "Cambiar la parte",
     whole: "Usar toda la franja",
     usePart: "Usar esta parte",
