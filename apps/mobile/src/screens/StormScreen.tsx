@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { sizeBandsOf } from "@hailstep/storms";
+import { useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
   Button,
@@ -10,6 +11,7 @@ import {
   Stack,
   Text,
 } from "../components";
+import { PinEveryHouse } from "../components/addresses";
 import { StaleNotice } from "../components/weather";
 import { CanvassSheet } from "../components/weather/CanvassSheet";
 import { NotOnPhone } from "../components/weather/NotOnPhone";
@@ -18,7 +20,14 @@ import { StormDoorCounts, StormTags } from "../components/weather/StormFacts";
 import { StormSignals } from "../components/weather/StormSignals";
 import { useStorm, useStormSignals } from "../hooks/weather";
 import { t } from "../i18n";
-import { placeOf, stormDate, stormStrength, upTo } from "../lib/weather";
+import {
+  placeOf,
+  stormDate,
+  stormStrength,
+  upTo,
+  workName,
+} from "../lib/weather";
+import { sharesOf } from "../lib/weather/Shares";
 import type { ScreenProps } from "../navigation/Routes";
 
 export function StormScreen({
@@ -29,6 +38,10 @@ export function StormScreen({
   const { storm, isLoading } = useStorm(stormId);
   const { signals, isLoading: areLoading } = useStormSignals(stormId);
   const [isCanvassing, setIsCanvassing] = useState(false);
+  const [swath] = useMemo(() => {
+    const [widest] = sizeBandsOf(signals);
+    return widest ? sharesOf(widest, null, 1) : [];
+  }, [signals]);
 
   const heirId = storm?.replacedBy;
   useEffect(() => {
@@ -66,6 +79,7 @@ export function StormScreen({
                 {t("weather.storm.under")}
               </Text>
             </Stack>
+            {swath && <PinEveryHouse area={swath} name={workName(storm)} />}
           </Section>
           <StormSignals signals={signals} />
         </>

@@ -1,15 +1,19 @@
-import { padBounds } from "@hailstep/geo";
+import { centreOf, padBounds } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { REPORT_REACH_MILES } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
+import { orderBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "..";
 import { Space } from "../../constants";
 import { useShowOnMap } from "../../hooks/map/useShowOnMap";
 import { t } from "../../i18n";
-import { reportMarkers, shapesFitting } from "../../lib/weather";
+import { reportMarkers, shapesFitting, signalColour } from "../../lib/weather";
 import { MapCanvas } from "../../map";
+
+/** The strongest reports show their size. The rest are dots, which hide no swath. */
+const LABELLED = 2;
 
 type SignalsMapProps = { signals: readonly Signal[]; bounds: Bounds };
 
@@ -17,6 +21,16 @@ type SignalsMapProps = { signals: readonly Signal[]; bounds: Bounds };
 export function SignalsMap({ signals, bounds }: SignalsMapProps): ReactNode {
   const showOnMap = useShowOnMap();
   const box = padBounds(bounds, REPORT_REACH_MILES);
+  const reports = orderBy(
+    signals.filter(({ kind }) => kind === "report"),
+    ["hazard", "magnitude"],
+    ["asc", "desc"],
+  );
+  const dots = reports.slice(LABELLED).map((report) => ({
+    ...centreOf(report.bounds),
+    id: report.id,
+    colour: signalColour(report).fill,
+  }));
   return (
     <View style={styles.frame}>
       <MapCanvas
@@ -24,7 +38,8 @@ export function SignalsMap({ signals, bounds }: SignalsMapProps): ReactNode {
         height={200}
         movable={false}
         shapes={shapesFitting(signals, box)}
-        markers={reportMarkers(signals)}
+        dots={dots}
+        markers={reportMarkers(reports.slice(0, LABELLED))}
         onPress={() => showOnMap(box)}
       >
         <View style={styles.corner}>
