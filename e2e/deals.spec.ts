@@ -40,7 +40,7 @@ test("Acceptance 7: an appointment becomes a deal, gets photos offline, is won a
   await button(page, pins.createAppointment).click();
   await field(page, visits.fields.name).fill("Pat Example");
   await button(page, common.save).click();
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(card(page, "Pat Example.*Appointment")).toBeVisible();
 
   await setOffline(page, true);
   await pickFiles(page, photos.choose, 2);

@@ -1,5 +1,5 @@
 import type { BoardColumn } from "@hailstep/domain";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import type { ReactNode } from "react";
 import {
   ScrollView,
@@ -25,6 +25,13 @@ export function Board({ columns, ...shared }: BoardProps): ReactNode {
   const [question, moves] = useDealMoves();
   const { board, lifted, aimed, drag } = useCardDrag(layout, scroll, moves);
   const end = scroll.first + Math.floor(width / layout.stride);
+
+  // A search's matches may all lie in columns that are out of sight.
+  const { show } = scroll;
+  const match = columns.findIndex(({ deals }) => shared.isSearched && deals[0]);
+  useEffect(() => {
+    if (match >= 0) show(match);
+  }, [match, show]);
 
   return (
     <View ref={board} collapsable={false} style={styles.board}>

@@ -50,9 +50,10 @@ function picturesOf(
   { source, at }: Errand,
   here?: LatLng,
 ): Picture[] {
-  return (assets ?? []).map(({ uri, exif }) => ({
+  return (assets ?? []).map(({ uri, exif }, index) => ({
     uri,
-    ...originOf(exif ?? {}, new Date(at)),
+    // A millisecond apart, undated pictures stay in the order chosen.
+    ...originOf(exif ?? {}, new Date(Date.parse(at) + index)),
     ...(source === "camera" && { isDated: true, ...here }),
   }));
 }
