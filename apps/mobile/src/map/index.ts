@@ -1,11 +1,6 @@
 export type { MapDot, MapHit } from "../lib/map/Hits";
 export { MapColours, markOf } from "../lib/map/Marks";
-export type {
-  MapCircle,
-  MapLine,
-  MapMarker,
-  MapShape,
-} from "../lib/map/Surface";
+export type { MapCircle, MapMarker, MapShape } from "../lib/map/Surface";
 export { UNITED_STATES } from "../lib/map/Viewport";
 export type { Viewport } from "../lib/map/Viewport";
 export { pinMarker } from "../lib/pins/Wording";

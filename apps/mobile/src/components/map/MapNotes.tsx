@@ -1,12 +1,11 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useSyncStatus } from "../../hooks";
 import type { PinLayer, Selecting, WeatherLayer } from "../../hooks/map";
+import { useStaleText } from "../../hooks/weather";
 import { t } from "../../i18n";
 import type { TextKey } from "../../i18n";
 import { useFilters } from "../../stores/Filters";
-import { StaleNotice } from "../weather";
 import { MapNote } from "./MapNote";
 
 type MapNotesProps = {
@@ -32,21 +31,15 @@ function noteOn(
 export function MapNotes(props: MapNotesProps): ReactNode {
   const isOffline = useSyncStatus().connection === "offline";
   const isByStatus = useFilters(({ pins }) => pins.marks.length > 0);
-  const [knowsOffline, setKnowsOffline] = useState(false);
+  const stale = useStaleText();
+  const [closed, setClosed] = useState<string[]>([]);
 
-  if (isOffline && !knowsOffline && !props.selecting.chosen) {
-    return (
-      <MapNote
-        text={t("map.notes.offline")}
-        onClose={() => setKnowsOffline(true)}
-      />
-    );
-  }
   const note = noteOn(props, isByStatus);
   if (note) return <MapNote text={t(note)} />;
-  return (
-    <View style={{ pointerEvents: "none" }}>
-      <StaleNotice />
-    </View>
-  );
+  const [about, text] =
+    isOffline && !closed.includes("offline")
+      ? (["offline", t("map.notes.offline")] as const)
+      : (["stale", stale] as const);
+  if (!text || closed.includes(about)) return null;
+  return <MapNote text={text} onClose={() => setClosed([...closed, about])} />;
 }

@@ -49,7 +49,7 @@ export function showsSignal(
   return [signal.hazard, "all"].includes(hazard) && signal.score >= leastScore;
 }
 
-export function showsPin(filters: PinFilters, pin: Pin): boolean {
+function showsPin(filters: PinFilters, pin: Pin): boolean {
   if (filters.onlyUnknocked) return isUnknocked(pin);
   return filters.marks.length === 0 || filters.marks.includes(markOf(pin));
 }

@@ -36,16 +36,26 @@ function fromWorld({ x, y }: XY): LatLng {
   return { lat, lng: clamp((x - 0.5) * 360, -180, 180) };
 }
 
+function worldCorners({ south, west, north, east }: Bounds): [XY, XY] {
+  return [
+    toWorld({ lat: north, lng: west }),
+    toWorld({ lat: south, lng: east }),
+  ];
+}
+
 /** The width of the whole world at this zoom, in points. */
 export function worldWidth({ bounds, width }: Viewport): number {
   return (width * 360) / (bounds.east - bounds.west);
 }
 
+/** From the middle, which stays put when a map is resized and reports nothing. */
 export function placeAt(viewport: Viewport, { x, y }: XY): LatLng {
-  const { north: lat, west: lng } = viewport.bounds;
-  const corner = toWorld({ lat, lng });
+  const [from, to] = worldCorners(viewport.bounds);
   const scale = worldWidth(viewport);
-  return fromWorld({ x: corner.x + x / scale, y: corner.y + y / scale });
+  return fromWorld({
+    x: (from.x + to.x) / 2 + (x - viewport.width / 2) / scale,
+    y: (from.y + to.y) / 2 + (y - viewport.height / 2) / scale,
+  });
 }
 
 export function pointsBetween(view: Viewport, a: LatLng, b: LatLng): number {
@@ -72,8 +82,7 @@ export function isFarOut(viewport: Viewport): boolean {
 
 /** What a map of this size shows once it holds a box, with a margin. */
 export function framed(box: Bounds, { width, height }: Size): Bounds {
-  const from = toWorld({ lat: box.north, lng: box.west });
-  const to = toWorld({ lat: box.south, lng: box.east });
+  const [from, to] = worldCorners(box);
   const within = (side: number): number =>
     Math.max(side / 2, side - 2 * MARGIN);
   const perPoint = Math.max(

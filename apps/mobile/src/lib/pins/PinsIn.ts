@@ -1,4 +1,4 @@
-import { WHOLE_TOKEN, cellCountsOf, cellToken } from "@hailstep/domain";
+import { cellCountsOf, cellToken } from "@hailstep/domain";
 import type { CellCount, CellTotal, Pin } from "@hailstep/domain";
 import {
   boundsOverlap,
@@ -8,7 +8,7 @@ import {
   isInBounds,
 } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
-import type { AppReplica, AppView } from "../sync/Model";
+import type { AppView } from "../sync/Model";
 
 /** Past this many, reading every pin is quicker than listing a box's cells. */
 const MAX_LISTED_CELLS = 400;
@@ -44,21 +44,4 @@ export function readPins(
 
 export function pinsIn(view: AppView, box: Bounds): Pin[] {
   return readPins(view, cellsToRead(box)).filter((pin) => isInBounds(box, pin));
-}
-
-/** The pins in a box. With no signal they are those on the phone, as last heard. */
-export async function loadPinsIn(
-  replica: AppReplica,
-  box: Bounds,
-): Promise<{ pins: Pin[]; isCurrent: boolean }> {
-  const hasTotals = await replica.fetch(["cellTotals"], [WHOLE_TOKEN]);
-  const totals = await replica.read((view) => view.all("cellTotals"));
-  const tokens = tokensOf(countsIn(totals, box));
-  const release = replica.follow(["pins"], tokens);
-  try {
-    const isCurrent = hasTotals && (await replica.fetch(["pins"], tokens));
-    return { pins: await replica.read((view) => pinsIn(view, box)), isCurrent };
-  } finally {
-    release();
-  }
 }
