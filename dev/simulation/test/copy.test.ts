@@ -95,6 +95,12 @@ test("a commit that slips in behind a turned page is still found", async () => {
   expect(await rep.rows("pins")).toHaveLength(LIMITS.pageSize + 6);
 });
 
+test("one document that makes no sense is left out, and the rest arrive", async () => {
+  db.put("pins", { id: "odd" }, ["t:town"]);
+  addPins(2);
+  expect(await (await phoneOf("rep")).rows("pins")).toHaveLength(2);
+});
+
 test("a damaged shard is fetched again", async () => {
   addPins(20);
   await time.pass(5 * MINUTE);

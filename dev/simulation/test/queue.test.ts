@@ -1,3 +1,4 @@
+import { changesByName } from "@hailstep/domain";
 import { hasFailed } from "@hailstep/sync";
 import { range } from "es-toolkit";
 import { anyRoof } from "../Town";
@@ -236,4 +237,19 @@ test("a saved outcome never flickers back, however the signal comes and goes", a
   expect(seen).toEqual([...seen].sort((a, b) => a - b));
   expect(seen.at(-1)).toBe(40);
   expect(rep.queueKeys()).toEqual([]);
+});
+
+test("a rule that throws on the phone keeps neither the app nor the queue from going on", async () => {
+  await rep.signal("none");
+  await rep.log(pinId, "no_answer");
+  const rule = jest.spyOn(changesByName.get("logOutcome"), "apply");
+  rule.mockImplementation(() => {
+    throw new Error("A fault in the rule");
+  });
+  await rep.restart();
+  expect(await rep.save("dropPin", aPin())).toBeNull();
+
+  rule.mockRestore();
+  await rep.signal("good");
+  expect(backend.applied).toHaveLength(2);
 });

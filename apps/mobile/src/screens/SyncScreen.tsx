@@ -1,7 +1,7 @@
-import { hasFailed } from "@hailstep/sync";
+import { Holdups, hasFailed } from "@hailstep/sync";
 import type { PendingChange } from "@hailstep/sync";
 import { useMutation } from "@tanstack/react-query";
-import { partition } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button, List, Screen, Section, Stack, Text } from "../components";
@@ -13,11 +13,11 @@ import { usePhotoActions } from "../hooks/photos";
 import { t } from "../i18n";
 import { formatCount } from "../lib/Format";
 
-type Group = "failed" | "notices" | "waiting";
+type Group = "failed" | "held" | "notices" | "waiting";
 type Item =
   { id: Group; count: number } | { id: string; change: PendingChange };
 
-function itemsOf(id: Group, changes: readonly PendingChange[]): Item[] {
+function itemsOf(id: Group, changes: readonly PendingChange[] = []): Item[] {
   const rows = changes.map((change) => ({ id: change.id, change }));
   return rows.length > 0 ? [{ id, count: rows.length }, ...rows] : [];
 }
@@ -39,7 +39,14 @@ export function SyncScreen(): ReactNode {
   const photos = usePhotoActions();
   const { unsent, notices } = useSyncStatus();
   const summary = useSyncSummary();
-  const [failed, waiting] = partition(unsent, hasFailed);
+  const holdups = new Holdups();
+  const { failed, held, waiting } = groupBy(unsent, (change): Group => {
+    if (!hasFailed(change)) {
+      return holdups.holds(change.dependencies) ? "held" : "waiting";
+    }
+    holdups.add(change.dependencies);
+    return "failed";
+  });
   const retryAll = useMutation({
     async mutationFn() {
       await replica.retry();
@@ -65,6 +72,7 @@ export function SyncScreen(): ReactNode {
       <List
         data={[
           ...itemsOf("failed", failed),
+          ...itemsOf("held", held),
           ...itemsOf("notices", notices),
           ...itemsOf("waiting", waiting),
         ]}

@@ -4,6 +4,7 @@ import type { Doc, Model, Row, Tombstone } from "../contract";
 import type { News } from "../News";
 import type { Copy } from "./Copy";
 import type { Manifest } from "./Manifest";
+import { unlessFaulty } from "./NotLoaded";
 import type { Held } from "./Shard";
 import type { Shelf } from "./Shelf";
 
@@ -22,11 +23,11 @@ export class Merger<Standing> {
 
   /** Takes the documents that a query for these tokens has delivered. */
   take(source: string, tokens: readonly string[], docs: readonly Doc[]): void {
-    readAll(docs, (doc) =>
+    const takeOne = (doc: Doc): void =>
       source in this.model.tables
         ? this.takeRow(source, tokens, doc)
-        : this.takeTombstone(doc as Doc & Tombstone),
-    );
+        : this.takeTombstone(doc as Doc & Tombstone);
+    readAll(docs, (doc) => unlessFaulty(() => takeOne(doc), undefined));
   }
 
   /** Drops, in one step, whatever the member's new standing does not cover. */

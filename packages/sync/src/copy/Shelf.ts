@@ -5,13 +5,13 @@ import { Turns } from "../Turns";
 import { enoughFor, inOrderOfLeaving, sizeOf } from "./Eviction";
 import { LOCATOR } from "./Locator";
 import type { Manifest } from "./Manifest";
+import { NOT_LOADED } from "./NotLoaded";
 import { Pages } from "./Pages";
 import type { RowSet } from "./RowSet";
 import { Shard } from "./Shard";
 
 /** How much is freed at a time when storage is full, in characters. */
 const ROOM_STEP = 256_000;
-const NOT_LOADED = new Error("A shard has yet to be read");
 
 export type ShelfSetup = {
   store: KeyValueStore;

@@ -10,6 +10,7 @@ import type {
   SentChange,
 } from "../contract";
 import type { DeviceView } from "../copy/Copy";
+import { unlessFaulty } from "../copy/NotLoaded";
 import type { Want } from "../following/Plan";
 import type { News } from "../News";
 
@@ -157,7 +158,11 @@ export class Forecast<Standing> implements DeviceView {
     const verdict =
       "refusal" in checked
         ? checked
-        : checked.run(watched(view, premises), { standing, baseVersion });
+        : unlessFaulty(
+            () =>
+              checked.run(watched(view, premises), { standing, baseVersion }),
+            { refusal: "unexpected" },
+          );
     const refusal = "refusal" in verdict ? verdict.refusal : null;
     const edits = "refusal" in verdict ? [] : verdict.edits;
     const follows = edits.flatMap(({ table, after }): Want[] => {

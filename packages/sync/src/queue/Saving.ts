@@ -4,6 +4,9 @@ import type { Setup } from "../Setup";
 import type { PendingChange } from "./PendingChange";
 import type { Queue } from "./Queue";
 
+/** In characters. Android could store a longer change, and never read it back. */
+const MAX_CHANGE = 1_000_000;
+
 /** Cached rows give way until the change fits, or none are left. */
 async function store<Standing>(
   engine: Engine<Standing>,
@@ -28,6 +31,7 @@ export async function saveChange<Standing>(
   draft: SentChange,
 ): Promise<string | null> {
   if (engine.isClosed) return "workspace_closed";
+  if (JSON.stringify(draft).length > MAX_CHANGE) return "too_long";
   const checked = model.check(draft);
   if ("refusal" in checked) return checked.refusal;
 

@@ -40,7 +40,12 @@ export const sync = {
   never: "Not yet",
   now: "Sync now",
   retryAll: "Retry all",
-  groups: { failed: "Failed", notices: "To review", waiting: "Waiting" },
+  groups: {
+    failed: "Failed",
+    held: "Waiting behind a failed change",
+    notices: "To review",
+    waiting: "Waiting",
+  },
   failedCount: { one: "1 failed", other: "%{count} failed" },
   failed: "Not sent.",
   tryingAgain: "Trying again (%{made} of %{most} tries used).",

@@ -45,7 +45,12 @@ export const sync: typeof english = {
   never: "Aún no",
   now: "Sincronizar ahora",
   retryAll: "Reintentar todo",
-  groups: { failed: "Fallidos", notices: "Por revisar", waiting: "En espera" },
+  groups: {
+    failed: "Fallidos",
+    held: "En espera de un cambio fallido",
+    notices: "Por revisar",
+    waiting: "En espera",
+  },
   failedCount: { one: "1 fallido", other: "%{count} fallidos" },
   failed: "No se envió.",
   tryingAgain: "Reintentando (%{made} de %{most} intentos usados).",
