@@ -16,7 +16,7 @@ export function dotsAt(points: readonly LatLng[]): MapDot[] {
   }));
 }
 
-export function outlineShape(id: string, area: Area): MapShape {
+function outlineShape(id: string, area: Area): MapShape {
   return { id, area, colour: MapColours.line, fillOpacity: 0.15, width: 1 };
 }
 

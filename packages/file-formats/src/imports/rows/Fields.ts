@@ -60,7 +60,10 @@ export function doorFields(row: SheetRow, columns: Columns): DoorFields {
 /** The whole address on one line, with no part of it twice. */
 export function fullAddress(door: DoorFields): string {
   const { address, unit, city, state, zip } = door;
-  if (!address || !(unit || city || state || zip)) return address;
+  const hasTown = zip
+    ? address.includes(",") && address.endsWith(zip)
+    : !city && !state;
+  if (!address || (hasTown && !unit)) return address;
   const endsInUnit = unit !== "" && address.endsWith(` ${unit}`);
   let parts = splitAddress(address);
   if (endsInUnit && !parts.unit) {
