@@ -85,6 +85,7 @@ test("a rep works a route through every outcome", async ({
   });
 
   await test.step("F9: a failed write shows an error and keeps the form filled", async () => {
+    await expect(shown(page, en.sync.headline.synced)).toBeVisible();
     const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
     await page.evaluate(() => {
       IDBObjectStore.prototype.put = () => {

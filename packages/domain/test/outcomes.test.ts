@@ -1,5 +1,6 @@
 import { randomUUID as newId } from "node:crypto";
 import { totalsOf } from "../src";
+import { doorFacts } from "../src/reports/Facts";
 import { ROOF, testWorkspace } from "./TestWorkspace";
 
 const LATER = "2026-05-09T15:00:00.000Z";
@@ -86,11 +87,8 @@ describe("logging an outcome", () => {
 
   test("F25: a knock at 21:30 in Chicago counts on that day, though sent later", () => {
     const madeAt = "2026-03-09T02:30:00.000Z";
-    const { edits } = log(rep, "come_back", { followUpAt: LATER }, { madeAt });
-    const week = totalsOf(edits, ZONE).find(
-      (t) => t.collection === "weekTotals",
-    );
-    expect(week.counts).toMatchObject({ "|2026-03-08|doors": 1 });
+    log(rep, "come_back", { followUpAt: LATER }, { madeAt });
+    expect(doorFacts(pin(), ZONE)).toMatchObject([{ day: "2026-03-08" }]);
   });
 
   test("a knock keeps the time at which it was made, but none in the future", () => {

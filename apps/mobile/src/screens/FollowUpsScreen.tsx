@@ -36,7 +36,9 @@ export function FollowUpsScreen({
   );
 
   function routeToday(): void {
-    const name = t("followUps.routeName", { date: formatAs(now, "MMM d") });
+    const name = t("followUps.routeName", {
+      date: formatAs(now, t("routes.dayInName")),
+    });
     navigation.navigate("RouteBuilder", { name, duePinIds });
   }
 

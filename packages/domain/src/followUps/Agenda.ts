@@ -70,7 +70,7 @@ export function clashesWith(
   );
 }
 
-export type QuickDate = {
+type QuickDate = {
   name: "evening" | "tomorrow" | "saturday";
   at: string;
 };

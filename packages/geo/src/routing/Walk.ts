@@ -8,7 +8,7 @@ const LONGEST_MOVE = 3;
 /** Less than this is rounding, which could undo and redo a move for ever. */
 const LEAST_GAIN = 1e-10;
 
-export type Place = {
+type Place = {
   /** 0 is the start, and the stops follow in the order given. */
   id: number;
   position: number;

@@ -52,7 +52,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
           },
         ]}
         dots={[
-          ...others.map((stop) => ({ ...stop, colour: MapColours.chalk })),
+          ...others.map((stop) => ({ ...stop, colour: MapColours.line })),
           ...stops.map((stop) => ({ ...stop, colour: MapColours.white })),
         ]}
         markers={[...markers, ...numbers]}

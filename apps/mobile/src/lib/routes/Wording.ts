@@ -29,5 +29,8 @@ export function suggestedName(stops: readonly Stop[], now: Date): string {
   );
   const counts = countBy(streets, (street) => street);
   const main = maxBy(streets, (street) => counts[street] ?? 0);
-  return nameWith(main ?? t("routes.route"), `, ${formatAs(now, "MMM d")}`);
+  return nameWith(
+    main ?? t("routes.route"),
+    `, ${formatAs(now, t("routes.dayInName"))}`,
+  );
 }

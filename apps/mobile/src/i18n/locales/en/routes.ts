@@ -6,6 +6,8 @@ export const routes = {
   route: "Route",
   new: "New route",
   name: "Route name",
+  /** A date-fns pattern. */
+  dayInName: "MMM d",
   map: "Map of the route",
   stops: { one: "1 stop", other: "%{count} stops" },
   stopList: "Stops",

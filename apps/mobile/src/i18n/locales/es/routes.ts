@@ -8,6 +8,7 @@ export const routes: typeof english = {
   route: "Ruta",
   new: "Nueva ruta",
   name: "Nombre de la ruta",
+  dayInName: "d MMM",
   map: "Mapa de la ruta",
   stops: { one: "1 parada", other: "%{count} paradas" },
   stopList: "Paradas",
