@@ -1,7 +1,7 @@
 import { createServer } from "@hailstep/functions/src/core";
 import qrcode from "qrcode-terminal";
 import { createDriver } from "../drive";
-import { LOGINS, seedSampleCompany } from "../sample";
+import { LOGINS, seedSampleOnce } from "../sample";
 import { readDevOptions } from "../stack/DevOptions";
 import { startEmulators } from "../stack/Emulators";
 import { prepareDevFunctions } from "../stack/Functions";
@@ -37,7 +37,7 @@ runTool(async (keep) => {
     }),
     startMetro(keep, { folder, port: ports.metro, preview, forPhone }),
   ]);
-  await seedSampleCompany(createDriver(createServer(createDevServices(env))));
+  await seedSampleOnce(createDriver(createServer(createDevServices(env))));
   keep(fireSchedules(preview));
   keep(
     await watchMail(inboxAddress, ({ to, subject }) =>

@@ -22,6 +22,11 @@ export async function openStored<State>(
   { persist }: Persisted<State>,
   store: KeyValueStore,
 ): Promise<void> {
-  persist.setOptions({ storage: createJSONStorage(() => store) });
+  // With storage full, a choice still holds for as long as the app is open.
+  const setItem = (key: string, text: string): Promise<void> =>
+    store.setItem(key, text).catch(noop);
+  persist.setOptions({
+    storage: createJSONStorage(() => ({ ...store, setItem })),
+  });
   await persist.rehydrate();
 }
