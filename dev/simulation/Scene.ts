@@ -7,7 +7,7 @@ export const USERS = ["admin", "rep-1", "rep-2", "rep-3"];
 export const TERRITORIES = ["north", "south"];
 
 /** A change that a phone said was saved. */
-export type Saved = { id: string; phone: Phone; userId: string };
+type Saved = { id: string; phone: Phone; userId: string };
 
 /** One schedule's world, with what has been promised in it. */
 export type Scene = {

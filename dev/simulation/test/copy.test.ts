@@ -101,6 +101,18 @@ test("one document that makes no sense is left out, and the rest arrive", async 
   expect(await (await phoneOf("rep")).rows("pins")).toHaveLength(2);
 });
 
+test("setting the phone's clock back and forth stalls nothing", async () => {
+  addPins(30);
+  const admin = await phoneOf("admin");
+  admin.replica.follow(["visits"], TOWN_TOKENS)();
+  admin.phone.skew = -600 * MINUTE;
+  await time.pass(MINUTE);
+  admin.phone.skew = 600 * MINUTE;
+  admin.replica.follow(["pins"], TOWN_TOKENS);
+  await time.pass(MINUTE);
+  expect(await admin.rows("pins")).toHaveLength(30);
+});
+
 test("a damaged shard is fetched again", async () => {
   addPins(20);
   await time.pass(5 * MINUTE);

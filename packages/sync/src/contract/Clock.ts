@@ -4,9 +4,9 @@ export type Clock = {
   after(ms: number, run: () => void): () => void;
 };
 
-/** One pending run at most. Setting it again can only bring that forward. */
+/** One pending run at most. It never reads the time, which a person can change. */
 export class Alarm {
-  private pending: { at: number; cancel(): void } | null = null;
+  private pending: { ms: number; cancel(): void } | null = null;
 
   constructor(
     private readonly clock: Clock,
@@ -17,15 +17,15 @@ export class Alarm {
     return this.pending !== null;
   }
 
+  /** Has it ring within this time. */
   set(ms: number): void {
-    const at = this.clock.now() + ms;
-    if (this.pending && this.pending.at <= at) return;
+    if (this.pending && this.pending.ms <= ms) return;
     this.clear();
     const cancel = this.clock.after(ms, () => {
       this.pending = null;
       this.ring();
     });
-    this.pending = { at, cancel };
+    this.pending = { ms, cancel };
   }
 
   clear(): void {

@@ -17,7 +17,7 @@ const MOST_OVERLAP = 10;
 type Wish = {
   tables: readonly string[];
   tokens: readonly string[];
-  until: number;
+  isLetGo: boolean;
 };
 
 type PullerSetup<Standing> = Setup<Standing> & {
@@ -86,19 +86,22 @@ export class Puller<Standing> {
   }
 
   want(tables: readonly string[], tokens: readonly string[]): () => void {
-    const wish = { tables, tokens, until: Infinity };
+    const wish = { tables, tokens, isLetGo: false };
     this.wishes.add(wish);
     this.replan();
     return () => {
-      wish.until = this.setup.clock.now() + LINGER_MS;
-      if (!this.isStopped) this.planning.set(LINGER_MS);
+      wish.isLetGo = true;
+      this.setup.clock.after(LINGER_MS, () => {
+        this.wishes.delete(wish);
+        this.replan();
+      });
     };
   }
 
   /** The tokens of a table that have been asked for, and not let go. */
   askedOf(table: string): string[] {
-    return [...this.wishes].flatMap(({ tables, tokens, until }) =>
-      until === Infinity && tables.includes(table) ? tokens : [],
+    return [...this.wishes].flatMap(({ tables, tokens, isLetGo }) =>
+      !isLetGo && tables.includes(table) ? tokens : [],
     );
   }
 
@@ -162,12 +165,7 @@ export class Puller<Standing> {
   }
 
   private plan(): void {
-    const { model, manifest, clock, queueWants, enqueue } = this.setup;
-    for (const wish of this.wishes) {
-      const left = wish.until - clock.now();
-      if (left <= 0) this.wishes.delete(wish);
-      else if (left < Infinity) this.planning.set(left);
-    }
+    const { model, manifest, queueWants, enqueue } = this.setup;
     const wants = [...this.wishes]
       .flatMap(({ tables, tokens }) => wantsOf(tables, tokens))
       .concat(queueWants());

@@ -26,7 +26,7 @@ const FOLLOWED: Record<Following, { rep: Tokens | "own"; admin: Tokens }> = {
 };
 
 /** Undefined for public weather, which is in no workspace. */
-export function followingOf(table: string): Following | undefined {
+function followingOf(table: string): Following | undefined {
   return table in tables ? tables[table as TableName].following : undefined;
 }
 
