@@ -5,7 +5,7 @@ import { CUT_OFF, FileFault } from "./Delivery";
 import type { WeatherFile } from "./Delivery";
 
 const MAX_UNPACKED_BYTES = 64e6;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 export function isGzipped({ bytes }: WeatherFile): boolean {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;

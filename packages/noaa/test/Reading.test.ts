@@ -50,6 +50,19 @@ describe("Storm Events", () => {
     ]);
   });
 
+  test("a record that runs over two lines is read, among other kinds of event", async () => {
+    const [header, hail] = eventsText([report()])
+      .split("\n")
+      .map((line) => `${line},"CSV"`);
+    const flood = hail.replace("Hail", "Flood");
+    const broken = [flood, hail].map((line) =>
+      line.replace("sample, ", "sample,\n"),
+    );
+    const text = [header, flood, ...broken, flood, flood, ""].join("\n");
+    const { signals, skipped } = await readWeatherFile(file("year.csv", text));
+    expect([signals.length, skipped]).toEqual([1, 0]);
+  });
+
   test("the listing gives a year's latest issue", () => {
     const names = ["2026-09-18", "2026-10-20", "2026-08-01"].map(
       (on) => events([], on).name,

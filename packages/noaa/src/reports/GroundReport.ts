@@ -1,6 +1,6 @@
 import { MILES_PER_DEGREE } from "@hailstep/geo";
 import type { SourceRef, StormSignal } from "@hailstep/storms";
-import { clamp, round } from "es-toolkit";
+import { round } from "es-toolkit";
 import { newSignal, sourceRef } from "../Delivery";
 import type { Retrieval } from "../Delivery";
 
@@ -27,8 +27,14 @@ export function minutesOf(clock: string | undefined): number {
   return isClock ? Math.floor(digits / 100) * 60 + (digits % 100) : NaN;
 }
 
-const decimalsOf = (degrees: number): number =>
-  String(degrees).split(".")[1]?.length ?? 0;
+/** The step of a position that is written with two, three or more decimals. */
+function precisionOf(lat: number, lng: number): number {
+  const isWhole = (value: number): boolean =>
+    Math.abs(value - Math.round(value)) < 1e-6;
+  const perDegree =
+    [100, 1000].find((n) => isWhole(lat * n) && isWhole(lng * n)) ?? 10_000;
+  return round(MILES_PER_DEGREE / perDegree, 3);
+}
 
 /** A row as a signal, or null where its values make no sense. */
 export function groundReport(row: Row, file: Retrieval): StormSignal | null {
@@ -39,7 +45,6 @@ export function groundReport(row: Row, file: Retrieval): StormSignal | null {
   if (!isPlaced || !isSized || !Number.isFinite(time)) return null;
 
   const occurredAt = new Date(time).toISOString();
-  const decimals = clamp(Math.max(decimalsOf(lat), decimalsOf(lng)), 2, 4);
   const point = { lat, lng };
   const source = sourceRef(
     { feed, product, originalId, url, issuedAt, magnitude, occurredAt, point },
@@ -56,7 +61,7 @@ export function groundReport(row: Row, file: Retrieval): StormSignal | null {
       endedAt: null,
       geometry: { type: "Point", coordinates: [lng, lat] },
       status: feed === "events" ? "final" : "preliminary",
-      precisionMiles: round(MILES_PER_DEGREE / 10 ** decimals, 3),
+      precisionMiles: precisionOf(lat, lng),
       sources: [source],
       series: row.series,
     },

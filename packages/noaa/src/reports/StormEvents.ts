@@ -89,12 +89,33 @@ function eventOf(
   );
 }
 
+/** Whether a line is plainly one whole record, and of another kind of event. */
+function isOtherEvent(line: string): boolean {
+  return (
+    /^\d{6},/.test(line) &&
+    line.endsWith(',"CSV"') &&
+    !line.includes("Thunderstorm Wind") &&
+    !line.includes("Hail")
+  );
+}
+
+/** Spares the parser over half the rows. A piece's ends may be partial, and stay. */
+function withoutOtherEvents(piece: string): string {
+  return piece
+    .split("\n")
+    .filter(
+      (line, at, all) =>
+        at === 0 || at >= all.length - 2 || !isOtherEvent(line),
+    )
+    .join("\n");
+}
+
 function eachRow(
   file: WeatherFile,
   take: (row: string[]) => void,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(textStreamOf(file), {
+    Papa.parse<string[]>(textStreamOf(file).map(withoutOtherEvents), {
       skipEmptyLines: true,
       chunk: ({ data }) => data.forEach(take),
       complete: () => resolve(),

@@ -58,7 +58,10 @@ function SourcePanel({ signal, source }: SourcePanelProps): ReactNode {
         label={t("weather.lineage.retrieved")}
         value={formatDateTime(source.retrievedAt, signal.timeZone)}
       />
-      <Fact label={t("weather.lineage.originalId")} value={source.originalId} />
+      <Text colour="muted">{t("weather.lineage.originalId")}</Text>
+      <Text selectable variant="label">
+        {source.originalId}
+      </Text>
       {url !== "" && (
         <Button
           kind="secondary"

@@ -12,8 +12,9 @@ import { t } from "../../i18n";
 import { reportMarkers, shapesFitting, signalColour } from "../../lib/weather";
 import { MapCanvas } from "../../map";
 
-/** The strongest reports show their size. The rest are dots, which hide no swath. */
+/** The strongest reports show their size, and the next are dots. More hide the swath. */
 const LABELLED = 2;
+const DRAWN = 20;
 
 type SignalsMapProps = { signals: readonly Signal[]; bounds: Bounds };
 
@@ -26,7 +27,7 @@ export function SignalsMap({ signals, bounds }: SignalsMapProps): ReactNode {
     ["hazard", "magnitude"],
     ["asc", "desc"],
   );
-  const dots = reports.slice(LABELLED).map((report) => ({
+  const dots = reports.slice(LABELLED, DRAWN).map((report) => ({
     ...centreOf(report.bounds),
     id: report.id,
     colour: signalColour(report).fill,
