@@ -8,7 +8,7 @@ import type { Sheet } from "./Sheet";
 
 /** A line that is not JSON gives a row with nothing in it, which is reported. */
 function parseLine(text: string): unknown {
-  return attempt(() => JSON.parse(text.slice(text.indexOf("{"))))[1];
+  return attempt(() => JSON.parse(text.replace(/^[\0- ]+/, "")))[1];
 }
 
 function* linesOf(stream: Stream): Iterable<Piece<NumberedFeature[]>> {
