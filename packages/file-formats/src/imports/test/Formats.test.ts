@@ -1,4 +1,5 @@
 import { gzipSync, strToU8 } from "fflate";
+import Papa from "papaparse";
 import {
   collection,
   feature,
