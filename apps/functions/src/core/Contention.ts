@@ -2,6 +2,7 @@ import { FORMAT } from "@hailstep/domain";
 import { GrpcStatus } from "firebase-admin/firestore";
 import type { DocumentReference } from "firebase-admin/firestore";
 import pRetry from "p-retry";
+import { codeOf } from "./Faults";
 
 /** Thrown where what was read turns out to be out of date. */
 export class Contention extends Error {}
@@ -12,10 +13,6 @@ const LOST_RACES: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
 ];
-
-export function codeOf(error: unknown): unknown {
-  return (error as { code?: unknown } | null)?.code;
-}
 
 export function isContention(error: unknown): boolean {
   return error instanceof Contention || LOST_RACES.includes(codeOf(error));

@@ -1,5 +1,4 @@
-import * as logger from "firebase-functions/logger";
-import { Refusal, codeOf, isContention } from "../core";
+import { Refusal, isContention, logFault } from "../core";
 import type { Server } from "../core";
 import { LEASE_MS, jobRef } from "./Job";
 import type { Job, JobContext, StoredJob } from "./Job";
@@ -31,12 +30,9 @@ async function advance(
       await job.abandon?.(params, from, context);
       return { state: "failed", reason: error.reason, leaseUntil: null };
     }
-    logger.error("A job's step failed", {
+    logFault("A job's step failed", error, {
       jobId: stored.id,
       kind: stored.kind,
-      code: codeOf(error),
-      // The message may quote a row, so only the places in the code are kept.
-      at: (error as Error).stack?.split("\n").filter((l) => /^\s+at /.test(l)),
     });
     const tries = Math.max(1, stored.tries);
     const wait = FIRST_RETRY_MS * 2 ** (tries - 1);

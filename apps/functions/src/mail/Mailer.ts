@@ -1,7 +1,6 @@
-import * as logger from "firebase-functions/logger";
 import { createTransport } from "nodemailer";
 import { z } from "zod";
-import { codeOf } from "../core/Contention";
+import { logFault } from "../core/Faults";
 import { Refusal } from "../core/Refusal";
 import { isLoopback, readSettings } from "../core/Settings";
 import type { Env } from "../core/Settings";
@@ -48,8 +47,7 @@ export function createMailer(env: Env): Mailer {
       try {
         await transport.sendMail({ ...mail, from });
       } catch (error) {
-        // The error's text may quote the address, so only its code is logged.
-        logger.error("Mail was not sent", { code: codeOf(error) });
+        logFault("Mail was not sent", error);
         throw new Refusal("mail_failed");
       }
     },

@@ -49,7 +49,12 @@ export function createS3MediaStore(env: Env): MediaStore {
         expiresIn,
       }),
     async remove(Key) {
-      await client.send(new DeleteObjectCommand({ Bucket, Key }));
+      try {
+        await client.send(new DeleteObjectCommand({ Bucket, Key }));
+      } catch (error) {
+        // Unlike Amazon's store, Google's refuses to remove what is not there.
+        if ((error as Error).name !== "NoSuchKey") throw error;
+      }
     },
   };
 }

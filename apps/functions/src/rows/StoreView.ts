@@ -2,10 +2,9 @@ import { anyTable, lookupKeys } from "@hailstep/domain";
 import type { AnyRow, Rows, TableName, View } from "@hailstep/domain";
 import { chunk } from "es-toolkit";
 import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
+import { MAX_ALTERNATIVES } from "../core";
 import { tableRef, workspaceRef } from "../core/Paths";
 import { rowOf } from "./StoredRow";
-
-const MAX_ALTERNATIVES = 30;
 
 /** Thrown by a view for a row that it has yet to load. */
 export class NotLoaded extends Error {}

@@ -17,6 +17,8 @@ export const team = {
     changeRole,
     removeMember,
   },
+  // Fifty mails can take a slow mail server more than the usual minute.
+  callOptions: { sendInvites: { timeoutSeconds: 180 } },
   jobs: [handOver],
   triggers: [copyName],
 } satisfies Subject;

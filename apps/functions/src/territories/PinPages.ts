@@ -10,7 +10,7 @@ import {
   uniqBy,
 } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
-import { tableRef } from "../core";
+import { isOverLimit, pageAfter, tableRef } from "../core";
 import { commitRows, rowOf } from "../rows";
 import type { RowTarget } from "../rows";
 import { placerOf } from "./Placer";
@@ -63,22 +63,26 @@ export async function placePage(
   target: RowTarget,
   cells: readonly string[],
   afterId: string | null,
+  size = PAGE_SIZE,
 ): Promise<Page> {
-  const inCells = tableRef(target.db, target.workspace.id, "pins")
-    .where("scopes", "array-contains-any", cells.map(cellToken))
-    .orderBy(FieldPath.documentId())
-    .limit(PAGE_SIZE);
-  const page = afterId ? inCells.startAfter(afterId) : inCells;
+  const inCells = tableRef(target.db, target.workspace.id, "pins").where(
+    "scopes",
+    "array-contains-any",
+    cells.map(cellToken),
+  );
+  const page = pageAfter(inCells, afterId, size);
   let pins: Pin[] = [];
-
-  const edits = await commitRows(target, async (view) => {
-    pins = (await page.get()).docs.flatMap((p) => view.take<"pins">(p) ?? []);
-    const place = await placerOf(view, pins);
-    return pins.flatMap((pin) => placed(pin, place(pin)));
-  });
-  return {
-    read: pins.length,
-    hasMoved: edits.length > 0,
-    lastId: pins[PAGE_SIZE - 1]?.id ?? null,
-  };
+  try {
+    const edits = await commitRows(target, async (view) => {
+      pins = (await page.get()).docs.flatMap((p) => view.take<"pins">(p) ?? []);
+      const place = await placerOf(view, pins);
+      return pins.flatMap((pin) => placed(pin, place(pin)));
+    });
+    const lastId = pins[size - 1]?.id ?? null;
+    return { read: pins.length, hasMoved: edits.length > 0, lastId };
+  } catch (error) {
+    // A commit holds 10 MiB, and 500 increments to any one total.
+    if (!isOverLimit(error) || size === 1) throw error;
+    return placePage(target, cells, afterId, Math.ceil(size / 2));
+  }
 }

@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { MAX_ALTERNATIVES } from "../core";
 import type { Job } from "../jobs";
 import type { RowTarget } from "../rows";
 import { runLater, workspaceToWrite } from "../team/Paused";
@@ -31,7 +32,6 @@ const START: Cursor = {
   total: 0,
 };
 const MAX_LISTED = 3000;
-const CELLS_PER_QUERY = 30;
 
 async function listCells(
   target: RowTarget,
@@ -52,7 +52,7 @@ async function listCells(
 }
 
 async function placeNext(target: RowTarget, cursor: Cursor): Promise<Cursor> {
-  const some = cursor.cells.slice(0, CELLS_PER_QUERY);
+  const some = cursor.cells.slice(0, MAX_ALTERNATIVES);
   if (some.length === 0) return cursor;
   const page = await placePage(target, some, cursor.afterPinId);
   return {

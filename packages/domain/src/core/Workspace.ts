@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema, timeSchema } from "./Fields";
+import { knownZone } from "./Zones";
 
 export const workspaceNameSchema = z
   .string()
@@ -10,13 +11,9 @@ export const workspaceNameSchema = z
 export const timeZoneSchema = z
   .string()
   .max(60)
-  .refine((timeZone) => {
-    try {
-      return Boolean(new Intl.DateTimeFormat("en", { timeZone }));
-    } catch {
-      return false;
-    }
-  }, "time_zone_unknown");
+  // One phone's "US/Eastern" is a name that other phones refuse.
+  .overwrite((zone) => (zone.startsWith("US/") && knownZone(zone)) || zone)
+  .refine(knownZone, "time_zone_unknown");
 
 export const workspaceSchema = z.object({
   id: idSchema,

@@ -8,3 +8,4 @@ export * from "./Table";
 export * from "./Tally";
 export * from "./Versions";
 export * from "./Workspace";
+export * from "./Zones";

@@ -36,3 +36,17 @@ test("a repeated call makes one workspace, and nobody else can claim its id", as
   expect((await listed(owner)).workspaces).toHaveLength(1);
   expect((await listed(stranger)).workspaces).toEqual([]);
 });
+
+test.each([
+  ["US/Eastern", "America/New_York"],
+  ["America/Indiana/Indianapolis", "America/Indiana/Indianapolis"],
+])(
+  "a workspace made in %s is stored as in %s, which every phone knows",
+  async (timeZone, stored) => {
+    const owner = await backend.addUser("Sample Owner");
+    const input = { id: randomUUID(), name: "Sample Roofing", timeZone };
+    await backend.call(owner.id, "createWorkspace", input);
+    const held = await backend.server.db.doc(`workspaces/${input.id}`).get();
+    expect(held.get("timeZone")).toBe(stored);
+  },
+);

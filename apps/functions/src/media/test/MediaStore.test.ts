@@ -1,4 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { createServer } from "node:http";
 import { Readable } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { startTestServer } from "../../../test/TestServer";
@@ -85,3 +87,25 @@ describe("on disk", () => keepsTheContract(() => backend.server.mediaStore));
   "on the S3 server that MEDIA_URL names",
   () => keepsTheContract(() => createS3MediaStore(process.env)),
 );
+
+test("a store that calls a missing file an error, as Google's does, still removes it, but not from a missing bucket", async () => {
+  const server = createServer(({ url }, response) => {
+    const code = url.startsWith("/photos/") ? "NoSuchKey" : "NoSuchBucket";
+    response.writeHead(404, { connection: "close" });
+    response.end(`<Error><Code>${code}</Code></Error>`);
+  }).listen(0, "127.0.0.1");
+  await once(server.unref(), "listening");
+  const removeFrom = (MEDIA_BUCKET) =>
+    createS3MediaStore({
+      MEDIA_URL: `http://127.0.0.1:${server.address().port}`,
+      MEDIA_ACCESS_KEY: "sample",
+      MEDIA_SECRET_KEY: "sample",
+      MEDIA_BUCKET,
+    }).remove("gone.jpg");
+  await expect(removeFrom("photos")).resolves.toBeUndefined();
+  await expect(removeFrom("other")).rejects.toHaveProperty(
+    "name",
+    "NoSuchBucket",
+  );
+  server.close();
+});

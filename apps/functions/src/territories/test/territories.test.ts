@@ -1,4 +1,5 @@
 import { insert, newPin } from "@hailstep/domain";
+import { GrpcStatus, WriteBatch } from "firebase-admin/firestore";
 import { randomUUID as newId } from "node:crypto";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
 import { workspaceRef } from "../../core";
@@ -195,4 +196,24 @@ test("nothing is written while the workspace is paused", async () => {
   await backend.runJobs();
   expect(await territoriesOf(pinId)).toEqual([]);
   await expect(send({})).rejects.toMatchObject(refusal("paused"));
+});
+
+test("a page of pins that is too much for one commit is placed in smaller ones", async () => {
+  const pins = await addPins(...Array(100).fill(WEST));
+  await send({ polygon: WHOLE });
+  const { commit } = WriteBatch.prototype;
+  const limited = jest
+    .spyOn(WriteBatch.prototype, "commit")
+    .mockImplementation(function () {
+      return this._opCount > 60
+        ? Promise.reject(
+            Object.assign(new Error("Too big"), {
+              code: GrpcStatus.INVALID_ARGUMENT,
+            }),
+          )
+        : commit.call(this);
+    });
+  await backend.runJobs().finally(() => limited.mockRestore());
+  const placed = (await company.rows("pins")).map((pin) => pin.territoryId);
+  expect(placed).toEqual(pins.map(() => id));
 });
