@@ -62,7 +62,7 @@ export class Replica<Rows extends RowTypes, Standing> {
     return this.engine.standing;
   }
 
-  /** The same object until `watch` next reports. */
+  /** The same object until something in it changes. */
   get status(): SyncStatus {
     if (!this.knownStatus || this.isStatusStale) {
       this.knownStatus = statusOf(this.engine, this.stored, this.knownStatus);

@@ -2,8 +2,7 @@ import { FORMAT, refuse, runBatch, runChange } from "@hailstep/domain";
 import type { Arrival, Batch, BatchResult } from "@hailstep/domain";
 import type { Dependencies } from "@hailstep/sync";
 import type { DocumentReference } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
-import { Contention, tableRef } from "../core";
+import { Contention, logFault, tableRef } from "../core";
 import type { MemberContext } from "../core";
 import { NotLoaded, StoreView, stageEdits } from "../rows";
 
@@ -36,7 +35,7 @@ function runnerFor({ membership: actor, now }: MemberContext): Batch["run"] {
     } catch (error) {
       // Going on past a row that is not loaded gathers the whole batch's wants.
       if (!(error instanceof NotLoaded)) {
-        logger.error(`The change ${change.name} threw`, error);
+        logFault("A change threw", error, { name: change.name });
       }
       return refuse("server_error");
     }

@@ -1,15 +1,14 @@
 import { checkArrival } from "@hailstep/domain";
 import type { Arrival, Edit } from "@hailstep/domain";
 import type { Dependencies, PushResult } from "@hailstep/sync";
-import { GrpcStatus } from "firebase-admin/firestore";
-import { Refusal, codeOf, isContention, untilUncontended } from "../core";
+import { Refusal, isContention, isOverLimit, untilUncontended } from "../core";
 import type { Handler, MemberContext } from "../core";
 import { announce } from "../inbox";
 import { commitBatch } from "./CommitBatch";
 import type { Committed } from "./CommitBatch";
 
 /** Changes in one commit: more while nobody else writes their rows, fewer when someone does. */
-const BATCH = { first: 25, least: 5, most: 100 };
+const BATCH = { first: 25, alone: 100, contended: 8 };
 /** No batch starts later than this, so that the reply beats the app's time-out. */
 const PUSH_MS = 15_000;
 
@@ -23,12 +22,12 @@ async function commitSome(
   try {
     return await untilUncontended(() => {
       const some = arrivals.slice(0, size);
-      size = Math.max(BATCH.least, Math.ceil(size / 3));
+      size = BATCH.contended;
       return commitBatch(context, some, stuck);
     });
   } catch (error) {
     const [first] = arrivals;
-    if (!first || codeOf(error) !== GrpcStatus.INVALID_ARGUMENT) throw error;
+    if (!first || !isOverLimit(error)) throw error;
     if (arrivals.length > 1) {
       const half = arrivals.slice(0, Math.ceil(arrivals.length / 2));
       return commitSome(context, half, stuck);
@@ -61,9 +60,8 @@ export const pushChanges: Handler<"pushChanges"> = async (input, context) => {
       results.push(...committed.results);
       edits.push(...committed.edits);
       stuck = committed.stuck;
-      const taken = committed.results.length;
-      isAlone &&= taken === size;
-      size = Math.min(BATCH.most, isAlone ? Infinity : taken + BATCH.least);
+      isAlone &&= committed.results.length === size;
+      size = isAlone ? BATCH.alone : BATCH.contended;
       serverTime = Math.max(serverTime, committed.serverTime);
     }
   } catch (error) {
