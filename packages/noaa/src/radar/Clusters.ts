@@ -16,8 +16,8 @@ export function clustersOf(
   columns: number,
 ): Cluster[] {
   const left = new Map<number, number>();
-  for (const [index, level] of grids.flatMap(({ cells }) => cells)) {
-    left.set(index, Math.max(level, left.get(index) ?? 0));
+  for (const cell of grids.flatMap(({ cells }) => cells)) {
+    left.set(cell[0], Math.max(cell[1], left.get(cell[0]) ?? 0));
   }
   const steps = [-columns, 0, columns].flatMap((row) => [
     row - 1,
@@ -32,8 +32,9 @@ export function clustersOf(
       for (const step of steps) {
         const next = index + step;
         const level = left.get(next);
+        if (level === undefined) continue;
         const wraps = Math.abs((next % columns) - (index % columns)) > 1;
-        if (level === undefined || wraps) continue;
+        if (wraps) continue;
         cluster.set(next, level);
         left.delete(next);
       }
@@ -43,16 +44,17 @@ export function clustersOf(
   return clusters;
 }
 
+/** Traced steps are all half a cell or a whole one, so equal steps run straight on. */
 function withoutStraightCorners(ring: Ring): Ring {
-  const open = ring.slice(1);
-  const corners = open.filter(([x, y], index) => {
-    const before = open.at(index - 1) as Position;
-    const after = open[(index + 1) % open.length] as Position;
+  const corners = ring.filter((at, index) => {
+    const before = ring[index - 1];
+    const after = (ring[index + 1] ?? ring[1]) as Position;
     return (
-      (x - before[0]) * (after[1] - y) !== (y - before[1]) * (after[0] - x)
+      before &&
+      (before[0] + after[0] !== 2 * at[0] || before[1] + after[1] !== 2 * at[1])
     );
   });
-  return [...corners, corners[0] as Position];
+  return corners.concat(corners.slice(0, 1));
 }
 
 /** An outline that runs halfway between these cells' centres and all others'. */
@@ -74,9 +76,9 @@ export function outlineOf(
     crop[row * width + (index % columns) - left] = 1;
   }
 
-  const onEarth = ([x, y]: Position): Position => [
-    round(west + (left + x - 0.5) * step, 5),
-    round(north - (top + y - 0.5) * step, 5),
+  const onEarth = (at: Position): Position => [
+    round(west + (left + at[0] - 0.5) * step, 5),
+    round(north - (top + at[1] - 0.5) * step, 5),
   ];
   const traced = contours()
     .size([width, height])

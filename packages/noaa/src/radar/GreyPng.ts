@@ -38,59 +38,86 @@ function predict(
   return fromUp <= fromCorner ? up : corner;
 }
 
+/** Decodes a block, and tells whether it only repeats the value to its left. */
+function unfilter(
+  filter: number,
+  given: Uint8Array,
+  row: Uint8Array,
+  above: Uint8Array,
+  start: number,
+  step: number,
+): boolean {
+  const end = Math.min(start + BLOCK, row.length);
+  let unevenness = 0;
+  for (let at = start; at < end; at++) {
+    const left = row[at - step] as number;
+    const guess = predict(
+      filter,
+      left,
+      above[at] as number,
+      above[at - step] as number,
+    );
+    const byte = (guess + (given[at] as number)) & 0xff;
+    row[at] = byte;
+    unevenness |= byte ^ left;
+  }
+  return unevenness === 0;
+}
+
+/** The first block from this one on that is not flat above, or is not all zeros. */
+function nextBusyBlock(
+  words: Int32Array,
+  isFlat: Uint8Array,
+  from: number,
+): number {
+  const uneven = isFlat.indexOf(0, from);
+  const end = (uneven * BLOCK) >> 2;
+  let at = (from * BLOCK) >> 2;
+  while (at < end && words[at] === 0) at++;
+  return Math.floor((at * 4) / BLOCK);
+}
+
 /**
- * Decodes one row after another, and gives each one's values of `least` or more.
- * Nearly all of a grid is flat. Under a flat block, every filter but the first
- * turns zeros into the same block again, so that block is left as it stands.
+ * Decodes one row after another, and adds its values of `least` or more. Nearly
+ * all of a grid is flat. Under a flat block, every filter but the first turns
+ * zeros into the same block again, so such blocks are left as they stand.
  */
 function rowDecoder(
   { columns, bytesPerValue: step }: PngShape,
   least: number,
-): (filter: number, bytes: Uint8Array) => [column: number, value: number][] {
+  values: Map<number, number>,
+): (y: number, filter: number, bytes: Uint8Array) => void {
   const length = BLOCK + columns * step;
+  const blocks = Math.ceil(length / BLOCK);
   const [row, above] = [new Uint8Array(length), new Uint8Array(length)];
-  const isFlat = new Uint8Array(Math.ceil(length / BLOCK));
-  const given = new Uint8Array(isFlat.length * BLOCK);
+  // The one past the end is never flat, and so ends every search.
+  const isFlat = new Uint8Array(blocks + 1);
+  const given = new Uint8Array(blocks * BLOCK);
   const words = new Int32Array(given.buffer);
   const pixels = new DataView(row.buffer);
 
-  return (filter, bytes) => {
-    const found: [number, number][] = [];
+  function collect(y: number, start: number): boolean {
+    const count = values.size;
+    for (let at = start; at < start + BLOCK && at < length; at += step) {
+      const value = step === 2 ? pixels.getUint16(at) : pixels.getUint8(at);
+      if (value >= least) values.set(y * columns + (at - BLOCK) / step, value);
+    }
+    return values.size > count;
+  }
+
+  return (y, filter, bytes) => {
     given.set(bytes, BLOCK);
     above.set(row);
-    for (let block = 1; block < isFlat.length; block++) {
-      const start = block * BLOCK;
-      let changes = 0;
-      for (let at = start >> 2; at < (start + BLOCK) >> 2; at++) {
-        changes |= words[at] as number;
-      }
+    for (let block = 1; block < blocks; block++) {
+      const edge = block * BLOCK;
       const isLeftSame =
-        row[start - 1] === above[start - 1] &&
-        row[start - step] === above[start - step];
-      if (changes === 0 && isFlat[block] && isLeftSame && filter > 0) continue;
-
-      const end = Math.min(start + BLOCK, length);
-      let unevenness = 0;
-      for (let at = start; at < end; at++) {
-        const left = row[at - step] as number;
-        row[at] =
-          (given[at] as number) +
-          predict(
-            filter,
-            left,
-            above[at] as number,
-            above[at - step] as number,
-          );
-        unevenness |= (row[at] as number) ^ left;
-      }
-      const foundBefore = found.length;
-      for (let at = start; at < end; at += step) {
-        const value = step === 2 ? pixels.getUint16(at) : pixels.getUint8(at);
-        if (value >= least) found.push([(at - BLOCK) / step, value]);
-      }
-      isFlat[block] = unevenness === 0 && found.length === foundBefore ? 1 : 0;
+        row[edge - 1] === above[edge - 1] &&
+        row[edge - step] === above[edge - step];
+      if (isLeftSame && filter > 0) block = nextBusyBlock(words, isFlat, block);
+      if (block === blocks) break;
+      const isEven = unfilter(filter, given, row, above, block * BLOCK, step);
+      isFlat[block] = !collect(y, block * BLOCK) && isEven ? 1 : 0;
     }
-    return found;
   };
 }
 
@@ -122,14 +149,11 @@ export function valuesFrom(
   if (filtered.length < size) return null;
 
   const values = new Map<number, number>();
-  const decodeRow = rowDecoder(shape, least);
+  const decodeRow = rowDecoder(shape, least, values);
   for (let y = 0; y < rows; y++) {
     const filter = filtered.readUInt8(y * stride);
     if (filter > 4) return null;
-    const bytes = filtered.subarray(y * stride + 1, (y + 1) * stride);
-    for (const [x, value] of decodeRow(filter, bytes)) {
-      values.set(y * columns + x, value);
-    }
+    decodeRow(y, filter, filtered.subarray(y * stride + 1, (y + 1) * stride));
   }
   return values;
 }

@@ -1,4 +1,4 @@
-import { tzName } from "@date-fns/tz";
+import { zoneName } from "@hailstep/domain";
 import { largestHail } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { compact } from "es-toolkit";
@@ -91,7 +91,7 @@ export function upTo(strength: Strength): string {
 
 /** The local date, with the zone that it is reckoned in. */
 export function stormDate(storm: Storm): string {
-  const zone = tzName(storm.timeZone, new Date(storm.occurredAt), "short");
+  const zone = zoneName(storm.occurredAt, storm.timeZone);
   return `${localDate(storm)} ${zone}`;
 }
 
