@@ -85,6 +85,24 @@ test("an SPC row that is taken back is withdrawn, and one that changes size is r
   ]);
 });
 
+test("an SPC row that is reissued at another time and place is revised, and its old id leads on", async () => {
+  const corrected = spc([report({ lat: 35.41, at: at("23:05") })]);
+  const archive = await archiveOf(spc([report()]), corrected, corrected);
+  const [old, current] = archive.all();
+  expect(archive.onMap()).toEqual([current]);
+  expect(old.replacedBy).toBe(current.id);
+  expect(current).toMatchObject({
+    status: "revised",
+    sources: [{ occurredAt: at("23:05") }, { occurredAt: at("23:00") }],
+  });
+});
+
+test("an SPC row that gives way to two near it is withdrawn, since either could be it", async () => {
+  const two = spc([report({ lat: 35.41 }), report({ lat: 35.42 })]);
+  const statuses = (await mapOf(spc([report()]), two)).map((s) => s.status);
+  expect(statuses).toEqual(["preliminary", "preliminary"]);
+});
+
 test("repeating files, or interleaving the sources in any order, leaves the same signals", async () => {
   const anyReports = fc
     .array(

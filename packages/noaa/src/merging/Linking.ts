@@ -14,21 +14,30 @@ function slotOf(signal: StormSignal, shift = 0): string {
   return `${signal.hazard} ${Math.floor(timeOf(signal) / LINK_MS) + shift}`;
 }
 
+/** How far apart two reports are, if they are near enough to be of one event. */
+export function gapBetween(
+  a: StormSignal,
+  b: StormSignal,
+): { miles: number; apart: number } | null {
+  const { point } = a.sources[0];
+  const apart = Math.abs(timeOf(a) - timeOf(b));
+  if (!point || a.hazard !== b.hazard || apart > LINK_MS) return null;
+  const miles = distanceMiles(point, b.geometry);
+  return miles <= LINK_MILES ? { miles, apart } : null;
+}
+
 /** The nearest wins, then the closest in time, then the lowest event id. */
 function finalOf(
   report: StormSignal,
   finals: Record<string, StormSignal[]>,
 ): StormSignal | undefined {
-  const { point } = report.sources[0];
   const candidates = [-1, 0, 1]
     .flatMap((shift) => finals[slotOf(report, shift)] ?? [])
-    .map((final) => ({
-      final,
-      miles: point ? distanceMiles(point, final.geometry) : Infinity,
-      apart: Math.abs(timeOf(final) - timeOf(report)),
-      eventId: Number(final.sources[0].originalId),
-    }))
-    .filter(({ miles, apart }) => miles <= LINK_MILES && apart <= LINK_MS);
+    .flatMap((final) => {
+      const gap = gapBetween(report, final);
+      const eventId = Number(final.sources[0].originalId);
+      return gap ? { ...gap, final, eventId } : [];
+    });
   return sortBy(candidates, ["miles", "apart", "eventId"])[0]?.final;
 }
 

@@ -11,6 +11,7 @@ import type { SignalKind, StormSignal } from "@hailstep/storms";
 import { isEqual, maxBy, orderBy, uniqBy } from "es-toolkit";
 import type { Delivery } from "../Delivery";
 import { isOfClosedDay } from "../radar/Swaths";
+import { pairCorrections } from "./Corrections";
 import { linkReports } from "./Linking";
 import { reissueReport, unlistReport } from "./Revisions";
 
@@ -85,5 +86,8 @@ export function mergeDelivery(
     if (known) signals.set(fresh.id, MERGERS[fresh.kind](known, fresh));
     else if (qualifies(fresh)) signals.set(fresh.id, fresh);
   }
-  return linkReports([...signals.values()]);
+  const merged = [...signals.values()];
+  return linkReports(
+    delivery.feed === "spc" ? pairCorrections(held, merged) : merged,
+  );
 }

@@ -17,7 +17,10 @@ function isBefore(a: string | null, b: string | null): boolean {
   return a !== null && b !== null && a < b;
 }
 
-function revised(signal: StormSignal, earlier: SourceRef[]): StormSignal {
+export function revised(
+  signal: StormSignal,
+  earlier: SourceRef[],
+): StormSignal {
   const status = "revised";
   const { total: score } = scoreOf({ ...signal, status });
   return { ...signal, status, score, sources: [signal.sources[0], ...earlier] };
@@ -56,6 +59,7 @@ export function unlistReport(
   delivery: Delivery,
 ): StormSignal {
   if (delivery.feed === "spc") {
+    if (held.retired === "withdrawn") return held;
     return { ...held, retired: "withdrawn", replacedBy: null };
   }
   const [current, ...earlier] = held.sources;
