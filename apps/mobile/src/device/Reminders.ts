@@ -1,4 +1,4 @@
-import { Mutex } from "es-toolkit";
+import { Turns } from "@hailstep/sync";
 import * as Notifications from "expo-notifications";
 
 import { t } from "../i18n";
@@ -38,14 +38,11 @@ async function replace(
   return isAllowed;
 }
 
-const turn = new Mutex();
+const turns = new Turns();
 
 export const reminderServices: ReminderServices = {
   reminders: {
-    async replace(reminders, now) {
-      await turn.acquire();
-      return replace(reminders, now).finally(() => turn.release());
-    },
+    replace: (reminders, now) => turns.take(() => replace(reminders, now)),
     onOpen: (listener) => onTap(PREFIX, listener),
   },
 };

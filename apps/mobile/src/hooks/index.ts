@@ -3,6 +3,7 @@ export * from "./useAccount";
 export * from "./useCall";
 export * from "./useJob";
 export * from "./useNow";
+export * from "./useOneAtATime";
 export * from "./usePalette";
 export * from "./useServices";
 export * from "./useUnsavedGuard";

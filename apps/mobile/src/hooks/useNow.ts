@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { watchReturns } from "../lib/Foreground";
 import { useServices } from "./useServices";
 
 const MINUTE_MS = 60_000;
@@ -11,10 +11,10 @@ export function useNow(): Date {
   useEffect(() => {
     const renew = (): void => setTime(now());
     const timer = setTimeout(renew, MINUTE_MS - (time.getTime() % MINUTE_MS));
-    const watch = AppState.addEventListener("change", renew);
+    const stopWatching = watchReturns(renew);
     return () => {
       clearTimeout(timer);
-      watch.remove();
+      stopWatching();
     };
   }, [now, time]);
   return time;

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import type {
   DefaultValues,
@@ -8,6 +7,7 @@ import type {
 } from "react-hook-form";
 import type { z } from "zod";
 import { describeError } from "../lib/Failure";
+import { useUnlessBusy } from "./useUnlessBusy";
 
 export type ZodForm<Typed extends FieldValues, Parsed> = UseFormReturn<
   Typed,
@@ -28,19 +28,16 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   save: (values: Parsed) => Promise<unknown>,
 ): ZodForm<Typed, Parsed> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const isBusy = useRef(false);
+  const unlessBusy = useUnlessBusy();
 
-  async function submit(): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    try {
-      await form.handleSubmit((values) => save(values))();
-    } catch (error) {
-      form.setError("root", { message: describeError(error) });
-    } finally {
-      isBusy.current = false;
-    }
-  }
+  const submit = (): Promise<void> =>
+    unlessBusy(async () => {
+      try {
+        await form.handleSubmit((values) => save(values))();
+      } catch (error) {
+        form.setError("root", { message: describeError(error) });
+      }
+    });
 
   const { isSubmitting: isSaving, errors } = form.formState;
   return { ...form, submit, isSaving, failure: errors.root?.message };

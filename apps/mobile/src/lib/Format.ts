@@ -1,10 +1,17 @@
-import { TZDate, tzName } from "@date-fns/tz";
+import {
+  joinAddress,
+  localTime,
+  splitAddress,
+  zoneName,
+} from "@hailstep/domain";
+import type { Door } from "@hailstep/domain";
 import type { LatLng } from "@hailstep/geo";
 import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
+import { parseISO } from "date-fns/parseISO";
 import { currentLanguage, t } from "../i18n";
 
 type Time = string | number | Date;
@@ -20,12 +27,20 @@ export function dateLocale(): Locale {
   return { en: enUS, es }[currentLanguage()];
 }
 
-/** A date-fns pattern, in the phone's time zone unless one is given. */
+/** A date-fns pattern: on the phone's clock or, given a zone, of the day there. */
 export function formatAs(time: Time, pattern: string, zone?: string): string {
-  const date = new Date(time);
-  return format(zone ? new TZDate(date, zone) : date, pattern, {
-    locale: dateLocale(),
-  });
+  const shown = zone ? parseISO(localTime(new Date(time), zone).day) : time;
+  return format(shown, pattern, { locale: dateLocale() });
+}
+
+/** The day of a time, as `yyyy-MM-dd`. */
+export function localDay(time: Time, zone?: string): string {
+  return formatAs(time, "yyyy-MM-dd", zone);
+}
+
+/** A calendar day, which is the same in every time zone. */
+export function formatDay(day: string, pattern = "PP"): string {
+  return formatAs(parseISO(day), pattern);
 }
 
 export function formatDate(time: Time, zone?: string): string {
@@ -33,8 +48,16 @@ export function formatDate(time: Time, zone?: string): string {
 }
 
 export function formatTime(time: Time, zone?: string): string {
-  const clock = formatAs(time, "p", zone);
-  return zone ? `${clock} ${tzName(zone, new Date(time), "short")}` : clock;
+  if (!zone) return formatAs(time, "p");
+  const { hour, minute } = localTime(new Date(time), zone);
+  // On a day on which the phone's own clock skips no hour.
+  const clock = formatTime(new Date(2000, 0, 1, hour, minute));
+  return `${clock} ${zoneName(new Date(time), zone)}`;
+}
+
+/** With its weekday. */
+export function formatMeeting(time: Time): string {
+  return formatAs(time, "EEE, PP, p");
 }
 
 export function formatDateTime(time: Time, zone?: string): string {
@@ -76,4 +99,13 @@ export function formatCoordinate({ lat, lng }: LatLng): string {
 /** A door's address, or its coordinate where it has none. */
 export function formatDoor(door: LatLng & { address: string | null }): string {
   return door.address ?? formatCoordinate(door);
+}
+
+/** A door as someone on its street would name it: with no town. */
+export function shortDoor(door: Door): string {
+  if (!door.address) return formatCoordinate(door);
+  const parts = splitAddress(door.address);
+  return (
+    joinAddress({ ...parts, city: "", state: "", zip: "" }) || door.address
+  );
 }

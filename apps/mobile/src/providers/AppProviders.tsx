@@ -1,4 +1,8 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import {
+  QueryClient,
+  QueryClientProvider,
+  focusManager,
+} from "@tanstack/react-query";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useState } from "react";
 import type { ReactNode } from "react";
@@ -6,12 +10,16 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext } from "../hooks";
 import { useStartUp } from "../hooks/useStartUp";
+import { watchReturns } from "../lib/Foreground";
 import type { Services } from "../lib/Services";
 import { SyncProvider } from "./SyncProvider";
 import { ThemeProvider } from "./ThemeProvider";
 
 // The navigator hides it, once it has its first screen.
 void preventAutoHideAsync();
+
+// By itself it listens for a browser's tab, and would never refresh on a phone.
+focusManager.setEventListener(watchReturns);
 
 function createQueryClient(): QueryClient {
   // The phone's idea of being online is only a hint, so every call is tried.

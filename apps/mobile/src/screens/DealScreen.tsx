@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { Screen } from "../components";
+import { Missing, Screen } from "../components";
 import {
   DealLinks,
   DealNotes,
   DealPart,
   DealSummary,
-  Missing,
   StageButtons,
   StageHistory,
 } from "../components/deals";

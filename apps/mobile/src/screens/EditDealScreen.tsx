@@ -1,7 +1,7 @@
 import type { Deal } from "@hailstep/domain";
 import type { ReactNode } from "react";
-import { Button, Callout, Screen, Section } from "../components";
-import { DEAL_FIELDS, Missing } from "../components/deals";
+import { Button, Callout, Missing, Screen, Section } from "../components";
+import { DEAL_FIELDS } from "../components/deals";
 import type { PartName } from "../components/deals";
 import { useDeal, useDealForm } from "../hooks/deals";
 import { t } from "../i18n";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Missing } from "../components/deals";
+import { Missing } from "../components";
 import { CaseEditor } from "../components/evidence";
 import { useFollowDoors, usePinRows, useRow } from "../hooks";
 import { t } from "../i18n";

@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
-import { Screen } from "../components";
-import { Missing } from "../components/deals";
+import { Missing, Screen } from "../components";
 import { PhotoFacts, PhotoGallery, PhotoLabelForm } from "../components/photos";
 import { usePinPhotos } from "../hooks/photos";
 import { t } from "../i18n";

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { t } from "../i18n";
 import { describeError } from "../lib/Failure";
 
 type ToastAction = { label: string; onPress(): void };
@@ -32,6 +33,13 @@ export function toast(text: string, action?: ToastAction): void {
 
 export function toastError(error: unknown): void {
   toast(describeError(error));
+}
+
+export function offerUndo(text: string, undo: () => Promise<unknown>): void {
+  toast(text, {
+    label: t("common.undo"),
+    onPress: () => undo().catch(toastError),
+  });
 }
 
 /** Asks in a dialog, and resolves with whether the user went ahead. */

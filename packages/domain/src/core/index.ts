@@ -1,3 +1,4 @@
+export * from "./Assigned";
 export * from "./Call";
 export * from "./Change";
 export * from "./Fields";

@@ -1,6 +1,5 @@
-import { idSchema, refuse, update } from "../core";
+import { idSchema, mayManage, refuse, update } from "../core";
 import type { Change } from "../core";
-import { mayManage } from "../routes/Assignment";
 import { ON_DEAL, altered, dealRefSchema, reachDeal } from "./DealChange";
 import { noteOn } from "./DealNote";
 import { dealDetailsSchema } from "./Details";

@@ -7,7 +7,6 @@ import { editDeal } from "./editDeal";
 import { moveDeal } from "./moveDeal";
 import { reassignDeal } from "./reassignDeal";
 
-export { mayManage } from "../routes/Assignment";
 export { dealNoteFormSchema } from "./addDealNote";
 export * from "./Board";
 export * from "./Booking";
@@ -19,7 +18,7 @@ export * from "./NewDeal";
 export { handOverDeal } from "./reassignDeal";
 
 export type DealRows = { deals: Deal; dealNotes: DealNote };
-export type DealReason = "deal_open_already" | "case_too_large";
+export type DealReason = "deal_open_already";
 export type DealNotice =
   "deal_joined" | "details_noted" | "stage_conflict" | "stage_not_yours";
 export const dealTables = { deals, dealNotes };

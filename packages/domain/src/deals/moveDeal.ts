@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { isInConflict, nextVersion, refuse, update } from "../core";
+import { isInConflict, mayManage, nextVersion, refuse, update } from "../core";
 import type { Change, ChangeContext } from "../core";
 import type { Pin } from "../pins";
-import { mayManage } from "../routes/Assignment";
 import { isClosedStage, stageSchema } from "./Deal";
 import type { Deal, Stage } from "./Deal";
 import { ON_DEAL, altered, dealRefSchema, reachDeal } from "./DealChange";

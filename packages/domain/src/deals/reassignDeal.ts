@@ -1,6 +1,5 @@
-import { idSchema, refuse, update } from "../core";
+import { assignmentFault, idSchema, refuse, update } from "../core";
 import type { Change, View, Write } from "../core";
-import { assignmentFault } from "../routes/Assignment";
 import type { Deal } from "./Deal";
 import { ON_DEAL, dealRefSchema, reachDeal } from "./DealChange";
 

@@ -1,8 +1,11 @@
 import { z } from "zod";
 import {
+  assignedTo,
+  assignmentFault,
   doorOf,
   idSchema,
   insert,
+  mayManage,
   noteSchema,
   refuse,
   siteOf,
@@ -11,7 +14,6 @@ import {
 } from "../core";
 import type { Change, ChangeContext, Refused } from "../core";
 import { visiblePin } from "../pins/Reach";
-import { assignedTo, assignmentFault, mayManage } from "../routes/Assignment";
 import type { FollowUp } from "./FollowUp";
 
 export const followUpFormSchema = z.strictObject({

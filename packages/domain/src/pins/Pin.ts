@@ -25,6 +25,12 @@ export type PinStatus = z.infer<typeof pinStatusSchema>;
 
 export const accuracySchema = z.number().min(0).max(1e6).nullable();
 
+/** A door, with the accuracy of one that is where the phone is. */
+export const knockedDoorSchema = doorSchema.extend({
+  accuracy: accuracySchema.optional(),
+});
+export type KnockedDoor = z.infer<typeof knockedDoorSchema>;
+
 const pinSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,

@@ -1,11 +1,10 @@
 import type { Dependencies } from "@hailstep/sync";
-import { doorOf, isAdmin, maySee, territoryToken } from "../core";
-import type { Actor, ChangeContext, Door } from "../core";
-import { isSentTo } from "../routes/Assignment";
+import { doorOf, isAdmin, isSentTo, maySee, territoryToken } from "../core";
+import type { Actor, ChangeContext } from "../core";
 import { placementAt } from "../territories";
 import { housePinId, newPin } from "./NewPin";
 import { pins } from "./Pin";
-import type { Pin } from "./Pin";
+import type { KnockedDoor, Pin } from "./Pin";
 
 export type Reached = {
   pin: Pin;
@@ -52,7 +51,7 @@ export function visiblePin(context: Reacher, pinId: string): Pin | undefined {
 export function pinAtDoor(
   { view, actor, at, baseVersion }: ChangeContext,
   pinId: string,
-  door: Door & { accuracy?: number | null },
+  door: KnockedDoor,
 ): Reached | undefined {
   const pin = view.get("pins", pinId);
   if (!pin) {

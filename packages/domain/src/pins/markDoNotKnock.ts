@@ -1,23 +1,15 @@
 import { z } from "zod";
-import {
-  doorSchema,
-  idSchema,
-  insert,
-  noteSchema,
-  refuse,
-  siteOf,
-  update,
-} from "../core";
+import { idSchema, insert, noteSchema, refuse, siteOf, update } from "../core";
 import type { Change } from "../core";
 import { withoutStop } from "../routes/Route";
-import { accuracySchema } from "./Pin";
+import { knockedDoorSchema } from "./Pin";
 import { altersPin, pinAtDoor } from "./Reach";
 
 const schema = z.strictObject({
   pinId: idSchema,
   note: noteSchema.default(""),
   /** Makes the pin where there is none, or where it has been deleted since. */
-  door: doorSchema.extend({ accuracy: accuracySchema.optional() }),
+  door: knockedDoorSchema,
 });
 
 /** It contests no version, so no conflict undoes it. The pin leaves every route. */

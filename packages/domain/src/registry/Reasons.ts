@@ -3,10 +3,11 @@ import type { AddressReason } from "../addresses";
 import type { CompanyReason } from "../company";
 import type { CoreReason } from "../core";
 import type { DealNotice, DealReason } from "../deals";
+import type { EvidenceReason } from "../evidence";
 import type { PhotoReason } from "../photos";
 import type { PinNotice, PinReason } from "../pins";
 import type { ReportReason } from "../reports";
-import type { RouteNotice, RouteReason } from "../routes";
+import type { RouteNotice } from "../routes";
 import type { TeamReason } from "../team";
 import type { TerritoryReason } from "../territories";
 import type { VisitNotice } from "../visits";
@@ -19,10 +20,10 @@ export type Reason =
   | AddressReason
   | CompanyReason
   | DealReason
+  | EvidenceReason
   | PhotoReason
   | PinReason
   | ReportReason
-  | RouteReason
   | TeamReason
   | TerritoryReason
   | WeatherReason;

@@ -1,3 +1,4 @@
+import { subHours } from "date-fns/subHours";
 import type { Pin } from "../pins";
 import { rankDoors } from "../weather/Canvassing";
 import type { ScoredPin } from "../weather/Canvassing";
@@ -11,8 +12,7 @@ export function bestDoors(
   most: number,
   now: Date,
 ): Pin[] {
-  const rested = new Date(now.getTime() - RESTING_DAYS * 86_400_000);
-  const since = rested.toISOString();
+  const since = subHours(now, RESTING_DAYS * 24).toISOString();
   const worthy = scored
     .filter(({ pin }) => !pin.doNotKnock && pin.status !== "not_interested")
     .filter(({ pin }) => pin.knocks.every(({ at }) => at <= since));

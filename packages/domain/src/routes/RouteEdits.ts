@@ -1,8 +1,15 @@
 import { difference, intersection, union } from "es-toolkit";
 import { z } from "zod";
-import { idSchema, refuse, remove, update } from "../core";
+import {
+  assignedTo,
+  assignmentFault,
+  idSchema,
+  mayManage,
+  refuse,
+  remove,
+  update,
+} from "../core";
 import type { Change, ChangeContext, Refused, Verdict } from "../core";
-import { assignedTo, assignmentFault, mayManage } from "./Assignment";
 import { knockedSince } from "./Progress";
 import { MAX_STOPS, tidyRoute } from "./Route";
 import type { Route } from "./Route";

@@ -3,16 +3,18 @@ import { readAll } from "@hailstep/sync";
 import { compact, uniqBy } from "es-toolkit";
 import { z } from "zod";
 import {
+  assignedTo,
+  assignmentFault,
   doorOf,
   doorSchema,
   idSchema,
   insert,
+  isSentTo,
   nameSchema,
   refuse,
 } from "../core";
 import type { Change, ChangeContext } from "../core";
 import { reachPin } from "../pins/Reach";
-import { assignedTo, assignmentFault, isSentTo } from "./Assignment";
 import { knockedSince } from "./Progress";
 import { MAX_STOPS, MIN_STOPS, tidyRoute } from "./Route";
 import type { Stop } from "./Route";

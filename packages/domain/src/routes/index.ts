@@ -9,7 +9,6 @@ export * from "./Progress";
 export * from "./Route";
 
 export type RouteRows = { routes: Route };
-export type RouteReason = never;
 export type RouteNotice = "stops_left_out";
 export const routeTables = { routes };
 export const routeChanges = { createRoute, ...routeEdits };

@@ -2,7 +2,6 @@ import { z } from "zod";
 import {
   contactSchema,
   doorOf,
-  doorSchema,
   idSchema,
   insert,
   noteSchema,
@@ -14,7 +13,7 @@ import {
 import type { Change, ChangeContext } from "../core";
 import { book } from "../deals/Booking";
 import type { FollowUp } from "../followUps";
-import { accuracySchema } from "../pins/Pin";
+import { knockedDoorSchema } from "../pins/Pin";
 import type { Pin } from "../pins/Pin";
 import { pinAtDoor, reachPin } from "../pins/Reach";
 import { tidyRoute } from "../routes/Route";
@@ -40,7 +39,7 @@ const schema = outcomeFormSchema.safeExtend({
   pinId: idSchema,
   visitId: idSchema,
   /** Makes the pin where there is none, or where it has been deleted since. */
-  door: doorSchema.extend({ accuracy: accuracySchema.optional() }).nullish(),
+  door: knockedDoorSchema.nullish(),
 });
 type Payload = z.output<typeof schema>;
 

@@ -8,9 +8,9 @@ import type { DealForm } from "../../hooks/deals";
 import { useRoofHistory } from "../../hooks/weather";
 import { t } from "../../i18n";
 import { wordDetail } from "../../lib/deals/Wording";
-import { formatAs } from "../../lib/Format";
+import { localDay } from "../../lib/Format";
 import { localDate, signalTitle } from "../../lib/weather";
-import { Button, Choice, DayPicker, localDay } from "../forms";
+import { Button, Choice, DayPicker } from "../forms";
 import { Stack } from "../layout";
 
 type LossDateFieldProps = Pick<DealForm, "control"> & { roof: LatLng };
@@ -32,7 +32,7 @@ export function LossDateField({
       evidence.find((e) => e.signal.kind === "report") ?? evidence[0];
     if (!best) return [];
     const { signal } = best;
-    const value = formatAs(signal.occurredAt, "yyyy-MM-dd", signal.timeZone);
+    const value = localDay(signal.occurredAt, signal.timeZone);
     return { value, label: `${localDate(signal)} · ${signalTitle(signal)}` };
   });
   const label = wordDetail({ dateOfLoss }, "dateOfLoss");

@@ -4,7 +4,6 @@ export * from "./DealLinks";
 export * from "./DealNotes";
 export * from "./DealPart";
 export * from "./DealSummary";
-export * from "./Missing";
 export * from "./PinDeals";
 export * from "./RepFilter";
 export * from "./StageButtons";

@@ -4,6 +4,7 @@ export * from "./EmptyState";
 export * from "./FromServer";
 export * from "./JobProgress";
 export * from "./Loading";
+export * from "./Missing";
 export * from "./ProgressBar";
 export * from "./Questions";
 export * from "./ScreenBoundary";

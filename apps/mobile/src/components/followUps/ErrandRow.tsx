@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { Button, IconButton, Row, Tag, Text, Touchable } from "..";
 import { Space } from "../../constants";
 import { useMember, usePalette, useRow, useSave, useTeam } from "../../hooks";
-import type { OneAtATime } from "../../hooks/routes";
+import type { OneAtATime } from "../../hooks";
 import { t } from "../../i18n";
+import { shortDoor } from "../../lib/Format";
 import { formatDue } from "../../lib/followUps/Wording";
 import { callPhone, navigateTo } from "../../lib/Links";
-import { offerUndo } from "../../lib/visits/Undo";
-import { shortDoor } from "../../lib/visits/Wording";
+import { offerUndo } from "../../stores";
 
 type ErrandRowProps = {
   errand: Errand;

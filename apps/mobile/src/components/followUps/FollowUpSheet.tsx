@@ -3,14 +3,13 @@ import type { Errand } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { v4 as newId } from "uuid";
-import { Button, Callout, DateTimeField, TextField } from "..";
+import { Button, Callout, DateTimeField, GuardedSheet, TextField } from "..";
 import { useMember, useNow, useSave, useZodForm } from "../../hooks";
 import { t } from "../../i18n";
+import { shortDoor } from "../../lib/Format";
 import { quickDateOptions } from "../../lib/followUps/Wording";
-import { shortDoor } from "../../lib/visits/Wording";
 import { toast } from "../../stores";
 import { PersonChoice } from "../team";
-import { GuardedSheet } from "../visits";
 
 type FollowUpSheetProps = {
   pinId: string;

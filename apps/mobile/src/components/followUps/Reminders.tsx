@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { noop } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import type { ReactNode } from "react";
-import { AppState } from "react-native";
 import { useMember, useNow, useServices } from "../../hooks";
 import { useErrands } from "../../hooks/followUps";
-import { useSame } from "../../hooks/routes/useSame";
+import { useSame } from "../../hooks/useSame";
+import { watchReturns } from "../../lib/Foreground";
 import { remindersFor } from "../../lib/followUps/Reminders";
 import { useReminderState } from "../../stores/Reminders";
 
@@ -28,10 +28,7 @@ export function Reminders(): ReactNode {
         .then((areSet) => useReminderState.setState({ areBlocked: !areSet }));
     set();
     // The user may have gone to the phone's settings to allow them.
-    const returns = AppState.addEventListener("change", (state) => {
-      if (state === "active" && useReminderState.getState().areBlocked) set();
-    });
-    return () => returns.remove();
+    return watchReturns(() => useReminderState.getState().areBlocked && set());
   }, [reminders, clock, due, isLoading]);
 
   // They name homeowners, so none is left behind for the phone's next user.

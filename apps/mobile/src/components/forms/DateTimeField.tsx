@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import type { FieldValues } from "react-hook-form";
 import { t } from "../../i18n";
-import { formatAs } from "../../lib/Format";
+import { formatMeeting, localDay } from "../../lib/Format";
 import { Row, Stack } from "../layout/Stack";
 import { Button } from "./Button";
 import { Chip } from "./Chip";
 import type { Option } from "./Choices";
-import { DayPicker, localDay } from "./DayPicker";
+import { DayPicker } from "./DayPicker";
 import { Field } from "./Field";
 import type { BoundProps } from "./Field";
 import { IconButton } from "./IconButton";
@@ -66,7 +66,7 @@ export function DateTimeField<Values extends FieldValues, Parsed>(
             fill
             kind="secondary"
             icon="calendar"
-            label={time ? formatAs(time, "EEE, PP, p") : t("common.date.none")}
+            label={time ? formatMeeting(time) : t("common.date.none")}
             onPress={() => setIsPicking(!isPicking)}
           />
           {clearable && time && (

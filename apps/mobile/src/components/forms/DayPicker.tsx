@@ -10,17 +10,12 @@ import type { DateData } from "react-native-calendars";
 import { Space } from "../../constants";
 import { usePalette, useServices } from "../../hooks";
 import { t } from "../../i18n";
-import { formatAs } from "../../lib/Format";
+import { formatAs, localDay } from "../../lib/Format";
 import { Panel } from "../layout/Panel";
 import { Row } from "../layout/Stack";
 import { Text } from "../layout/Text";
 import { Touchable } from "../layout/Touchable";
 import { IconButton } from "./IconButton";
-
-/** The phone's local day of a time, as `yyyy-MM-dd`. */
-export function localDay(time: string | Date): string {
-  return formatAs(time, "yyyy-MM-dd");
-}
 
 type DayProps = {
   date?: DateData;

@@ -4,11 +4,11 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useServices } from "../../hooks";
 import { t } from "../../i18n";
-import { formatDate } from "../../lib/Format";
+import { formatDate, localDay } from "../../lib/Format";
 import { MAX_DAYS_BACK, periodOf } from "../../lib/map/Filters";
 import type { Days } from "../../lib/map/Filters";
 import { filterWeather, useFilters } from "../../stores/Filters";
-import { Button, Choice, DayPicker, localDay } from "../forms";
+import { Button, Choice, DayPicker } from "../forms";
 import { Row } from "../layout";
 
 const SPANS = [7, 30, 90, MAX_DAYS_BACK];
@@ -18,8 +18,10 @@ export function DateFilter(): ReactNode {
   const { now } = useServices();
   const dates = useFilters(({ weather }) => weather.dates);
   const [picking, setPicking] = useState<keyof Days | null>(null);
-  const days = mapValues(periodOf(dates, now()), localDay);
-  const limits = mapValues(periodOf(MAX_DAYS_BACK, now()), localDay);
+  const daysOf = (span: typeof dates): Days =>
+    mapValues(periodOf(span, now()), (time) => localDay(time));
+  const days = daysOf(dates);
+  const limits = daysOf(MAX_DAYS_BACK);
   const isChosen = typeof dates !== "number";
 
   function pick(day: string): void {

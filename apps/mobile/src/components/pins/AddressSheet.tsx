@@ -7,7 +7,7 @@ import { t } from "../../i18n";
 import { toast } from "../../stores";
 import { Callout } from "../feedback";
 import { Button, TextField } from "../forms";
-import { GuardedSheet } from "../visits";
+import { GuardedSheet } from "..";
 
 const schema = z.object({ address: addressSchema });
 

@@ -4,8 +4,7 @@ import { Callout } from "..";
 import { useMember } from "../../hooks";
 import { useErrands } from "../../hooks/followUps";
 import { t } from "../../i18n";
-import { formatTime } from "../../lib/Format";
-import { shortDoor } from "../../lib/visits/Wording";
+import { formatTime, shortDoor } from "../../lib/Format";
 
 type ClashNoticeProps = { pinId: string; at: string };
 

@@ -1,15 +1,14 @@
-import type { Outcome } from "@hailstep/domain";
+import type { KnockedDoor, Outcome } from "@hailstep/domain";
 
 import type { ReactNode } from "react";
-import { Button, Callout, Row } from "..";
+import { Button, Callout, GuardedSheet, Row } from "..";
 import { useRow } from "../../hooks";
 import { usePinActions } from "../../hooks/pins";
 import { useOutcomeForm } from "../../hooks/visits";
 import { t } from "../../i18n";
+import { shortDoor } from "../../lib/Format";
 import { hasTypedText, placeOf } from "../../lib/visits/Draft";
-import type { Draft, KnockedDoor } from "../../lib/visits/Draft";
-import { shortDoor } from "../../lib/visits/Wording";
-import { GuardedSheet } from "./GuardedSheet";
+import type { Draft } from "../../lib/visits/Draft";
 import { ONE_TAP, OutcomeButtons } from "./OutcomeButtons";
 import { OutcomeFields } from "./OutcomeFields";
 

@@ -1,4 +1,3 @@
-export * from "./GuardedSheet";
 export * from "./OutcomeButtons";
 export * from "./OutcomeSheet";
 export * from "./UnfinishedOutcome";

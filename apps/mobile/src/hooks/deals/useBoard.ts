@@ -1,9 +1,8 @@
-import { boardOf, monthToken } from "@hailstep/domain";
+import { boardOf } from "@hailstep/domain";
 import type { BoardColumn, BoardFilter } from "@hailstep/domain";
-import { range } from "es-toolkit";
 import { useMemo, useState } from "react";
-import { useFollow, useMember, useRows } from "../sync";
-import { useNow } from "../useNow";
+import { useMember, useRows } from "../sync";
+import { useClosedWork } from "../useClosedWork";
 
 const FIRST_MONTHS = 2;
 const MORE_MONTHS = 6;
@@ -22,15 +21,9 @@ export function useBoard({
   repId,
   search,
 }: Omit<BoardFilter, "closedSince">): Board {
-  const now = useNow();
   const { workspace, isAdmin } = useMember();
   const [count, setCount] = useState(FIRST_MONTHS);
-  const monthsAgo = (back: number): string =>
-    new Date(
-      Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - back),
-    ).toISOString();
-  const since = monthsAgo(count - 1);
-  useFollow(["deals"], range(count).map(monthsAgo).map(monthToken));
+  const since = useClosedWork("deals", count);
   const { rows, isLoading } = useRows("deals");
 
   const columns = useMemo(

@@ -2,7 +2,7 @@ import type { Deal, LostReason, Stage } from "@hailstep/domain";
 import { useMemo, useState } from "react";
 import { v4 as newId } from "uuid";
 import { t } from "../../i18n";
-import { toast, toastError } from "../../stores";
+import { offerUndo, toastError } from "../../stores";
 import { useSave } from "../sync";
 
 type Place = {
@@ -40,10 +40,7 @@ export function useDealMoves(): [MoveQuestion | null, DealMoves] {
       return put(deal, place).then(() => {
         if (place.stage === deal.stage) return;
         const stage = t(`common.stage.${place.stage}`);
-        toast(t("deals.move.done", { stage }), {
-          label: t("common.undo"),
-          onPress: () => put(deal, deal).catch(toastError),
-        });
+        offerUndo(t("deals.move.done", { stage }), () => put(deal, deal));
       }, toastError);
     }
 

@@ -1,8 +1,8 @@
-import { FORMAT, dealNoteFormSchema } from "@hailstep/domain";
+import { dealNoteFormSchema } from "@hailstep/domain";
 import type { Deal } from "@hailstep/domain";
-import { noop } from "es-toolkit";
 import { useEffect } from "react";
 import { v4 as newId } from "uuid";
+import { spareOf } from "../../lib/Spares";
 import { useMember, useSave } from "../sync";
 import { useServices } from "../useServices";
 import { useZodForm } from "../useZodForm";
@@ -15,8 +15,6 @@ export function useNoteForm({ pinId, id: dealId }: Deal): ZodForm<Note, Note> {
   const { store } = useServices();
   const { userId, workspaceId } = useMember();
   const save = useSave();
-  // By pin, since a deal made offline may turn into another's alias meanwhile.
-  const key = `noteDraft/${userId}/${workspaceId}/${pinId}`;
   const form = useZodForm(dealNoteFormSchema, { text: "" }, async (note) => {
     await save("addDealNote", { ...note, pinId, dealId, noteId: newId() });
     form.reset();
@@ -24,17 +22,17 @@ export function useNoteForm({ pinId, id: dealId }: Deal): ZodForm<Note, Note> {
 
   const { setValue, subscribe } = form;
   useEffect(() => {
-    store
-      .getItem(key)
-      .then((kept) => kept && setValue("text", (JSON.parse(kept) as Note).text))
-      .catch(noop);
+    const author = { userId, workspaceId };
+    // By pin, since a deal made offline may turn into another's alias meanwhile.
+    const draft = spareOf<string>(`noteDraft/${pinId}`);
+    void draft
+      .read(store, author)
+      .then((kept) => kept && setValue("text", kept));
     return subscribe({
       formState: { values: true },
-      callback({ values: { text } }) {
-        const draft = JSON.stringify({ format: FORMAT, text });
-        (text ? store.setItem(key, draft) : store.removeItem(key)).catch(noop);
-      },
+      callback: ({ values }) => void draft.keep(store, author, values.text),
     });
-  }, [store, key, setValue, subscribe]);
+  }, [store, userId, workspaceId, pinId, setValue, subscribe]);
+
   return form;
 }

@@ -1,7 +1,7 @@
 import { METRES_PER_MILE, haversineMiles } from "@hailstep/geo";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useReducer, useRef, useState } from "react";
-import { AppState } from "react-native";
+import { watchReturns } from "../../lib/Foreground";
 import { findPosition, watchPosition } from "../../lib/Location";
 import type { Fix } from "../../lib/Location";
 
@@ -36,12 +36,10 @@ export function usePosition(): Position {
       setPosition((shown) => (isNoticeable(shown, fix) ? fix : shown));
     });
     // Location is switched on in the system's settings, outside the app.
-    const returns = AppState.addEventListener("change", (state) => {
-      if (state === "active") tryAgain();
-    });
+    const stopWatching = watchReturns(tryAgain);
     return () => {
       stop();
-      returns.remove();
+      stopWatching();
     };
   }, [isFocused, attempt]);
 

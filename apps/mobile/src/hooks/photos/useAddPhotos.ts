@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { t, tCode } from "../../i18n";
 import { Failure, describeError } from "../../lib/Failure";
 import { queuePictures } from "../../lib/photos/Intake";
@@ -11,6 +11,7 @@ import type { Errand, PhotoTarget, Picture } from "../../lib/photos/Picker";
 import { confirm, toast, toastError } from "../../stores";
 import { useMember } from "../sync";
 import { useServices } from "../useServices";
+import { useUnlessBusy } from "../useUnlessBusy";
 import { usePhotoQueue } from "./usePhotoQueue";
 
 type Source = Errand["source"];
@@ -22,7 +23,7 @@ export function useAddPhotos(target: PhotoTarget, room: number): AddPhotos {
   const member = useMember();
   const queue = usePhotoQueue();
   const [busy, setBusy] = useState<Source | null>(null);
-  const isPicking = useRef(false);
+  const unlessBusy = useUnlessBusy();
 
   async function pick(source: Source): Promise<Picture[]> {
     const errand = { ...target, source, at: now().toISOString() };
@@ -58,13 +59,12 @@ export function useAddPhotos(target: PhotoTarget, room: number): AddPhotos {
 
   async function add(source: Source): Promise<void> {
     if (room <= 0) return toast(tCode("pin_full"));
-    if (isPicking.current) return;
-    isPicking.current = true;
-    setBusy(source);
-    await pick(source).then(keep, toastError);
-    await rememberErrand(store, member, null);
-    isPicking.current = false;
-    setBusy(null);
+    await unlessBusy(async () => {
+      setBusy(source);
+      await pick(source).then(keep, toastError);
+      await rememberErrand(store, member, null);
+      setBusy(null);
+    });
   }
 
   return { add, busy };

@@ -1,12 +1,12 @@
 import { doorOf } from "@hailstep/domain";
-import type { Door } from "@hailstep/domain";
+import type { KnockedDoor } from "@hailstep/domain";
 import type { LatLng } from "@hailstep/geo";
 import { noop } from "es-toolkit";
 import { impactAsync } from "expo-haptics";
 import { v4 as newId } from "uuid";
 import { t } from "../../i18n";
 import { describeDeletion } from "../../lib/pins/Deletion";
-import { confirm, toast, toastError } from "../../stores";
+import { confirm, offerUndo, toast, toastError } from "../../stores";
 import { useAddressLookup } from "../addresses";
 import { useReplica, useSave } from "../sync";
 
@@ -17,7 +17,7 @@ type PinActions = {
   remove(pinId: string): Promise<boolean>;
   markDoNotKnock(
     pinId: string,
-    door: Door & { accuracy?: number | null },
+    door: KnockedDoor,
     note?: string,
   ): Promise<boolean>;
   clearDoNotKnock(pinId: string): Promise<boolean>;
@@ -25,11 +25,13 @@ type PinActions = {
 
 async function tell(
   saving: Promise<void>,
-  ...success: Parameters<typeof toast>
+  text: string,
+  undo?: () => Promise<unknown>,
 ): Promise<boolean> {
   try {
     await saving;
-    toast(...success);
+    if (undo) offerUndo(text, undo);
+    else toast(text);
     return true;
   } catch (error) {
     toastError(error);
@@ -56,10 +58,9 @@ export function usePinActions(): PinActions {
       impactAsync().catch(noop);
       const address = (await lookUp({ lat, lng }))?.address ?? null;
       const saving = save("dropPin", { pinId, lat, lng, address });
-      return tell(saving, t("changes.dropPin"), {
-        label: t("common.undo"),
-        onPress: () => tell(save("undoDrop", { pinId }), t("changes.undoDrop")),
-      });
+      return tell(saving, t("changes.dropPin"), () =>
+        tell(save("undoDrop", { pinId }), t("changes.undoDrop")),
+      );
     },
     move: (pinId, { lat, lng }) =>
       tell(save("movePin", { pinId, lat, lng }), t("changes.movePin")),

@@ -5,15 +5,14 @@ import { countsIn, pinsIn, tokensOf } from "../../lib/pins/PinsIn";
 import { liveRows } from "../../lib/sync/LiveRows";
 import type { Loaded } from "../../lib/sync/LiveRows";
 import { useFollow, useReplica, useRows } from "../sync";
-import { useSameTexts } from "../sync/useFollow";
+import { useSame } from "../useSame";
 
 /** The pins in a box. An admin's device follows every cell in it that has any. */
 export function usePinsIn(bounds: Bounds | null): Loaded<Pin> {
   const replica = useReplica();
-  const key = JSON.stringify(bounds);
-  const box = useMemo(() => JSON.parse(key) as Bounds | null, [key]);
+  const box = useSame(bounds);
   const totals = useRows("cellTotals");
-  const tokens = useSameTexts(box ? tokensOf(countsIn(totals.rows, box)) : []);
+  const tokens = useSame(box ? tokensOf(countsIn(totals.rows, box)) : []);
   useFollow(["pins"], tokens);
   const live = useMemo(
     () =>

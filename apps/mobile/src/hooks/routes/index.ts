@@ -1,5 +1,4 @@
 export * from "./useDoorChoice";
-export * from "./useOneAtATime";
 export * from "./useRouteActions";
 export * from "./useRouteDoors";
 export * from "./useRouteForm";

@@ -9,8 +9,7 @@ import { t } from "../../i18n";
 import { findPosition } from "../../lib/Location";
 import { shortened } from "../../lib/routes/Shorten";
 import { nameWith } from "../../lib/routes/Wording";
-import { offerUndo } from "../../lib/visits/Undo";
-import { confirm, toast } from "../../stores";
+import { confirm, offerUndo, toast } from "../../stores";
 
 type RouteActions = {
   /** The stops where nobody answered, if they are enough for a route. */

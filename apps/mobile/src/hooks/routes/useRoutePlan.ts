@@ -6,7 +6,7 @@ import { noop, sortBy, sumBy } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 import { reorderItems } from "react-native-reorderable-list";
 import { shortened } from "../../lib/routes/Shorten";
-import { useSame } from "./useSame";
+import { useSame } from "../useSame";
 
 export type Order = "nearest" | "shortest" | "street" | "given";
 

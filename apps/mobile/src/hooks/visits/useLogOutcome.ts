@@ -1,13 +1,13 @@
+import type { KnockedDoor } from "@hailstep/domain";
 import { noop } from "es-toolkit";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { v4 as newId } from "uuid";
 import { useSave } from "..";
 import { t } from "../../i18n";
+import { shortDoor } from "../../lib/Format";
 import { placeOf } from "../../lib/visits/Draft";
-import type { KnockedDoor, OutcomeValues } from "../../lib/visits/Draft";
-import { offerUndo } from "../../lib/visits/Undo";
-import { shortDoor } from "../../lib/visits/Wording";
-import { toast } from "../../stores";
+import type { OutcomeValues } from "../../lib/visits/Draft";
+import { offerUndo, toast } from "../../stores";
 
 type Entry = OutcomeValues & {
   pinId: string;

@@ -12,7 +12,7 @@ import {
   placeOf,
 } from "../../lib/visits/Draft";
 import type { Draft, OutcomeValues } from "../../lib/visits/Draft";
-import { useSame } from "../routes/useSame";
+import { useSame } from "../useSame";
 import { useLogOutcome } from "./useLogOutcome";
 
 const BLANK = {

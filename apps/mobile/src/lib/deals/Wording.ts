@@ -1,16 +1,17 @@
 import type { Deal, DealDetails } from "@hailstep/domain";
-import { parseISO } from "date-fns/parseISO";
 import { t } from "../../i18n";
-import { formatAs, formatDate, formatDollars, formatDoor } from "../Format";
+import {
+  formatDate,
+  formatDay,
+  formatDollars,
+  formatDoor,
+  formatMeeting,
+} from "../Format";
 
 export type DetailName = keyof DealDetails;
 
 export function dealName(deal: Deal): string {
   return deal.contactName || formatDoor(deal.door);
-}
-
-function formatMeeting(time: string): string {
-  return formatAs(time, "EEE, PP, p");
 }
 
 const WORDS: {
@@ -19,7 +20,7 @@ const WORDS: {
   value: formatDollars,
   appointmentAt: formatMeeting,
   adjusterAt: formatMeeting,
-  dateOfLoss: (day) => formatDate(parseISO(day)),
+  dateOfLoss: (day) => formatDay(day),
   roofType: (type) => t(`deals.roof_${type}`),
   roofAge: (count) => t("deals.deal.years", { count }),
   lostReason: (reason) => t(`deals.lost_${reason}`),

@@ -1,8 +1,7 @@
 import type { Errand } from "@hailstep/domain";
 import { compact } from "es-toolkit";
 import { t } from "../../i18n";
-import { formatTime } from "../Format";
-import { shortDoor } from "../visits/Wording";
+import { formatTime, shortDoor } from "../Format";
 import type { Reminder } from "./Services";
 
 const MINUTES_AHEAD = { followUp: 15, appointment: 30 };

@@ -1,7 +1,7 @@
 import { quickDates } from "@hailstep/domain";
 import { isSameDay } from "date-fns/isSameDay";
 import { t } from "../../i18n";
-import { formatAs, formatTime } from "../Format";
+import { formatMeeting, formatTime } from "../Format";
 
 export function quickDateOptions(
   now: Date,
@@ -14,5 +14,5 @@ export function quickDateOptions(
 
 /** The time alone on today's date, and with its day on any other. */
 export function formatDue(at: string, now: Date): string {
-  return isSameDay(at, now) ? formatTime(at) : formatAs(at, "EEE, PP, p");
+  return isSameDay(at, now) ? formatTime(at) : formatMeeting(at);
 }

@@ -1,48 +1,26 @@
-import { FORMAT, photoTagSchema } from "@hailstep/domain";
+import type { PhotoTag } from "@hailstep/domain";
 import type { LatLng } from "@hailstep/geo";
-import type { KeyValueStore, Owner } from "@hailstep/sync";
-import { attempt, noop } from "es-toolkit";
 import * as ImagePicker from "expo-image-picker";
-import { z } from "zod";
 import { Failure } from "../Failure";
 import { findPosition } from "../Location";
+import { spareOf } from "../Spares";
 import { originOf } from "./Exif";
 import type { Origin } from "./Exif";
 
-const errandSchema = z.object({
-  source: z.enum(["camera", "library"]),
-  pinId: z.string(),
-  tag: photoTagSchema,
-  /** The deal whose screen the picker was opened from. */
-  dealId: z.string().optional(),
-  at: z.string(),
-});
 /** What the picker was opened for. It is stored, as Android may kill the app. */
-export type Errand = z.infer<typeof errandSchema>;
+export type Errand = {
+  source: "camera" | "library";
+  pinId: string;
+  tag: PhotoTag;
+  /** The deal whose screen the picker was opened from. */
+  dealId?: string;
+  at: string;
+};
 export type PhotoTarget = Omit<Errand, "source" | "at">;
 export type Picture = Origin & { uri: string };
 
-const keyOf = ({ userId, workspaceId }: Owner): string =>
-  `picking/${userId}/${workspaceId}`;
-
-export function rememberErrand(
-  store: KeyValueStore,
-  owner: Owner,
-  errand: Errand | null,
-): Promise<void> {
-  const storing = errand
-    ? store.setItem(keyOf(owner), JSON.stringify({ ...errand, format: FORMAT }))
-    : store.removeItem(keyOf(owner));
-  return storing.catch(noop);
-}
-
-export async function interruptedErrand(
-  store: KeyValueStore,
-  owner: Owner,
-): Promise<Errand | null> {
-  const text = await store.getItem(keyOf(owner));
-  return attempt(() => errandSchema.parse(JSON.parse(text ?? "")))[1];
-}
+export const { keep: rememberErrand, read: interruptedErrand } =
+  spareOf<Errand>("picking");
 
 /** Only the camera's picture is known to be of this moment and this place. */
 function picturesOf(

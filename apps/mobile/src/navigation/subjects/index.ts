@@ -7,7 +7,7 @@ import { companyScreens, companyWatchers } from "./company";
 import type { CompanyParams } from "./company";
 import { dealsScreens, dealsWatchers } from "./deals";
 import type { DealsParams } from "./deals";
-import { pinsScreens, pinsWatchers } from "./pins";
+import { pinsScreens } from "./pins";
 import type { PinsParams } from "./pins";
 import { routesScreens, routesWatchers } from "./routes";
 import type { RoutesParams } from "./routes";
@@ -44,7 +44,6 @@ export const subjectWatchers: Watcher[] = [
   ...addressesWatchers,
   ...companyWatchers,
   ...dealsWatchers,
-  ...pinsWatchers,
   ...routesWatchers,
   ...syncWatchers,
   ...teamWatchers,

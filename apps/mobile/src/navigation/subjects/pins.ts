@@ -1,7 +1,7 @@
 import { MovePinScreen } from "../../screens/MovePinScreen";
 import { PinScreen } from "../../screens/PinScreen";
 import { MEMBERS } from "../Routes";
-import type { ScreenList, Watcher } from "../Routes";
+import type { ScreenList } from "../Routes";
 
 export type PinsParams = {
   Pin: { pinId: string };
@@ -16,5 +16,3 @@ export const pinsScreens: ScreenList = {
     shownTo: MEMBERS,
   },
 };
-
-export const pinsWatchers: Watcher[] = [];

@@ -10,7 +10,7 @@ import type { IconName } from "../..";
 import { Column } from "../../../constants";
 import { t } from "../../../i18n";
 import type { TextKey } from "../../../i18n";
-import { shortDoor } from "../../../lib/visits/Wording";
+import { shortDoor } from "../../../lib/Format";
 import { StopNumber } from "../StopNumber";
 
 type PlannedStopProps = { stop: Stop; index: number; onPress(): void };

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Choice } from "../..";
 import type { RouteStart } from "../../../hooks/routes";
 import { t } from "../../../i18n";
-import { shortDoor } from "../../../lib/visits/Wording";
+import { shortDoor } from "../../../lib/Format";
 
 type StartChoiceProps = { start: RouteStart };
 

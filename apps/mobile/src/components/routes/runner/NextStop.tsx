@@ -8,9 +8,8 @@ import { Panel, Row, Text } from "../..";
 import { Space } from "../../../constants";
 import { useNow, usePinRows, useRow, useTeam } from "../../../hooks";
 import { t } from "../../../i18n";
-import { formatFromNow } from "../../../lib/Format";
+import { formatFromNow, shortDoor } from "../../../lib/Format";
 import { formatWalk } from "../../../lib/routes/Wording";
-import { shortDoor } from "../../../lib/visits/Wording";
 import { StormLine } from "../../weather";
 
 function distanceTo({ route, stop, position }: NextStopProps): string {

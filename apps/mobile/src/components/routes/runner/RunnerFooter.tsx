@@ -1,13 +1,13 @@
 import type { Route, Stop } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import type { OneAtATime } from "../../../hooks";
 import { Button, IconButton, Row, Text } from "../..";
 import { useRouteActions } from "../../../hooks/routes";
-import type { OneAtATime } from "../../../hooks/routes";
 import { useLogOutcome } from "../../../hooks/visits";
 import { t } from "../../../i18n";
+import { shortDoor } from "../../../lib/Format";
 import { navigateTo } from "../../../lib/Links";
-import { shortDoor } from "../../../lib/visits/Wording";
 import { ONE_TAP, OutcomeButtons } from "../../visits";
 
 type RunnerFooterProps = {

@@ -4,8 +4,8 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { IconButton, ListRow } from "../..";
 import { t } from "../../../i18n";
+import { shortDoor } from "../../../lib/Format";
 import { navigateTo } from "../../../lib/Links";
-import { shortDoor } from "../../../lib/visits/Wording";
 import { StatusMark } from "../../../map";
 import { StopNumber } from "../StopNumber";
 

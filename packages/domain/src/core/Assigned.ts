@@ -1,6 +1,7 @@
-import { isAdmin } from "../core";
-import type { Actor, ChangeContext } from "../core";
-import type { Reason } from "../registry";
+import type { Reason } from "../registry/Reasons";
+import type { ChangeContext } from "./Change";
+import { isAdmin } from "./Membership";
+import type { Actor } from "./Membership";
 
 type Assigned = { assigneeId: string; requestedBy: string | null };
 

@@ -1,6 +1,7 @@
 import { delay } from "es-toolkit";
-import { useRef, useState } from "react";
-import { toastError } from "../../stores";
+import { useState } from "react";
+import { toastError } from "../stores";
+import { useUnlessBusy } from "./useUnlessBusy";
 
 /** Longer than a triple tap, and shorter than the walk to any next door. */
 const REST_MS = 500;
@@ -16,16 +17,15 @@ export type OneAtATime = {
  */
 export function useOneAtATime(): OneAtATime {
   const [isResting, setIsResting] = useState(false);
-  const isBusy = useRef(false);
+  const unlessBusy = useUnlessBusy();
 
-  async function run(act: () => Promise<void>): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    setIsResting(true);
-    await act().then(() => delay(REST_MS), toastError);
-    isBusy.current = false;
-    setIsResting(false);
-  }
-
-  return { isResting, run };
+  return {
+    isResting,
+    run: (act) =>
+      unlessBusy(async () => {
+        setIsResting(true);
+        await act().then(() => delay(REST_MS), toastError);
+        setIsResting(false);
+      }),
+  };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { tCode } from "../../i18n";
-import { EmptyState, Loading } from "../feedback";
+import { EmptyState } from "./EmptyState";
+import { Loading } from "./Loading";
 
 type MissingProps = { title: string; isLoading: boolean };
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { ComponentProps, ReactNode } from "react";
-import { Sheet } from "..";
 import { confirmLeaving } from "../../hooks";
+import { Sheet } from "./Sheet";
 
 type GuardedSheetProps = ComponentProps<typeof Sheet> & { hasUnsaved: boolean };
 
