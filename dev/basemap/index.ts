@@ -12,7 +12,7 @@ export type Basemap = {
 };
 
 const MAX_TOWNS = 12;
-/** A wider view than this, in degrees, shows states and not counties. */
+/** A wider view than this, in degrees, shows only states. */
 const COUNTIES_WITHIN = 8;
 
 function bordersOf(layer: string): { line: Position[]; bounds: Bounds }[] {
@@ -41,11 +41,12 @@ export function serveBasemap(): RequestListener {
       response.writeHead(400).end("Ask for ?box=south,west,north,east");
       return;
     }
+    const isWide = east - west > COUNTIES_WITHIN;
     const basemap: Basemap = {
-      borders: (east - west > COUNTIES_WITHIN ? states : counties)()
+      borders: (isWide ? states : counties)()
         .filter(({ bounds }) => boundsOverlap(bounds, box))
         .map(({ line }) => line),
-      towns: townsIn(box, MAX_TOWNS),
+      towns: isWide ? [] : townsIn(box, MAX_TOWNS),
     };
     response.setHeader("Content-Type", "application/json");
     response.end(JSON.stringify(basemap));

@@ -11,5 +11,5 @@ export async function seedAddresses({ admin }: Sample): Promise<void> {
     lng,
   ]);
   const csv = [["Address", "Latitude", "Longitude"], ...rows].join("\n");
-  await importAs(admin, memoryFile("sample-neighbourhood.csv", csv));
+  await importAs(admin, memoryFile("sample-neighborhood.csv", csv));
 }

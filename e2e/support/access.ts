@@ -34,19 +34,22 @@ export async function faultsOn(page) {
 /** A browser has no text size setting for the app to follow, so this is one. */
 export async function doubleText(page) {
   await page.evaluate(() => {
+    // The web build drops these props, so they are read from React's tree.
+    const growthOf = (text) => {
+      const key = Object.keys(text).find((it) => it.startsWith("__reactFiber"));
+      for (let node = text[key]; node; node = node.return) {
+        const props = node.memoizedProps;
+        if (props?.allowFontScaling === false) return 1;
+        if (props?.maxFontSizeMultiplier) return props.maxFontSizeMultiplier;
+      }
+      return 2;
+    };
     const grow = () => {
       for (const text of document.querySelectorAll(
         "[dir=auto]:not([data-grown])",
       )) {
-        const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
-        // Icons and the tab bar keep their size, and the header grows by 1.4.
-        if (!fontFamily.includes("Archivo") || text.closest("[role=tablist]"))
-          continue;
-        const by =
-          text.getBoundingClientRect().top < 60 &&
-          !text.closest("[role=dialog]")
-            ? 1.4
-            : 2;
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        const by = growthOf(text);
         text.dataset.grown = "";
         text.style.fontSize = `${parseFloat(fontSize) * by}px`;
         text.style.lineHeight = `${parseFloat(lineHeight) * by}px`;

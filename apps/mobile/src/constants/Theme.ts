@@ -58,6 +58,9 @@ export type Tone = "chalk" | "good" | "caution" | "bad" | "muted";
 
 export const Space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_SIZE = 48;
+export const HEADER_HEIGHT = 52;
+/** Bars, and whatever lies over a map, must leave room for the content. */
+export const BAR_TEXT_GROWTH = 1.4;
 export const PRESSED_OPACITY = 0.65;
 
 export const Fonts = {
@@ -76,6 +79,12 @@ export const TextStyles = {
   label: { fontFamily: Fonts.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: Fonts.regular, fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
+
+/** Type that starts large grows less, so that a word still fits on a line. */
+export const TextGrowth: { [Name in keyof typeof TextStyles]?: number } = {
+  display: 1.3,
+  title: 1.7,
+};
 
 /** The shingle tab: square above, round below, with a thicker bottom edge. */
 export const Shingle = {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Row, Text } from "../components";
 import { SyncStrip } from "../components/sync";
-import { Space } from "../constants";
+import { BAR_TEXT_GROWTH, HEADER_HEIGHT, Space } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
 
@@ -14,7 +14,10 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ backgroundColor: palette.slate, paddingTop: top }}>
-      <Row gap="xs" style={{ minHeight: 52, paddingHorizontal: Space.xs }}>
+      <Row
+        gap="xs"
+        style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: Space.xs }}
+      >
         {onBack && (
           <IconButton
             icon="arrow-left"
@@ -29,7 +32,7 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
           variant="title"
           colour="onSlate"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
           style={!onBack && { paddingLeft: Space.m }}
         >
           {title}

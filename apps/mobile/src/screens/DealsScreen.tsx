@@ -9,9 +9,10 @@ import {
   Screen,
   SearchBox,
   Stack,
+  TextGrowthContext,
 } from "../components";
 import { Board, RepFilter } from "../components/deals";
-import { Space } from "../constants";
+import { BAR_TEXT_GROWTH, Space } from "../constants";
 import { usePalette } from "../hooks";
 import { useBoard } from "../hooks/deals";
 import { t } from "../i18n";
@@ -49,18 +50,20 @@ export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
   }
   return (
     <Screen scrolls={false}>
-      <Row style={[styles.filters, { backgroundColor }]}>
-        <Stack fill>
-          <SearchBox
-            label={t("deals.board.search")}
-            value={typed}
-            onChange={setTyped}
-          />
-        </Stack>
-        <View style={styles.rep}>
-          <RepFilter value={repId} onChange={setRepId} />
-        </View>
-      </Row>
+      <TextGrowthContext value={BAR_TEXT_GROWTH}>
+        <Row style={[styles.filters, { backgroundColor }]}>
+          <Stack fill>
+            <SearchBox
+              label={t("deals.board.search")}
+              value={typed}
+              onChange={setTyped}
+            />
+          </Stack>
+          <View style={styles.rep}>
+            <RepFilter value={repId} onChange={setRepId} />
+          </View>
+        </Row>
+      </TextGrowthContext>
       <Board columns={columns} past={past} isSearched={search !== ""} />
     </Screen>
   );

@@ -2,7 +2,6 @@ import { doorOf } from "@hailstep/domain";
 import type { Outcome } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Button, IconButton, Row, Screen } from "../components";
 import { AddressSuggestion } from "../components/addresses";
 import { EraseHomeowner } from "../components/company";
@@ -24,9 +23,6 @@ import { t } from "../i18n";
 import { navigateTo } from "../lib/Links";
 import type { ScreenProps } from "../navigation/Routes";
 
-/** In large text each button takes a line of its own. */
-const GROWS = { flexGrow: 1, maxWidth: "100%" } as const;
-
 export function PinScreen({
   route,
   navigation,
@@ -39,22 +35,15 @@ export function PinScreen({
   return (
     <Screen
       footer={
-        <Row wrap>
-          <View style={GROWS}>
-            <Button
-              kind="secondary"
-              icon="navigation-variant-outline"
-              label={t("common.navigate")}
-              onPress={() => navigateTo(pin)}
-            />
-          </View>
-          <View style={GROWS}>
-            <Button
-              fill
-              label={t("visits.log")}
-              onPress={() => setLogging({})}
-            />
-          </View>
+        <Row>
+          <Button
+            kind="secondary"
+            icon="navigation-variant-outline"
+            label={t("common.navigate")}
+            onPress={() => navigateTo(pin)}
+          />
+
+          <Button fill label={t("visits.log")} onPress={() => setLogging({})} />
         </Row>
       }
     >

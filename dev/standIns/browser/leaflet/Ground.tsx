@@ -1,6 +1,6 @@
 import { toLatLng } from "@hailstep/geo";
 import { currentLanguage } from "@hailstep/mobile/src/i18n";
-import { noop } from "es-toolkit";
+import { noop, uniqWith } from "es-toolkit";
 import { memo, useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import {
@@ -20,6 +20,9 @@ const NO_IMAGERY = {
   en: "No imagery in this preview",
   es: "Vista previa sin imágenes",
 };
+
+/** The room that a town's name needs, in pixels. */
+const NAME_SIZE = { width: 96, height: 28 };
 
 /** The borders and towns in view. With no connection, the last ones stay. */
 function useBasemap(): Basemap {
@@ -48,6 +51,11 @@ function useBasemap(): Basemap {
 /** What the preview has in place of Google's map. */
 export const Ground = memo(function Ground(): ReactNode {
   const { borders, towns } = useBasemap();
+  const map = useMap();
+  const legible = uniqWith(towns, (one, other) => {
+    const { x, y } = map.project(one).subtract(map.project(other));
+    return Math.abs(x) < NAME_SIZE.width && Math.abs(y) < NAME_SIZE.height;
+  });
   return (
     <>
       {previewSettings.tiles ? (
@@ -65,7 +73,7 @@ export const Ground = memo(function Ground(): ReactNode {
           positions={borders.map((line) => line.map(toLatLng))}
           pathOptions={{ color: "#7E9187", weight: 1 }}
         />
-        {towns.map(({ name, lat, lng }) => (
+        {legible.map(({ name, lat, lng }) => (
           <CircleMarker
             key={`${lat} ${lng}`}
             center={[lat, lng]}

@@ -2,7 +2,7 @@ import { nameSchema } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { Button, Callout, TextField } from "..";
-import { useAccount, useZodForm } from "../../hooks";
+import { useAccount, useUnsavedGuard, useZodForm } from "../../hooks";
 import { currentLanguage, t } from "../../i18n";
 import { useSession } from "../../stores";
 
@@ -13,10 +13,17 @@ type NameFormProps = { action: string; onSaved?(): void };
 export function NameForm({ action, onSaved }: NameFormProps): ReactNode {
   const { saveProfile } = useAccount();
   const displayName = useSession(({ user }) => user?.displayName ?? "");
-  const form = useZodForm(schema, { displayName }, async (values) => {
-    await saveProfile({ ...values, language: currentLanguage() });
-    onSaved?.();
-  });
+  const form = useZodForm(
+    schema,
+    { displayName },
+    async (values): Promise<void> => {
+      await saveProfile({ ...values, language: currentLanguage() });
+      form.reset(values);
+      onSaved?.();
+    },
+  );
+  const { isDirty } = form.formState;
+  useUnsavedGuard(isDirty && displayName !== "");
   return (
     <>
       <TextField
@@ -29,7 +36,9 @@ export function NameForm({ action, onSaved }: NameFormProps): ReactNode {
         onSubmitEditing={form.submit}
       />
       <Callout tone="bad" text={form.failure} />
-      <Button label={action} busy={form.isSaving} onPress={form.submit} />
+      {(isDirty || !displayName) && (
+        <Button label={action} busy={form.isSaving} onPress={form.submit} />
+      )}
     </>
   );
 }

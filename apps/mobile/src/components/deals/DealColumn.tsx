@@ -3,7 +3,7 @@ import type { BoardColumn } from "@hailstep/domain";
 import { useMemo } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import type { CardDrag, DealMoves, Past } from "../../hooks/deals";
 import { t } from "../../i18n";
@@ -64,10 +64,14 @@ export function DealColumn(props: DealColumnProps): ReactNode {
       ]}
     >
       <Row wrap style={[styles.head, { borderColor: palette.chalk }]}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
-          {name} <Text colour="muted">{formatCount(deals.length)}</Text>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        >
+          {name} · {formatCount(deals.length)}
         </Text>
-        <Text variant="title" maxFontSizeMultiplier={1.5}>
+        <Text variant="title" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
           {formatDollars(Math.round(total))}
         </Text>
       </Row>

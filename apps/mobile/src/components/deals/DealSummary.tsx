@@ -44,9 +44,7 @@ export function DealSummary({ deal }: DealSummaryProps): ReactNode {
       <Text variant="title">{dealName(deal)}</Text>
       <Row wrap style={styles.standing}>
         {deal.value !== null && (
-          <Text variant="display" maxFontSizeMultiplier={1.3}>
-            {wordDetail(deal, "value")}
-          </Text>
+          <Text variant="display">{wordDetail(deal, "value")}</Text>
         )}
         <StageTag stage={deal.stage} />
       </Row>

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import type { DealMoves, MoveQuestion } from "../../hooks/deals";
 import { t } from "../../i18n";
 import { dealName } from "../../lib/deals/Wording";
-import { Button } from "../forms";
-import { ListGroup, ListRow, Row, Sheet, Text } from "../layout";
+import { Button, ButtonRow } from "../forms";
+import { ListGroup, ListRow, Sheet } from "../layout";
 import { STAGE_LOOKS } from "./StageTag";
 
 const STEPS = [
@@ -58,11 +58,10 @@ function Places({ deal, moves, column = [] }: MoveSheetProps): ReactNode {
           ))}
       </ListGroup>
       {index >= 0 && others.length > 0 && (
-        <Row>
+        <ButtonRow>
           {STEPS.map(([way, step]) => (
             <Button
               key={way}
-              fill
               kind="secondary"
               icon={`arrow-${way}`}
               label={t(`deals.move.${way}`)}
@@ -72,7 +71,7 @@ function Places({ deal, moves, column = [] }: MoveSheetProps): ReactNode {
               }
             />
           ))}
-        </Row>
+        </ButtonRow>
       )}
     </>
   );
@@ -84,9 +83,9 @@ export function MoveSheet(props: MoveSheetProps): ReactNode {
   return (
     <Sheet
       title={t(isLost ? "deals.move.why" : "deals.move.action")}
+      detail={dealName(props.deal)}
       onClose={() => props.moves.ask(null)}
     >
-      <Text colour="muted">{dealName(props.deal)}</Text>
       {isLost ? <Reasons {...props} /> : <Places {...props} />}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { BoardColumn } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
 import { STRIP_HEIGHT } from "../../lib/deals/BoardLayout";
@@ -44,7 +44,7 @@ export function StageStrip(props: StageStripProps): ReactNode {
             <Text
               variant="strong"
               colour={isAimed ? "onChalk" : "ink"}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
             >
               {count}
             </Text>

@@ -4,8 +4,8 @@ import { Modal, Portal } from "react-native-paper";
 import { Space } from "../../constants";
 import { t } from "../../i18n";
 import { useFeedback } from "../../stores";
-import { Button } from "../forms";
-import { Panel, Row, Text } from "../layout";
+import { Button, ButtonRow } from "../forms";
+import { Panel, Text } from "../layout";
 
 /** The dialog that `confirm` asks in. */
 export function Questions(): ReactNode {
@@ -27,20 +27,18 @@ export function Questions(): ReactNode {
           <ScrollView tabIndex={0}>
             <Text>{message}</Text>
           </ScrollView>
-          <Row>
+          <ButtonRow>
             <Button
-              fill
               kind="plain"
               label={t("common.cancel")}
               onPress={() => answer(false)}
             />
             <Button
-              fill
               kind={destructive ? "destructive" : "primary"}
               label={action}
               onPress={() => answer(true)}
             />
-          </Row>
+          </ButtonRow>
         </Panel>
       </Modal>
     </Portal>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Snackbar } from "react-native-paper";
-import { Shingle, TOUCH_SIZE } from "../../constants";
+import { BAR_TEXT_GROWTH, Shingle, TOUCH_SIZE } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useFeedback } from "../../stores";
 
@@ -16,8 +16,15 @@ export function Toasts(): ReactNode {
     <Snackbar
       key={count}
       visible
+      maxFontSizeMultiplier={BAR_TEXT_GROWTH}
       duration={action ? SHOWN_WITH_ACTION_MS : SHOWN_MS}
-      action={action && { ...action, contentStyle: { minHeight: TOUCH_SIZE } }}
+      action={
+        action && {
+          ...action,
+          maxFontSizeMultiplier: BAR_TEXT_GROWTH,
+          contentStyle: { minHeight: TOUCH_SIZE },
+        }
+      }
       wrapperStyle={{ bottom: clearance, paddingBottom: 0 }}
       style={[Shingle, { borderColor: palette.outline }]}
       // The action may have raised a toast of its own, which stays.

@@ -26,6 +26,8 @@ type ButtonProps = {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   fill?: boolean;
+  /** For what is tapped at every door, with hardly a look. */
+  tall?: boolean;
   onPress(): void;
 };
 
@@ -44,6 +46,7 @@ export function Button(props: ButtonProps): ReactNode {
         face && { ...Shingle, backgroundColor: palette[face], minHeight: 52 },
         edge && { borderColor: palette[edge] },
         props.fill && styles.fill,
+        props.tall && styles.tall,
         disabled && styles.disabled,
       ]}
     >
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: Space.xs,
   },
   fill: { flex: 1, alignSelf: "stretch" },
+  tall: { minHeight: 60 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 export * from "./Button";
+export * from "./ButtonRow";
 export * from "./Chip";
 export * from "./Choices";
 export * from "./DateTimeField";

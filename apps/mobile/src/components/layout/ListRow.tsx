@@ -31,18 +31,20 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon && <Icon name={icon} colour={destructive ? "bad" : "chalk"} />}
       {props.leading}
-      <View style={styles.words}>
-        <Text variant="strong" colour={destructive ? "bad" : "ink"}>
-          {props.title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" colour="muted">
-            {detail}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong" colour={destructive ? "bad" : "ink"}>
+            {props.title}
           </Text>
-        ) : null}
-        {props.children}
+          {detail ? (
+            <Text variant="caption" colour="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {props.children}
+        </View>
+        {props.trailing}
       </View>
-      {props.trailing}
     </>
   );
 
@@ -80,7 +82,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: Space.l,
     paddingVertical: Space.m,
   },
-  words: { flex: 1, gap: 2 },
+  // In large text, what trails drops under the words and leaves them the width.
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: Space.s,
+  },
+  words: { flexGrow: 1, flexBasis: "60%", gap: 2 },
   actions: {
     flexDirection: "row",
     alignItems: "center",

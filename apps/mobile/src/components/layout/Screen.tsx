@@ -8,9 +8,10 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Column, Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Column, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useToastClearance } from "../../hooks/useToastClearance";
+import { TextGrowthContext } from "./Text";
 
 type ScreenProps = {
   children: ReactNode;
@@ -73,7 +74,11 @@ export function Screen({
               paddingBottom: homeBar,
             }}
           >
-            <View style={styles.footer}>{footer}</View>
+            <View style={styles.footer}>
+              <TextGrowthContext value={BAR_TEXT_GROWTH}>
+                {footer}
+              </TextGrowthContext>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -11,7 +11,7 @@ import { createContext, useEffect, useRef } from "react";
 import type { ReactNode } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Column, Space } from "../../constants";
+import { Column, HEADER_HEIGHT, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
 import { useFeedback } from "../../stores";
@@ -42,10 +42,17 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   );
 }
 
-type SheetProps = { title: string; onClose(): void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  /** The door or the deal that it is about. */
+  detail?: string;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, detail, onClose, children } = props;
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isRendered = useRef(true);
@@ -74,7 +81,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + Space.xl}
+      topInset={insets.top + HEADER_HEIGHT}
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -89,9 +96,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           style={[styles.content, { paddingBottom: Space.l + insets.bottom }]}
         >
           <Row>
-            <Text fill role="heading" variant="title">
-              {title}
-            </Text>
+            <View style={styles.words}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {detail ? <Text colour="muted">{detail}</Text> : null}
+            </View>
             <IconButton
               icon="close"
               label={t("common.close")}
@@ -107,5 +117,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   background: { borderTopWidth: 4, pointerEvents: "none" },
+  words: { flex: 1 },
   content: { ...Column, padding: Space.l, paddingTop: Space.m, gap: Space.m },
 });

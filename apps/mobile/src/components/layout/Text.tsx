@@ -1,9 +1,13 @@
+import { createContext, useContext } from "react";
 import type { ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 import type { TextProps as NativeTextProps } from "react-native";
-import { TextStyles } from "../../constants";
+import { TextGrowth, TextStyles } from "../../constants";
 import type { ColourName } from "../../constants";
 import { usePalette } from "../../hooks";
+
+/** How far text may grow in a part that does not scroll. */
+export const TextGrowthContext = createContext<number | undefined>(undefined);
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof TextStyles;
@@ -24,6 +28,9 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        useContext(TextGrowthContext) ?? TextGrowth[variant]
+      }
       {...props}
       style={[
         TextStyles[variant],

@@ -8,8 +8,7 @@ import { formatDate, localDay } from "../../lib/Format";
 import { MAX_DAYS_BACK, periodOf } from "../../lib/map/Filters";
 import type { Days } from "../../lib/map/Filters";
 import { filterWeather, useFilters } from "../../stores/Filters";
-import { Button, Choice, DayPicker } from "../forms";
-import { Row } from "../layout";
+import { Button, ButtonRow, Choice, DayPicker } from "../forms";
 
 const SPANS = [7, 30, 90, MAX_DAYS_BACK];
 const CHOSEN = 0;
@@ -48,11 +47,10 @@ export function DateFilter(): ReactNode {
         }
       />
       {isChosen && (
-        <Row>
+        <ButtonRow>
           {(["from", "to"] as const).map((end) => (
             <Button
               key={end}
-              fill
               kind={picking === end ? "primary" : "secondary"}
               label={t(`map.filters.${end}`, {
                 date: formatDate(parseISO(days[end])),
@@ -60,7 +58,7 @@ export function DateFilter(): ReactNode {
               onPress={() => setPicking(picking === end ? null : end)}
             />
           ))}
-        </Row>
+        </ButtonRow>
       )}
       {isChosen && picking && (
         <DayPicker

@@ -9,8 +9,8 @@ import {
   filterWeather,
   useFilters,
 } from "../../stores/Filters";
-import { Button, Choice, MultiChoice, SwitchRow } from "../forms";
-import { Row, Section, Sheet } from "../layout";
+import { Button, ButtonRow, Choice, MultiChoice, SwitchRow } from "../forms";
+import { Section, Sheet } from "../layout";
 import { DateFilter } from "./DateFilter";
 
 const HAZARDS = ["all", "hail", "wind"] as const;
@@ -67,15 +67,14 @@ export function FilterSheet({ onClose }: FilterSheetProps): ReactNode {
           onChange={(marks) => filterPins({ marks })}
         />
       </Section>
-      <Row>
+      <ButtonRow>
         <Button
-          fill
           kind="secondary"
           label={t("map.filters.reset")}
           onPress={() => useFilters.setState(NO_FILTERS)}
         />
-        <Button fill label={t("common.done")} onPress={onClose} />
-      </Row>
+        <Button label={t("common.done")} onPress={onClose} />
+      </ButtonRow>
     </Sheet>
   );
 }

@@ -69,11 +69,11 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
       <Row>
         <Stack fill gap="xs">
           <Text variant="label">{t("map.knock.number")}</Text>
-          {position.accuracy !== null && (
+          {position.accuracy ? (
             <Text variant="caption" colour="muted">
               {t("map.knock.within", { feet: formatFeet(position.accuracy) })}
             </Text>
-          )}
+          ) : null}
         </Stack>
         <Input
           aria-label={t("map.knock.number")}

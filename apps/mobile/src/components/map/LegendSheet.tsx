@@ -21,7 +21,7 @@ function Key({ label, half, children }: KeyProps): ReactNode {
       <View aria-hidden style={[styles.sign, !half && styles.wideSign]}>
         {children}
       </View>
-      <Text fill variant="label">
+      <Text variant="label" style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -37,7 +37,7 @@ export function LegendSheet({
   return (
     <Sheet title={t("map.legend.title")} onClose={onClose}>
       <Section title={t("map.filters.pins")}>
-        <Row wrap>
+        <Row wrap style={{ columnGap: 0 }}>
           {PIN_MARKS.map((mark) => (
             <Key key={mark} half label={markName(mark)}>
               <StatusMark mark={mark} />
@@ -74,7 +74,8 @@ export function LegendSheet({
 }
 
 const styles = StyleSheet.create({
-  half: { flexBasis: "45%", flexGrow: 1 },
+  half: { minWidth: "50%", maxWidth: "100%" },
+  label: { flexShrink: 1 },
   sign: { alignItems: "center" },
   wideSign: { minWidth: 48 },
   house: {

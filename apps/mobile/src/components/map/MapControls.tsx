@@ -2,10 +2,10 @@ import type { Territory } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { t } from "../../i18n";
 import { Chip } from "../forms";
-import { Row, Stack } from "../layout";
+import { Row, Stack, TextGrowthContext } from "../layout";
 import { FilterButton } from "./FilterButton";
 import { LegendSheet } from "./LegendSheet";
 
@@ -27,18 +27,20 @@ export function MapControls(props: MapControlsProps): ReactNode {
     <Stack
       style={props.isHidden ? styles.hidden : [styles.spread, styles.over]}
     >
-      <Stack style={styles.spread}>
-        <Row style={styles.spread}>
-          <FilterButton />
-          <Chip
-            role="button"
-            label={t("map.legend.title")}
-            onPress={() => setIsLegendOpen(true)}
-          />
-        </Row>
-        {props.notes}
-      </Stack>
-      {props.children}
+      <TextGrowthContext value={BAR_TEXT_GROWTH}>
+        <Stack style={styles.spread}>
+          <Row style={styles.spread}>
+            <FilterButton />
+            <Chip
+              role="button"
+              label={t("map.legend.title")}
+              onPress={() => setIsLegendOpen(true)}
+            />
+          </Row>
+          {props.notes}
+        </Stack>
+        {props.children}
+      </TextGrowthContext>
       {isLegendOpen && (
         <LegendSheet
           territories={props.territories}

@@ -14,12 +14,7 @@ export function MapNote({ text, onClose }: MapNoteProps): ReactNode {
   const pointerEvents = onClose ? "auto" : "none";
   return (
     <Row style={[styles.note, { backgroundColor, borderColor, pointerEvents }]}>
-      <Text
-        variant="label"
-        colour="onSlate"
-        maxFontSizeMultiplier={1.5}
-        style={styles.text}
-      >
+      <Text variant="label" colour="onSlate" style={styles.text}>
         {text}
       </Text>
       {onClose && (

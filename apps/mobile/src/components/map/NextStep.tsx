@@ -72,13 +72,12 @@ export function NextStep(props: NextStepProps): ReactNode {
   return (
     <Row style={[styles.card, { backgroundColor, borderColor }]}>
       <Words style={styles.words} onPress={onPress}>
-        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="strong" numberOfLines={2}>
           {step.title}
         </Text>
         <Text
           variant={onPress ? "label" : "caption"}
           colour={onPress ? "chalk" : "muted"}
-          maxFontSizeMultiplier={1.5}
         >
           {step.detail}
         </Text>

@@ -5,8 +5,8 @@ import { usePhotoActions } from "../../hooks/photos";
 import { t } from "../../i18n";
 import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
 import { Callout } from "../feedback";
-import { Button, ChoiceField, TextField } from "../forms";
-import { Row, Screen, Stack } from "../layout";
+import { Button, ButtonRow, ChoiceField, TextField } from "../forms";
+import { Screen, Stack } from "../layout";
 import { PhotoImage } from "./PhotoImage";
 
 type PhotoLabelFormProps = { photo: ShownPhoto; onClose(): void };
@@ -27,10 +27,10 @@ export function PhotoLabelForm(props: PhotoLabelFormProps): ReactNode {
   }
 
   const footer = (
-    <Row>
-      <Button fill kind="plain" label={t("common.cancel")} onPress={cancel} />
-      <Button fill label={t("common.save")} onPress={form.submit} />
-    </Row>
+    <ButtonRow>
+      <Button kind="plain" label={t("common.cancel")} onPress={cancel} />
+      <Button label={t("common.save")} onPress={form.submit} />
+    </ButtonRow>
   );
   return (
     <Screen footer={footer}>

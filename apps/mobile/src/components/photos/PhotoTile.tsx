@@ -1,12 +1,12 @@
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
-import { photoName } from "../../lib/photos/ShownPhoto";
 import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
 import { Tag } from "../feedback";
-import { Touchable } from "../layout";
+import { TextGrowthContext, Touchable } from "../layout";
 import { Icon } from "../media";
 import { PhotoImage } from "./PhotoImage";
 import { UploadTag } from "./UploadTag";
@@ -23,25 +23,26 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
   const { photo, chosen, onPress } = props;
   const palette = usePalette();
   const state = t(`photos.states.${photo.uploadState}`);
+  const tag = t(`photos.tag_${photo.tag}`);
+  const name = compact([tag, photo.caption]).join(", ");
   return (
     <Touchable
       role={chosen === undefined ? "button" : "checkbox"}
       aria-checked={chosen}
-      aria-label={t("photos.tile", { name: photoName(photo), state })}
+      aria-label={t("photos.tile", { name, state })}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: palette.mutedTint }]}
     >
       <Icon name="image-outline" colour="outline" size={32} />
       <PhotoImage photo={photo} size="thumbnail" />
       <View style={styles.badge}>
-        {photo.uploadState === "uploaded" ? (
-          <Tag
-            icon="cloud-check-outline"
-            label={t(`photos.tag_${photo.tag}`)}
-          />
-        ) : (
-          <UploadTag photo={photo} />
-        )}
+        <TextGrowthContext value={BAR_TEXT_GROWTH}>
+          {photo.uploadState === "uploaded" ? (
+            <Tag icon="cloud-check-outline" label={tag} />
+          ) : (
+            <UploadTag photo={photo} />
+          )}
+        </TextGrowthContext>
       </View>
       {chosen !== undefined && (
         <View style={[styles.box, { backgroundColor: palette.surface }]}>

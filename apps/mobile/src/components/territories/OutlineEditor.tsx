@@ -13,8 +13,8 @@ import type { Area, Bounds, LatLng, Sketch } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Callout, Row } from "..";
-import { Column, Palettes, Space } from "../../constants";
+import { Callout, Row, TextGrowthContext } from "..";
+import { BAR_TEXT_GROWTH, Column, Palettes, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useSketch } from "../../hooks/territories/useSketch";
 import { t, tCode } from "../../i18n";
@@ -124,10 +124,12 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
         }}
       >
         <View style={styles.hint}>
-          <Callout
-            tone={fault ? "bad" : "chalk"}
-            text={fault ? tCode(fault) : hint()}
-          />
+          <TextGrowthContext value={BAR_TEXT_GROWTH}>
+            <Callout
+              tone={fault ? "bad" : "chalk"}
+              text={fault ? tCode(fault) : hint()}
+            />
+          </TextGrowthContext>
         </View>
       </MapCanvas>
       <View style={{ backgroundColor }}>

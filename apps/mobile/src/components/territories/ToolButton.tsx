@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, Text, Touchable } from "..";
 import type { IconName } from "..";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 
 type ToolButtonProps = {
@@ -28,7 +28,12 @@ export function ToolButton(props: ToolButtonProps): ReactNode {
       onPress={() => props.onPress()}
     >
       <Icon name={icon} colour={colour} />
-      <Text centred variant="label" colour={colour} maxFontSizeMultiplier={1.3}>
+      <Text
+        centred
+        variant="label"
+        colour={colour}
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+      >
         {label}
       </Text>
     </Touchable>

@@ -21,15 +21,17 @@ export function OutcomeFields(props: OutcomeFieldsProps): ReactNode {
     values.outcome === "appointment" ? "appointmentAt" : "followUpAt";
   return (
     <>
-      <DateTimeField
-        key={date}
-        clearable
-        control={control}
-        name={date}
-        label={t(`visits.fields.${date}`)}
-        quick={isDetailed ? quickDateOptions(now) : undefined}
-        earliest={now}
-      />
+      {(isDetailed || values[date]) && (
+        <DateTimeField
+          key={date}
+          clearable
+          control={control}
+          name={date}
+          label={t(`visits.fields.${date}`)}
+          quick={isDetailed ? quickDateOptions(now) : undefined}
+          earliest={now}
+        />
+      )}
       {date === "appointmentAt" && values.appointmentAt && (
         <ClashNotice pinId={props.pinId} at={values.appointmentAt} />
       )}

@@ -1,7 +1,7 @@
 import type { KnockedDoor, Outcome } from "@hailstep/domain";
 
 import type { ReactNode } from "react";
-import { Button, Callout, GuardedSheet, Row } from "..";
+import { Button, ButtonRow, Callout, GuardedSheet } from "..";
 import { useRow } from "../../hooks";
 import { usePinActions } from "../../hooks/pins";
 import { useOutcomeForm } from "../../hooks/visits";
@@ -9,8 +9,15 @@ import { t } from "../../i18n";
 import { shortDoor } from "../../lib/Format";
 import { hasTypedText, placeOf } from "../../lib/visits/Draft";
 import type { Draft } from "../../lib/visits/Draft";
-import { ONE_TAP, OutcomeButtons } from "./OutcomeButtons";
+import { ONE_TAP, OutcomeButton } from "./OutcomeButton";
 import { OutcomeFields } from "./OutcomeFields";
+
+const OUTCOMES: Outcome[] = [
+  "appointment",
+  "come_back",
+  "interested",
+  ...ONE_TAP,
+];
 
 type OutcomeSheetProps = Partial<Pick<Draft, "visitId" | "values">> & {
   /** Where no pin has this id, saving makes one at the door. */
@@ -62,7 +69,8 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
 
   return (
     <GuardedSheet
-      title={detailed ? `${t(`common.outcome.${detailed}`)}\n${title}` : title}
+      title={detailed ? t(`common.outcome.${detailed}`) : title}
+      detail={detailed ? title : undefined}
       hasUnsaved={props.hasUnsaved || hasTypedText(form.values)}
       onClose={close}
     >
@@ -71,37 +79,36 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
       <OutcomeFields form={form} pinId={pinId} isDetailed={detailed !== null} />
       <Callout tone="bad" text={form.failure} />
       {detailed ? (
-        <Row>
+        <ButtonRow>
           <Button
             kind="plain"
             label={t("visits.chooseAgain")}
             onPress={chooseAgain}
           />
           <Button
-            fill
             label={t("common.save")}
             busy={form.isSaving}
             onPress={form.submit}
           />
-        </Row>
+        </ButtonRow>
       ) : (
-        <>
-          <OutcomeButtons outcomes={["appointment"]} onPress={choose}>
-            {!isForbidden && (
-              <Button
-                fill
-                kind="destructive"
-                label={t("pins.doNotKnock")}
-                onPress={forbid}
-              />
-            )}
-          </OutcomeButtons>
-          <OutcomeButtons
-            outcomes={["come_back", "interested"]}
-            onPress={choose}
-          />
-          <OutcomeButtons outcomes={ONE_TAP} onPress={choose} />
-        </>
+        <ButtonRow>
+          {!isForbidden && (
+            <Button
+              tall
+              kind="destructive"
+              label={t("pins.doNotKnock")}
+              onPress={forbid}
+            />
+          )}
+          {OUTCOMES.map((one) => (
+            <OutcomeButton
+              key={one}
+              outcome={one}
+              onPress={() => choose(one)}
+            />
+          ))}
+        </ButtonRow>
       )}
     </GuardedSheet>
   );

@@ -1,4 +1,4 @@
-export * from "./OutcomeButtons";
+export * from "./OutcomeButton";
 export * from "./OutcomeSheet";
 export * from "./UnfinishedOutcome";
 export * from "./VisitHistory";

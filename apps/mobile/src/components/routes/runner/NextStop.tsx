@@ -61,7 +61,6 @@ export function NextStop(props: NextStopProps): ReactNode {
         role="heading"
         aria-live="polite"
         variant={stop.address ? "display" : "title"}
-        maxFontSizeMultiplier={1.4}
       >
         {shortDoor(stop)}
       </Text>

@@ -8,7 +8,7 @@ import { useLogOutcome } from "../../../hooks/visits";
 import { t } from "../../../i18n";
 import { shortDoor } from "../../../lib/Format";
 import { navigateTo } from "../../../lib/Links";
-import { ONE_TAP, OutcomeButtons } from "../../visits";
+import { ONE_TAP, OutcomeButton } from "../../visits";
 
 type RunnerFooterProps = {
   route: Route;
@@ -68,13 +68,19 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
           onPress={props.onLog}
         />
       </Row>
-      <OutcomeButtons
-        outcomes={ONE_TAP}
-        disabled={isResting}
-        onPress={(outcome) =>
-          run(() => logOutcome({ pinId: next.id, door: next, outcome }))
-        }
-      />
+      <Row>
+        {ONE_TAP.map((outcome) => (
+          <OutcomeButton
+            key={outcome}
+            fill
+            outcome={outcome}
+            disabled={isResting}
+            onPress={() =>
+              run(() => logOutcome({ pinId: next.id, door: next, outcome }))
+            }
+          />
+        ))}
+      </Row>
     </>
   );
 }

@@ -53,7 +53,7 @@ export const photos = {
     message: "It goes for the whole team, and from any evidence case.",
     unsent: "It has not been uploaded, so it will be gone for good.",
   },
-  changes: { labelPhoto: "Photo labelled", removePhoto: "Photo deleted" },
+  changes: { labelPhoto: "Photo labeled", removePhoto: "Photo deleted" },
   codes: {
     photo_too_large: "A photo can be up to 20 MB.",
     photo_unreadable: "That file is not a picture that Hailstep can read.",

@@ -37,7 +37,7 @@ export const account: typeof english = {
     switchWorkspace: "%{role} · Cambiar de espacio",
     you: "Tú",
     company: "Empresa",
-    Inbox: "Avisos",
+    Inbox: "Mensajes",
     Reports: "Informes",
     Sync: "Sincronización",
     Settings: "Ajustes",

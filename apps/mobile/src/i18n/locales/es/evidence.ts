@@ -27,7 +27,7 @@ export const evidence: typeof english = {
     noSignals: "No hay tormentas registradas cerca de este techo.",
     noPhotos: "Este pin aún no tiene fotos.",
     all: "Elegir todas",
-    chosen: "En el expediente: %{count}",
+    chosen: "Incluye %{count}",
     showAll: "Ver los %{count} registros",
     share: "Compartir PDF",
     preparing: "Preparando las fotos",

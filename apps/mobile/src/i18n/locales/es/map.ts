@@ -25,7 +25,7 @@ export const map: typeof english = {
   next: {
     storm: "O empieza por una tormenta cercana ›",
     wait: "Tus rutas y tu territorio aparecerán aquí cuando un administrador los asigne.",
-    knock: "O párate en una puerta y elige Tocar aquí.",
+    knock: "O párate en una puerta y elige Tocar la puerta.",
     firstRoute: "Ahora: tu primera ruta",
     second: "Mantén presionado un techo más.",
     route: "Créala con los pines a la vista ›",
@@ -33,7 +33,7 @@ export const map: typeof english = {
     hide: "Ocultar este consejo",
   },
   knock: {
-    action: "Tocar aquí",
+    action: "Tocar la puerta",
     number: "Número de la casa (opcional)",
     within: "Margen de unos %{feet} pies",
     near: "Pin cercano: %{door} (%{status})",

@@ -5,7 +5,7 @@ export const pins: typeof english = {
   title: "Pin",
   noAddress: "Aún sin dirección",
   pastCustomer: "Cliente anterior",
-  followUp: "Pendiente abierto",
+  followUp: "Con pendiente",
   createAppointment: "Crear cita",
   addedBy: "Agregado por %{name}, %{date}.",
   notYours: "Solo esa persona o un administrador puede moverlo o eliminarlo.",
