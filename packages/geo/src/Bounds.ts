@@ -1,14 +1,17 @@
+import { z } from "zod";
 import { MILES_PER_DEGREE, RADIANS } from "./Distance";
 import { partsOf, toLatLng } from "./Geometry";
 import type { Geometry, LatLng } from "./Geometry";
 
+export const boundsSchema = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
+
 /** A box in degrees that does not cross the antimeridian. */
-export type Bounds = {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-};
+export type Bounds = z.infer<typeof boundsSchema>;
 
 export function boundsOfPoints(points: readonly LatLng[]): Bounds {
   const box = { south: 90, west: 180, north: -90, east: -180 };
@@ -27,6 +30,15 @@ export function boundsOf(geometry: Geometry): Bounds {
       ? [geometry.coordinates]
       : partsOf(geometry).flatMap((rings) => rings[0] ?? []);
   return boundsOfPoints(corners.map(toLatLng));
+}
+
+export function boxAround(boxes: readonly Bounds[]): Bounds {
+  return boundsOfPoints(
+    boxes.flatMap(({ south, west, north, east }) => [
+      { lat: south, lng: west },
+      { lat: north, lng: east },
+    ]),
+  );
 }
 
 /** A box that holds everything within `miles` of the given one. */

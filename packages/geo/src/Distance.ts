@@ -6,6 +6,7 @@ export const EARTH_RADIUS_MILES = 3958.8;
 export const RADIANS = Math.PI / 180;
 export const MILES_PER_DEGREE = EARTH_RADIUS_MILES * RADIANS;
 export const METRES_PER_MILE = 1609.344;
+export const FEET_PER_MILE = 5280;
 
 export function haversineMiles(a: LatLng, b: LatLng): number {
   const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);

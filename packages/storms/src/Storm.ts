@@ -1,11 +1,5 @@
+import { boundsSchema } from "@hailstep/geo";
 import { z } from "zod";
-
-export const boundsSchema = z.object({
-  south: z.number(),
-  west: z.number(),
-  north: z.number(),
-  east: z.number(),
-});
 
 /** The reports and swaths of one storm day that lie together. */
 export const stormSchema = z.object({

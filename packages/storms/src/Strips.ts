@@ -24,15 +24,6 @@ export function stripsOf(signals: readonly StormSignal[]): Bounds[] {
   return sortBy(rows.map(boundsOfPoints), ["south"]);
 }
 
-export function boxAround(boxes: readonly Bounds[]): Bounds {
-  return boundsOfPoints(
-    boxes.flatMap(({ south, west, north, east }) => [
-      { lat: south, lng: west },
-      { lat: north, lng: east },
-    ]),
-  );
-}
-
 export function stripsTouch(
   strips: readonly Bounds[],
   circle: LatLng & { miles: number },

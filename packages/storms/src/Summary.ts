@@ -1,4 +1,4 @@
-import { squareMilesOf } from "@hailstep/geo";
+import { boxAround, squareMilesOf } from "@hailstep/geo";
 import { millisecondsInDay } from "date-fns/constants";
 import { orderBy, round, sumBy } from "es-toolkit";
 import { scoreOf } from "./Score";
@@ -6,7 +6,7 @@ import { HAIL_SIZES } from "./Signal";
 import type { Signal } from "./Signal";
 import type { Storm } from "./Storm";
 import { startOfStormDay } from "./StormDay";
-import { boxAround, stripsOf } from "./Strips";
+import { stripsOf } from "./Strips";
 
 /** The ground where radar estimated hail of at least one size. */
 export type SizeBand = {

@@ -5,5 +5,5 @@ export * from "./Score";
 export * from "./Signal";
 export * from "./Storm";
 export * from "./StormDay";
-export { boxAround, stripsTouch } from "./Strips";
+export { stripsTouch } from "./Strips";
 export * from "./Summary";

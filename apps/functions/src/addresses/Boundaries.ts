@@ -3,12 +3,11 @@ import type { Boundary, SkippedRow, TerritoryInput } from "@hailstep/domain";
 import { simplifyArea, untangleArea } from "@hailstep/geo";
 import type { Area } from "@hailstep/geo";
 import { v5 as uuidFromName } from "uuid";
-import { tableRef } from "../core";
+import { matchingAny, tableRef } from "../core";
 import type { MemberContext } from "../core";
 import { saveTerritories } from "../territories/saveTerritories";
 import { NOTHING_DONE } from "./Parts";
 import type { Outcome } from "./Parts";
-import { matchingAny } from "./Queries";
 
 /** Published outlines may have thousands of corners, and cross themselves. */
 function mended(polygon: Area): Area | null {

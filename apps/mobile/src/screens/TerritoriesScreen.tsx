@@ -1,5 +1,6 @@
 import { coverageOf, outlineOf } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
+import { boxAround } from "@hailstep/geo";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
@@ -19,7 +20,6 @@ import { Space } from "../constants";
 import { useJob, useRows, useSyncStatus, useTeam } from "../hooks";
 import { t } from "../i18n";
 import { FEW, matches } from "../lib/team/Search";
-import { extentOf } from "../lib/territories/Extent";
 import { MapCanvas } from "../map";
 import type { MapShape } from "../map";
 import type { ScreenProps } from "../navigation/Routes";
@@ -102,7 +102,7 @@ export function TerritoriesScreen({
         <MapCanvas
           height={220}
           movable={false}
-          fit={extentOf(found)}
+          fit={boxAround(found.map(({ bounds }) => bounds))}
           shapes={shapes}
           onPress={({ shapeIds: [id] }) => id && open(id)}
         />

@@ -1,7 +1,6 @@
 import type { WatchArea } from "@hailstep/domain";
-import { METRES_PER_MILE } from "@hailstep/geo";
+import { METRES_PER_MILE, boxAround } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
-import { boxAround } from "@hailstep/storms";
 import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";

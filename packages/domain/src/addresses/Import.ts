@@ -1,5 +1,4 @@
-import { areaSchema, latLngSchema } from "@hailstep/geo";
-import { boundsSchema } from "@hailstep/storms";
+import { areaSchema, boundsSchema, latLngSchema } from "@hailstep/geo";
 import { z } from "zod";
 import {
   addressSchema,

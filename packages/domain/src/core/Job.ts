@@ -12,3 +12,7 @@ export const jobStatusSchema = z.object({
   reason: z.string().nullable(),
 });
 export type JobStatus = z.infer<typeof jobStatusSchema>;
+
+export function isOver(job: JobStatus | undefined): boolean {
+  return job?.state === "done" || job?.state === "failed";
+}

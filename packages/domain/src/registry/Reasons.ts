@@ -6,7 +6,6 @@ import type { DealNotice, DealReason } from "../deals";
 import type { EvidenceReason } from "../evidence";
 import type { PhotoReason } from "../photos";
 import type { PinNotice, PinReason } from "../pins";
-import type { ReportReason } from "../reports";
 import type { RouteNotice } from "../routes";
 import type { TeamReason } from "../team";
 import type { TerritoryReason } from "../territories";
@@ -23,7 +22,6 @@ export type Reason =
   | EvidenceReason
   | PhotoReason
   | PinReason
-  | ReportReason
   | TeamReason
   | TerritoryReason
   | WeatherReason;

@@ -23,7 +23,7 @@ import { territoryTables } from "../territories";
 import type { TerritoryRows } from "../territories";
 import { visitTables } from "../visits";
 import type { VisitRows } from "../visits";
-import { weatherServerTables, weatherTables } from "../weather";
+import { weatherTables } from "../weather";
 import type { WeatherRows } from "../weather";
 
 export type Rows = AddressRows &
@@ -62,7 +62,6 @@ export const serverTables: Record<string, ServerTable> = {
   ...reportServerTables,
   ...syncServerTables,
   ...teamServerTables,
-  ...weatherServerTables,
 };
 
 export const tallies: Tally[] = [cellTally, reportTally];

@@ -9,7 +9,6 @@ export type { Figures, Report, ReportFilter } from "./Report";
 export * from "./ReportOf";
 export * from "./ReportTally";
 
-export type ReportReason = never;
 export const reportServerTables = {
   weekTotals: { backup: "recount" },
   monthTotals: { backup: "recount" },

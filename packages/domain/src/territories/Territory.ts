@@ -1,4 +1,4 @@
-import { boundsOf, coverOf, squareMilesOf } from "@hailstep/geo";
+import { boundsOf, boundsSchema, coverOf, squareMilesOf } from "@hailstep/geo";
 import type { Area } from "@hailstep/geo";
 import { z } from "zod";
 import { WHOLE_TOKEN, idSchema, nameSchema, territoryToken } from "../core";
@@ -34,12 +34,7 @@ const territorySchema = z.object({
   repIds: z.array(idSchema),
   /** A GeoJSON Polygon or MultiPolygon, as text: Firestore nests no arrays. */
   polygon: z.string(),
-  bounds: z.object({
-    south: z.number(),
-    west: z.number(),
-    north: z.number(),
-    east: z.number(),
-  }),
+  bounds: boundsSchema,
   squareMiles: z.number(),
   /** Cells of one size that cover it, by which a point finds it. */
   cells: z.array(z.string()),

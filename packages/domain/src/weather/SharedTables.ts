@@ -1,10 +1,6 @@
 import type { Geometry } from "@hailstep/geo";
-import {
-  boundsSchema,
-  feedSchema,
-  signalFieldsSchema,
-  stormSchema,
-} from "@hailstep/storms";
+import { boundsSchema } from "@hailstep/geo";
+import { feedSchema, signalFieldsSchema, stormSchema } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { z } from "zod";
 

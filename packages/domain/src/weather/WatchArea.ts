@@ -1,5 +1,4 @@
-import { boundsAround, latLngSchema } from "@hailstep/geo";
-import { boundsSchema } from "@hailstep/storms";
+import { boundsAround, boundsSchema, latLngSchema } from "@hailstep/geo";
 import { z } from "zod";
 import {
   WHOLE_TOKEN,

@@ -10,5 +10,4 @@ export * from "./WatchArea";
 export type WeatherRows = { watchAreas: WatchArea };
 export type WeatherReason = "too_many_watch_areas";
 export const weatherTables = { watchAreas };
-export const weatherServerTables = {};
 export const weatherChanges = { saveWatchArea, removeWatchArea };

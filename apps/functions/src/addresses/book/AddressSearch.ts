@@ -9,8 +9,8 @@ import {
 import type { AddressParts, House, Lead } from "@hailstep/domain";
 import { haversineMiles } from "@hailstep/geo";
 import { chunk, compact, groupBy, isEqual, isSubset, range } from "es-toolkit";
+import { matchingAny } from "../../core";
 import type { RowTarget } from "../../rows";
-import { matchingAny } from "../Queries";
 import { bookRef, storedHouses } from "./Book";
 
 const ROWS_AT_ONCE = 50;

@@ -17,9 +17,8 @@ import {
 } from "@hailstep/geo";
 import type { Area } from "@hailstep/geo";
 import { chunk, uniq } from "es-toolkit";
-import { Refusal, tableRef } from "../../core";
+import { Refusal, matchingAny, tableRef } from "../../core";
 import type { RowTarget } from "../../rows";
-import { matchingAny } from "../Queries";
 import { bookRef, housesInBlocks } from "./Book";
 
 const MAX_RANGES = 30;

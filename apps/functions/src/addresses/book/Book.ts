@@ -4,10 +4,9 @@ import type {
   CollectionReference,
   DocumentSnapshot,
 } from "firebase-admin/firestore";
-import { tableRef } from "../../core";
+import { matchingAny, tableRef } from "../../core";
 import { rowOf } from "../../rows";
 import type { RowTarget } from "../../rows";
-import { matchingAny } from "../Queries";
 
 export function bookRef({ db, workspace }: RowTarget): CollectionReference {
   return tableRef(db, workspace.id, "addressCells");

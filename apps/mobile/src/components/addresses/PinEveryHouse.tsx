@@ -1,3 +1,4 @@
+import { isOver } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
@@ -35,7 +36,7 @@ export function PinEveryHouse({
   });
   const job = useJob(pinning.data?.jobId);
 
-  const hasEnded = job?.state === "done" || job?.state === "failed";
+  const hasEnded = isOver(job);
   const end = useEffectEvent(() => {
     const done = counted("addresses.pinAll.done", job?.progress.done ?? 0);
     toast(job?.reason ? tCode(job.reason) : done);

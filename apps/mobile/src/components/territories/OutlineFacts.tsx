@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Text } from "..";
 import { usePinCount } from "../../hooks/territories/usePinCounts";
 import { t } from "../../i18n";
-import { formatPins, formatSquareMiles } from "../../lib/territories/Extent";
+import { formatPins, formatSquareMiles } from "../../lib/territories/Wording";
 
 type OutlineFactsProps = { area: Area | null };
 

@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { ListRow, Row, Tag, Text } from "..";
 import { t } from "../../i18n";
-import { formatPins, formatSquareMiles } from "../../lib/territories/Extent";
+import { formatPins, formatSquareMiles } from "../../lib/territories/Wording";
 import { Swatch } from "./Swatch";
 
 type TerritoryRowProps = {

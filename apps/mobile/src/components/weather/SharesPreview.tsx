@@ -1,6 +1,5 @@
-import { boundsOf, squareMilesOf } from "@hailstep/geo";
+import { boundsOf, boxAround, squareMilesOf } from "@hailstep/geo";
 import type { Area, Bounds } from "@hailstep/geo";
-import { boxAround } from "@hailstep/storms";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Text } from "..";
 import { useTeam } from "../../hooks";

@@ -1,11 +1,10 @@
+import { FEET_PER_MILE } from "@hailstep/geo";
 import { scoreOf } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
 import type { ReactNode } from "react";
 import { Fact, Panel, Section, Text } from "..";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
-
-const FEET_PER_MILE = 5280;
 
 function formatPrecision(miles: number): string {
   return miles >= 0.1

@@ -1,10 +1,10 @@
 import { MAX_TOWN_SEARCH_LENGTH } from "@hailstep/domain";
 import type { LatLng } from "@hailstep/geo";
-import { debounce } from "es-toolkit";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, FromServer, ListGroup, ListRow, SearchBox, Text } from "..";
 import { useCallQuery, useMember } from "../../hooks";
+import { useSettled } from "../../hooks/useSettled";
 import { t } from "../../i18n";
 import { findPosition } from "../../lib/Location";
 import { toast } from "../../stores";
@@ -18,9 +18,11 @@ type TownSearchProps = {
 export function TownSearch({ onChoose }: TownSearchProps): ReactNode {
   const { timeZone } = useMember().workspace;
   const [typed, setTyped] = useState("");
-  const [text, setText] = useState("");
+  const text = useSettled(
+    typed.trim().slice(0, MAX_TOWN_SEARCH_LENGTH),
+    PAUSE_MS,
+  );
   const [isLocating, setIsLocating] = useState(false);
-  const search = useMemo(() => debounce(setText, PAUSE_MS), []);
   const enabled = text.length >= 2 && typed !== "";
   const query = useCallQuery(
     "findTowns",
@@ -41,10 +43,7 @@ export function TownSearch({ onChoose }: TownSearchProps): ReactNode {
       <SearchBox
         label={t("weather.watch.search")}
         value={typed}
-        onChange={(value) => {
-          setTyped(value);
-          search(value.trim().slice(0, MAX_TOWN_SEARCH_LENGTH));
-        }}
+        onChange={setTyped}
       />
       {enabled ? (
         <FromServer query={query}>

@@ -1,4 +1,5 @@
 import type { CallOutput, Import, JobStatus } from "@hailstep/domain";
+import { isOver } from "@hailstep/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { sortBy } from "es-toolkit";
@@ -17,7 +18,7 @@ export function useImport(importId: string): {
   const { workspaceId } = useMember();
   const query = useCallQuery("readImport", { workspaceId, importId });
   const job = useJob(query.data?.jobId);
-  const hasEnded = job?.state === "done" || job?.state === "failed";
+  const hasEnded = isOver(job);
   const { refetch } = query;
   useEffect(() => void (hasEnded && refetch()), [hasEnded, refetch]);
   return { query, job };

@@ -1,11 +1,12 @@
 import { cellToken, housesOf, parseCoordinates } from "@hailstep/domain";
 import { latLngSchema } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { doorSearch, resultsOf } from "../../lib/addresses/Search";
 import type { Results } from "../../lib/addresses/Search";
 import { useFollow, useMember, useRows } from "../sync";
 import { useCallQuery } from "../useCall";
+import { useSettled } from "../useSettled";
 
 const TYPING_PAUSE_MS = 500;
 const MIN_ASKED_LENGTH = 3;
@@ -14,11 +15,7 @@ const MIN_ASKED_LENGTH = 3;
 function useFetchMatches(typed: string): boolean {
   const { workspaceId } = useMember();
   const wanted = typed.length >= MIN_ASKED_LENGTH ? typed.slice(0, 100) : "";
-  const [text, setText] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setText(wanted), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [wanted]);
+  const text = useSettled(wanted, TYPING_PAUSE_MS);
   const { data, isLoading } = useCallQuery(
     "searchDoors",
     { workspaceId, text },

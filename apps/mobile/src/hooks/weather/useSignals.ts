@@ -11,6 +11,7 @@ import type { Signal } from "@hailstep/storms";
 import { useMemo } from "react";
 import { inDrawingOrder } from "../../lib/weather";
 import { useTokenRows } from "../sync";
+import { useSame } from "../useSame";
 
 type Signals = { signals: Signal[]; isLoading: boolean };
 
@@ -41,8 +42,7 @@ export function useSignalsIn(
   { from, to, warnings }: { from: Date; to: Date; warnings: boolean },
 ): Signals & { isTooWide: boolean } {
   const [start, end] = [from.toISOString(), to.toISOString()];
-  const key = JSON.stringify(bounds);
-  const box = useMemo(() => JSON.parse(key) as Bounds | null, [key]);
+  const box = useSame(bounds);
   const tokens = useMemo(() => {
     const days = { first: stormDayOf(start), last: stormDayOf(end) };
     return box ? viewTokens(box, days, warnings) : [];

@@ -6,6 +6,7 @@ import {
 } from "@hailstep/domain";
 import type { Pin } from "@hailstep/domain";
 import { cellsIn } from "@hailstep/geo";
+import { Turns } from "@hailstep/sync";
 import { compact, noop, uniq } from "es-toolkit";
 import type { AppReplica, AppView } from "../sync/Model";
 import { blocksAt, lookUpHouse } from "./Lookup";
@@ -17,7 +18,7 @@ import { blocksAt, lookUpHouse } from "./Lookup";
 export function fillAddresses(replica: AppReplica): () => void {
   const followed = new Map<string, () => void>();
   let isStopped = false;
-  let work = Promise.resolve();
+  const turns = new Turns();
 
   function isWanting(pin: Pin): boolean {
     const { membership } = replica.standing;
@@ -42,8 +43,8 @@ export function fillAddresses(replica: AppReplica): () => void {
 
   /** The pins are read when their turn comes, so none is filled twice. */
   function look(read: (view: AppView) => readonly Pin[]): void {
-    work = work
-      .then(async () => {
+    turns
+      .take(async () => {
         for (const pin of (await replica.read(read)).filter(isWanting))
           await fill(pin);
       })

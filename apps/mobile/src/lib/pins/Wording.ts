@@ -1,10 +1,10 @@
 import type { Pin } from "@hailstep/domain";
+import { FEET_PER_MILE, METRES_PER_MILE } from "@hailstep/geo";
 import { t } from "../../i18n";
 import { formatCount, formatDoor } from "../Format";
 import { markOf } from "../map/Marks";
 import type { MapMarker, PinLook, PinMark } from "../map/Surface";
 
-const FEET_PER_METRE = 3.28084;
 /** A door to knock lies over those that are done, and one to avoid over all. */
 const LAYERS: Partial<Record<PinMark, number>> = { new: 3, do_not_knock: 4 };
 
@@ -30,5 +30,5 @@ export function pinMarker(
 }
 
 export function formatFeet(metres: number): string {
-  return formatCount(metres * FEET_PER_METRE);
+  return formatCount((metres / METRES_PER_MILE) * FEET_PER_MILE);
 }

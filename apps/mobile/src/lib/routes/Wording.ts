@@ -1,10 +1,10 @@
 import { splitAddress } from "@hailstep/domain";
 import type { Stop } from "@hailstep/domain";
+import { FEET_PER_MILE } from "@hailstep/geo";
 import { compact, countBy, maxBy } from "es-toolkit";
 import { t } from "../../i18n";
 import { formatAs, formatMiles } from "../Format";
 
-const FEET_PER_MILE = 5280;
 const LONGEST_NAME = 60;
 
 /** Feet to a door that is in sight, and miles to any other. */

@@ -10,7 +10,7 @@ import { TimeZoneScreen } from "../../screens/TimeZoneScreen";
 import { TransferScreen } from "../../screens/TransferScreen";
 import { WorkspaceSettingsScreen } from "../../screens/WorkspaceSettingsScreen";
 import { ADMINS, MEMBERS, USERS } from "../Routes";
-import type { ScreenList, Watcher } from "../Routes";
+import type { ScreenList } from "../Routes";
 
 export type CompanyParams = {
   Reports: undefined;
@@ -83,5 +83,3 @@ export const companyScreens: ScreenList = {
     shownTo: USERS,
   },
 };
-
-export const companyWatchers: Watcher[] = [];

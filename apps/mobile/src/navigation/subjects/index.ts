@@ -3,7 +3,7 @@ import { accountScreens } from "./account";
 import type { AccountParams } from "./account";
 import { addressesScreens, addressesWatchers } from "./addresses";
 import type { AddressesParams } from "./addresses";
-import { companyScreens, companyWatchers } from "./company";
+import { companyScreens } from "./company";
 import type { CompanyParams } from "./company";
 import { dealsScreens, dealsWatchers } from "./deals";
 import type { DealsParams } from "./deals";
@@ -42,7 +42,6 @@ export const subjectScreens: ScreenList = {
 
 export const subjectWatchers: Watcher[] = [
   ...addressesWatchers,
-  ...companyWatchers,
   ...dealsWatchers,
   ...routesWatchers,
   ...syncWatchers,

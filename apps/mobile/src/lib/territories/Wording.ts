@@ -1,13 +1,5 @@
-import type { Territory } from "@hailstep/domain";
-import { boundsOfPoints, cornersOfBox, toLatLng } from "@hailstep/geo";
-import type { Bounds } from "@hailstep/geo";
 import { t } from "../../i18n";
 import { formatCount } from "../Format";
-
-export function extentOf(territories: readonly Territory[]): Bounds {
-  const corners = territories.flatMap(({ bounds }) => cornersOfBox(bounds));
-  return boundsOfPoints(corners.map(toLatLng));
-}
 
 export function formatSquareMiles(size: number): string {
   const miles = size < 100 ? Number(size.toPrecision(2)) : formatCount(size);
