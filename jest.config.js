@@ -27,6 +27,8 @@ const onNode = (displayName, ...testMatch) => ({
     "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+  // Jest's sandbox makes each look-up of a global slow, which numeric loops feel.
+  sandboxInjectedGlobals: ["Math"],
   modulePathIgnorePatterns: ["/\\.local/", "<rootDir>/apps/functions/lib/"],
 });
 

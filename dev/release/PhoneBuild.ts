@@ -93,14 +93,16 @@ export async function checkPhoneConfiguration(): Promise<void> {
   );
 }
 
+/** Hermes' compiler has no build for Arm Linux, so the bundles stay as text. */
+async function exportApp(project: string, ...args: string[]): Promise<string> {
+  const folder = fromRoot(".local", "release", project);
+  const asText = ["--no-bytecode", "--no-minify", "--output-dir", folder];
+  await expo(project, ["export", ...asText, ...args]);
+  return folder;
+}
+
 export async function checkPhoneBundles(): Promise<void> {
-  const folder = fromRoot(".local", "release", "phones");
-  await expo("apps/mobile", [
-    "export",
-    "--source-maps",
-    "--output-dir",
-    folder,
-  ]);
+  const folder = await exportApp("apps/mobile", "--source-maps");
   const files = await readdir(folder, { recursive: true });
   const maps = files.filter((file) => file.endsWith(".map"));
   assert.equal(maps.length, 2, "Expected an Android and an iOS bundle");
@@ -112,6 +114,5 @@ export async function checkPhoneBundles(): Promise<void> {
 }
 
 export async function checkDevPhoneBundle(): Promise<void> {
-  const folder = fromRoot(".local", "release", "dev-phone");
-  await expo("dev/phone", ["export", "-p", "ios", "--output-dir", folder]);
+  await exportApp("dev/phone", "-p", "ios");
 }

@@ -18,6 +18,7 @@ type Figures = Record<string, number | undefined>;
 const [chosen = "", ...passedOn] = process.argv.slice(2);
 const parts = chosen.split(",");
 const folder = fromRoot(".local", "test", parts.join("-"));
+const site = path.join(folder, "site");
 
 /** A runner that failed counts as a failure even where it ran no test. */
 async function countsOf<Report>(
@@ -47,9 +48,7 @@ function runJest(keep: Keep, projects: string[]): Promise<Counts> {
 }
 
 async function runJourneys(keep: Keep, stack: Stack): Promise<Counts> {
-  const site = path.join(folder, "site");
   const file = path.join(folder, "journeys.json");
-  await exportPreview(keep, site);
   const playwright = startProgram(
     installed("playwright"),
     ["test", "--config", "e2e", "--reporter", "list,json", ...passedOn],
@@ -76,9 +75,11 @@ runTool(async (keep) => {
   if (withFunctions) requireChromium();
   const stack = await startNeighbours(keep, run);
   if (withFunctions) await prepareDevFunctions(folder, stack.env);
-  if (parts.some((part) => ["rules", "server", "e2e"].includes(part))) {
-    await startEmulators(keep, run);
-  }
+  await Promise.all([
+    parts.some((part) => ["rules", "server", "e2e"].includes(part)) &&
+      startEmulators(keep, run),
+    withFunctions && exportPreview(keep, site),
+  ]);
 
   const results: Counts[] = [];
   if (projects.length > 0) results.push(await runJest(keep, projects));
