@@ -2,7 +2,7 @@ import type { JobStatus } from "@hailstep/domain";
 import type { Job, JobContext } from "../jobs";
 
 /** What a phase leaves for its own next step, and for the phases after it. */
-export type Turn<State> = {
+type Turn<State> = {
   state?: Partial<State>;
   /** The phase has more to do. */
   again?: boolean;

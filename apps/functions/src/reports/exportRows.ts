@@ -13,9 +13,8 @@ import {
 import type { Columns, Names } from "@hailstep/file-formats/src/exports";
 import { readAll } from "@hailstep/sync";
 import { subDays } from "date-fns/subDays";
-import { FieldPath } from "firebase-admin/firestore";
 import { logActivity } from "../company/Activity";
-import { Refusal, tableRef } from "../core";
+import { Refusal, pageAfter, tableRef } from "../core";
 import type { Handler, MemberContext } from "../core";
 import { StoreView, rowOf } from "../rows";
 import { namesIn } from "./Names";
@@ -34,8 +33,7 @@ function sheet<T extends TableName, Line>(
 ): Exporter {
   return async ({ db, workspace, names, after }) => {
     const all = tableRef(db, workspace.id, table);
-    const byId = all.orderBy(FieldPath.documentId()).limit(PAGE);
-    const { docs } = await (after ? byId.startAfter(after) : byId).get();
+    const { docs } = await pageAfter(all, after, PAGE).get();
     const rows = docs.map((stored) => rowOf<T>(stored));
     const view = new StoreView(db, workspace.id);
     const lines = await view.resolve(() =>

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { formatsOf } from "../core";
 
 // A day is a calendar date as YYYY-MM-DD. Sums on days are done in UTC, where
 // each has 24 hours, whatever zone this code runs in.
@@ -9,18 +9,14 @@ const DAY_MS = 86_400_000;
 export type DayRange = { from: string; to: string };
 export type LocalTime = { day: string; hour: number; minute: number };
 
-const clockIn = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-      hour: "2-digit",
-      minute: "2-digit",
-      hour12: false,
-    }),
-);
+const clockIn = formatsOf({
+  year: "numeric",
+  month: "2-digit",
+  day: "2-digit",
+  hour: "2-digit",
+  minute: "2-digit",
+  hour12: false,
+});
 
 export function localTime(time: string | Date, timeZone: string): LocalTime {
   const shown = clockIn(timeZone).format(new Date(time));

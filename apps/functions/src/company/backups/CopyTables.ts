@@ -1,9 +1,8 @@
 import { FORMAT, tables } from "@hailstep/domain";
 import type { AnyRow, Backup } from "@hailstep/domain";
-import { sum } from "es-toolkit";
-import { FieldPath } from "firebase-admin/firestore";
+import { sum, sumBy } from "es-toolkit";
 import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
-import { Refusal, tableRef, workspaceRef } from "../../core";
+import { Refusal, pageAfter, tableRef, workspaceRef } from "../../core";
 import type { Server } from "../../core";
 import type { JobContext } from "../../jobs";
 import { rowOf } from "../../rows";
@@ -18,8 +17,10 @@ import {
 } from "./Backups";
 import type { StoredBackup } from "./Backups";
 
-const PAGE = 1000;
-const PAGES_IN_PART = 10;
+const FIRST_PAGE = 200;
+/** Later pages hold about this much JSON, going by the rows before them. */
+const PAGE_LENGTH = 3_000_000;
+const PAGES_IN_PART = 8;
 /** Firestore answers for a past moment for an hour. */
 const MOMENT_MS = 50 * 60_000;
 const MAX_STARTS = 3;
@@ -93,16 +94,22 @@ async function copyPart(
   const { workspaceId, id: backupId } = backup;
   const [table = "", ...others] = copying.left;
   let { after, done } = copying;
+  let size = FIRST_PAGE;
 
   async function nextPage(): Promise<string[]> {
-    const byId = tableRef(server.db, workspaceId, table)
-      .orderBy(FieldPath.documentId())
-      .limit(PAGE);
-    const page = after === null ? byId : byId.startAfter(after);
+    const page = pageAfter(
+      tableRef(server.db, workspaceId, table),
+      after,
+      size,
+    );
     const { docs } = await atMoment(server, backup, (at) => at.get(page));
-    after = docs[PAGE - 1]?.id ?? null;
+    after = docs[size - 1]?.id ?? null;
     done += docs.length;
-    return docs.map((stored) => `${JSON.stringify(savedRow(table, stored))}\n`);
+    const lines = docs.map(
+      (stored) => `${JSON.stringify(savedRow(table, stored))}\n`,
+    );
+    size = Math.ceil((size * PAGE_LENGTH) / sumBy(lines, (l) => l.length));
+    return lines;
   }
   async function* pages(first: string[]): AsyncGenerator<string> {
     yield* first;
@@ -136,7 +143,7 @@ export const copyTables: Phase<CopyParams, CopyState> = async (
   const age = held && now().getTime() - Date.parse(held.createdAt);
   let { copying } = state;
   if (copying && held && Number(age) < MOMENT_MS) {
-    const enough = copying.done + PAGE;
+    const enough = copying.done + FIRST_PAGE;
     while (copying.left.length > 0 && copying.done < enough) {
       copying = await copyPart(context, held, copying);
     }

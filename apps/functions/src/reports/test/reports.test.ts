@@ -126,7 +126,7 @@ test("an appointment is exported as a deal, a contact and a calendar event", asy
   ]);
 });
 
-test("a long export comes in parts that make one file, and is logged once", async () => {
+test("a long table is exported in parts, logged once, and backed up whole", async () => {
   const start = {
     ...DOOR,
     territoryId: null,
@@ -149,6 +149,7 @@ test("a long export comes in parts that make one file, and is logged once", asyn
   const rows = parse(first.text + last.text, { bom: true, columns: true });
   expect(new Set(rows.map((row) => row["Pin Id"])).size).toBe(2001);
   expect(await office.deeds()).toEqual(["exported"]);
+  expect((await office.backUp()).rows.pins).toBe(2001);
 });
 
 test("an exported report has its figures and the disclaimer", async () => {
