@@ -10,8 +10,8 @@ import type { TextKey } from "../i18n";
 import type { SubjectParams } from "./subjects";
 
 export type TabParams = {
-  /** `show` moves the map to a box. */
-  Map: { show?: Bounds } | undefined;
+  /** `show` moves the map to a box, and `selects` starts choosing a route's pins. */
+  Map: { show?: Bounds; selects?: true } | undefined;
   Storms: undefined;
   Routes: undefined;
   FollowUps: undefined;

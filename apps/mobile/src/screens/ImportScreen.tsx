@@ -83,11 +83,12 @@ export function ImportScreen({ route }: ScreenProps<"Import">): ReactNode {
         {(record) => (
           <>
             <ImportSummary record={record} job={job} sending={sending} />
-            <TakeBack record={record} />
+
             {record.state === "done" &&
               record.counts.skipped + record.counts.unplaced > 0 && (
                 <ImportReport record={record} />
               )}
+            <TakeBack record={record} />
           </>
         )}
       </FromServer>

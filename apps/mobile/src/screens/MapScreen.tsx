@@ -52,6 +52,14 @@ export function MapScreen({ navigation, route }: TabProps<"Map">): ReactNode {
     navigation.setParams({ show: undefined });
   }, [asked, navigation]);
 
+  const selects = route.params?.selects;
+  const { takeUp } = selecting;
+  useEffect(() => {
+    if (!selects) return;
+    takeUp("hand");
+    navigation.setParams({ selects: undefined });
+  }, [selects, takeUp, navigation]);
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (

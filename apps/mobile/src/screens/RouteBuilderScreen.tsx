@@ -49,7 +49,12 @@ export function RouteBuilderScreen({
         >
           <Button
             label={t("routes.toMap")}
-            onPress={() => navigation.popTo("Tabs", { screen: "Map" })}
+            onPress={() =>
+              navigation.popTo("Tabs", {
+                screen: "Map",
+                params: { selects: true },
+              })
+            }
           />
         </EmptyState>
       )}

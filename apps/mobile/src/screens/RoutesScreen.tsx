@@ -50,10 +50,10 @@ export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
       scrolls={false}
       footer={
         <Button
-          kind="secondary"
+          kind={routes.length > 0 ? "secondary" : "primary"}
           icon="plus"
           label={t("routes.new")}
-          onPress={() => navigation.navigate("RouteBuilder")}
+          onPress={() => navigation.navigate("Map", { selects: true })}
         />
       }
     >

@@ -29,7 +29,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
       <Text centred colour="muted" style={styles.message}>
         {message}
       </Text>
-      {children}
+      {children ? <Stack style={styles.actions}>{children}</Stack> : null}
     </Stack>
   );
 }
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     padding: Space.xl,
   },
+  actions: { minWidth: 200, maxWidth: "100%", marginTop: Space.xs },
   message: { maxWidth: 420 },
 });

@@ -16,6 +16,7 @@ export function Toasts(): ReactNode {
     <Snackbar
       key={count}
       visible
+      elevation={0}
       maxFontSizeMultiplier={BAR_TEXT_GROWTH}
       duration={action ? SHOWN_WITH_ACTION_MS : SHOWN_MS}
       action={

@@ -1,7 +1,7 @@
 import { MAX_WATCH_MILES, watchCircleSchema } from "@hailstep/domain";
 import type { WatchArea } from "@hailstep/domain";
 import type { ReactNode } from "react";
-import { Button, Callout, ChoiceField, Row, Sheet, TextField } from "..";
+import { Button, ButtonRow, Callout, ChoiceField, Sheet, TextField } from "..";
 import { useSave, useZodForm } from "../../hooks";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
@@ -58,20 +58,18 @@ export function WatchAreaSheet({
         }))}
       />
       <Callout tone="bad" text={form.failure} />
-      <Row>
+      <ButtonRow>
         <Button
-          fill
           kind="destructive"
           label={t("common.delete")}
           onPress={remove}
         />
         <Button
-          fill
           label={t("common.done")}
           busy={form.isSaving}
           onPress={form.submit}
         />
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

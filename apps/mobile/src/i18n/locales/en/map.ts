@@ -11,7 +11,7 @@ export const map = {
   cluster: { left: "%{figure} left", selected: "%{figure} in" },
   notes: {
     offline:
-      "With no signal the imagery may be missing. Saved pins, routes and storm records still work.",
+      "Imagery may be missing offline. Saved pins and storms still work.",
     loadingWeather: "Loading weather…",
     loadingPins: "Loading pins…",
     weatherFar: "Zoom in to see weather",

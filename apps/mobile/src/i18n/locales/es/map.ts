@@ -12,8 +12,7 @@ export const map: typeof english = {
   pins: { one: "1 pin", other: "%{figure} pines" },
   cluster: { left: "%{figure} pend.", selected: "%{figure} eleg." },
   notes: {
-    offline:
-      "Sin señal pueden faltar las imágenes. Los pines, rutas y tormentas guardados siguen funcionando.",
+    offline: "Sin señal pueden faltar imágenes. Lo guardado sigue funcionando.",
     loadingWeather: "Cargando el clima…",
     loadingPins: "Cargando pines…",
     weatherFar: "Acerca el mapa para ver el clima",
