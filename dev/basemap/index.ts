@@ -15,9 +15,15 @@ const MAX_TOWNS = 12;
 /** A wider view than this, in degrees, shows only states. */
 const COUNTIES_WITHIN = 8;
 
-function bordersOf(layer: string): { line: Position[]; bounds: Bounds }[] {
-  const file = require.resolve(`us-atlas/${layer}-10m.json`);
-  const atlas = JSON.parse(readFileSync(file, "utf8"));
+const ATLASES = {
+  counties: require.resolve("us-atlas/counties-10m.json"),
+  states: require.resolve("us-atlas/states-10m.json"),
+};
+
+function bordersOf(
+  layer: keyof typeof ATLASES,
+): { line: Position[]; bounds: Bounds }[] {
+  const atlas = JSON.parse(readFileSync(ATLASES[layer], "utf8"));
   const lines = mesh(atlas, atlas.objects[layer]).coordinates as Position[][];
   return lines.map((line) => ({
     line,

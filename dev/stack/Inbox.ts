@@ -2,7 +2,7 @@ import path from "node:path";
 import { LOOPBACK } from "./Listen";
 import type { Running } from "./Listen";
 import type { Ports } from "./Ports";
-import { installed, startProgram, untilAnswering } from "./Programs";
+import { startProgram, untilAnswering } from "./Programs";
 import type { Keep } from "./Tool";
 
 export type Mail = {
@@ -18,7 +18,7 @@ export async function startInbox(
   folder: string,
   ports: Ports,
 ): Promise<string> {
-  const inbox = startProgram(installed("maildev"), [
+  const inbox = startProgram(require.resolve("maildev/bin/maildev"), [
     ...["--ip", LOOPBACK, "--smtp", `${ports.smtp}`, "--web", `${ports.inbox}`],
     ...["--mail-directory", path.join(folder, "mail"), "--silent"],
   ]);

@@ -35,7 +35,7 @@ async function countsOf<Report>(
 
 function runJest(keep: Keep, projects: string[]): Promise<Counts> {
   const file = path.join(folder, "jest.json");
-  const jest = startProgram(installed("jest"), [
+  const jest = startProgram(require.resolve("jest/bin/jest"), [
     ...passedOn,
     ...["--json", "--outputFile", file, "--maxWorkers", "100%"],
     ...["--selectProjects", ...projects],

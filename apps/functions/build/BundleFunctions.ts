@@ -1,3 +1,4 @@
+import places from "@hailstep/places/package.json";
 import { build } from "esbuild";
 import { pick } from "es-toolkit";
 import { writeFile } from "node:fs/promises";
@@ -34,7 +35,10 @@ export async function bundleFunctions(
     name: "hailstep-functions",
     main: "index.js",
     ...pick(manifest, ["private", "version", "engines"]),
-    dependencies: pick(manifest.dependencies, INSTALLED),
+    dependencies: pick(
+      { ...places.dependencies, ...manifest.dependencies },
+      INSTALLED,
+    ),
   };
   await writeFile(
     path.join(folder, "package.json"),

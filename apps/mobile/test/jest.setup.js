@@ -1,3 +1,4 @@
+require("react-native-gesture-handler/jestSetup");
 require("react-native-reanimated").setUpTests();
 
 // Paper chooses its shadow styles by this version, which Jest reports as 0.

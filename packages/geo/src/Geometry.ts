@@ -5,9 +5,9 @@ export type LatLng = { lat: number; lng: number };
 /** GeoJSON order: longitude, then latitude. */
 export type Position = [number, number];
 export type Ring = Position[];
-export type Point = { type: "Point"; coordinates: Position };
+type Point = { type: "Point"; coordinates: Position };
 export type Polygon = { type: "Polygon"; coordinates: Ring[] };
-export type MultiPolygon = { type: "MultiPolygon"; coordinates: Ring[][] };
+type MultiPolygon = { type: "MultiPolygon"; coordinates: Ring[][] };
 export type Area = Polygon | MultiPolygon;
 export type Geometry = Point | Area;
 

@@ -64,7 +64,7 @@ export type StormSignal = z.infer<typeof signalFieldsSchema> & {
 export type SignalKind = StormSignal["kind"];
 export type SignalStatus = StormSignal["status"];
 
-export type Locality = {
+type Locality = {
   /** The nearest town, as "Moore, OK". Null abroad and far out at sea. */
   place: string | null;
   timeZone: string;

@@ -9,7 +9,7 @@ import type { Writer } from "../rows";
 export type JobContext = Server & { jobId: string };
 
 /** `cursor` is where the next step starts, or null when the work is done. */
-export type Stepped<Cursor> = {
+type Stepped<Cursor> = {
   cursor: Cursor | null;
   progress?: JobStatus["progress"];
 };

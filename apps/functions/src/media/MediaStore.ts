@@ -2,7 +2,7 @@ import type { Readable } from "node:stream";
 
 export const SIGNED_URL_SECONDS = 600;
 
-export type MediaFile = { body: Uint8Array | Readable; contentType: string };
+type MediaFile = { body: Uint8Array | Readable; contentType: string };
 
 /** Private files: photos and backups. Only the server makes keys. */
 export type MediaStore = {

@@ -23,7 +23,7 @@ const DOLLARS = new Intl.NumberFormat("en-US", {
   currency: "USD",
 });
 
-export function dateLocale(): Locale {
+function dateLocale(): Locale {
   return { en: enUS, es }[currentLanguage()];
 }
 

@@ -10,7 +10,7 @@ function tellIfRefused(opening: Promise<unknown>): void {
 }
 
 /** The exact coordinate and no address, which a maps app would place anew. */
-export function directionsUrl({ lat, lng }: LatLng, app: MapsApp): string {
+function directionsUrl({ lat, lng }: LatLng, app: MapsApp): string {
   const place = `${lat.toFixed(6)},${lng.toFixed(6)}`;
   return app === "apple"
     ? `https://maps.apple.com/?daddr=${place}&dirflg=d`

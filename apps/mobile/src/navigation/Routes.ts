@@ -19,7 +19,7 @@ export type TabParams = {
 };
 
 /** Screens are given ids, never rows. */
-export type StackParams = SubjectParams & {
+type StackParams = SubjectParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 

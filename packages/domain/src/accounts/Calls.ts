@@ -14,7 +14,7 @@ export type AccountReason = "code_wrong" | "code_expired" | "email_locked";
 export const CODE_MINUTES = 10;
 export const LOCK_MINUTES = 15;
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "code_invalid");

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema } from "./Fields";
 
 /** Who may call. From `member` up, the input names the workspace. */
-export type CallAccess = "anyone" | "user" | "member" | "admin" | "owner";
+type CallAccess = "anyone" | "user" | "member" | "admin" | "owner";
 
 /** The contract of a callable function, shared by the app and the server. */
 export type Call = {

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Pin } from "../pins";
 
 /** Who may write a table's rows. `mayWrite` denies whatever is not listed. */
-export type Access<R> = {
+type Access<R> = {
   /** The field that names the owner, or the group that owns every row. */
   owner: { field: keyof R } | "admins" | "server";
   /** The fields that the owner may alter once the row exists. */
@@ -36,7 +36,7 @@ export type Following =
   "doors" | "work" | "assigned" | "admins" | "members" | "cells";
 
 /** How the rows that hang on a pin keep in step with it. */
-export type OnPin<R> = {
+type OnPin<R> = {
   /** The row once its pin has a new place, address or territories. */
   moved(row: R, pin: Pin): R;
   /** What is left of the row once its pin is deleted. By default, nothing. */

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { idSchema, timeSchema } from "./Fields";
 import { knownZone } from "./Zones";
 
 export const workspaceNameSchema = z
@@ -15,16 +14,16 @@ export const timeZoneSchema = z
   .overwrite((zone) => (zone.startsWith("US/") && knownZone(zone)) || zone)
   .refine(knownZone, "time_zone_unknown");
 
-export const workspaceSchema = z.object({
-  id: idSchema,
-  name: workspaceNameSchema,
-  ownerId: idSchema,
-  createdAt: timeSchema,
-  deletedAt: timeSchema.nullable(),
-  timeZone: z.string(),
+/** Stored at `workspaces/{id}`. */
+export type Workspace = {
+  id: string;
+  name: string;
+  ownerId: string;
+  createdAt: string;
+  deletedAt: string | null;
+  timeZone: string;
   /** Rises with each restore. A device that sees it rise pulls afresh. */
-  epoch: z.int(),
+  epoch: number;
   /** The job that has paused all other writes, if one has. */
-  pausedBy: z.string().nullable(),
-});
-export type Workspace = z.infer<typeof workspaceSchema>;
+  pausedBy: string | null;
+};

@@ -12,7 +12,7 @@ import { keptSignalSchema } from "./KeptSignal";
 
 /** A PDF holds its photos inline, and a phone has to keep it all in memory. */
 export const MAX_CASE_PHOTOS = 60;
-export const MAX_CASE_SIGNALS = 30;
+const MAX_CASE_SIGNALS = 30;
 
 export const evidenceCaseSchema = z.object({
   id: idSchema,

@@ -12,7 +12,7 @@ import {
 } from "../core";
 import type { Change, Table } from "../core";
 
-export const MAX_WATCH_AREAS = 8;
+const MAX_WATCH_AREAS = 8;
 export const MAX_WATCH_MILES = 100;
 
 export const watchCircleSchema = latLngSchema.extend({

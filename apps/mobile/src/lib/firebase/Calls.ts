@@ -5,7 +5,7 @@ import { z } from "zod";
 import { Failure } from "../Failure";
 import type { FirebaseClient } from "./Client";
 
-export const CALL_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 15_000;
 
 const refusalSchema = z.object({
   details: z.object({
