@@ -23,8 +23,14 @@ const DOLLARS = new Intl.NumberFormat("en-US", {
   currency: "USD",
 });
 
+/** Spanish as written in the US, with its 12-hour clock. */
+const ES_US: Locale = {
+  ...es,
+  formatLong: { ...es.formatLong, time: enUS.formatLong.time },
+};
+
 function dateLocale(): Locale {
-  return { en: enUS, es }[currentLanguage()];
+  return { en: enUS, es: ES_US }[currentLanguage()];
 }
 
 /** A date-fns pattern: on the phone's clock or, given a zone, of the day there. */

@@ -1,3 +1,4 @@
+import { useSettings } from "../../stores";
 import { formatDateTime } from "../Format";
 
 // As on a phone, whose engine gives no offsets and lacks some zones.
@@ -15,4 +16,11 @@ test.each([
   ["2026-03-08T09:30:00Z", "America/Phoenix", "Mar 8, 2026, 2:30 AM MST"],
 ])("on a phone, %s in %s reads %s", (time, zone, shown) => {
   expect(formatDateTime(time, zone)).toBe(shown);
+});
+
+test("Spanish tells the time by the 12-hour clock, as in the US", () => {
+  useSettings.setState({ language: "es" });
+  expect(formatDateTime("2026-05-07T02:30:00Z", "America/Chicago")).toBe(
+    "6 may 2026, 9:30 PM CDT",
+  );
 });
