@@ -1,10 +1,25 @@
-import type { Message } from "@hailstep/domain";
+import type { Message, Territory } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
+import { delay } from "es-toolkit";
 import { tCode } from "../../i18n";
+import type { AppReplica } from "../../lib/sync/Model";
 import { enterWorkspace, toast, useSession } from "../../stores";
 import { useShowOnMap } from "../map/useShowOnMap";
 import { useReplica } from "../sync";
 import { useInbox } from "./useInbox";
+
+/** A message can outrun its territory, so a pull that is under way is awaited. */
+async function territoryOnceIn(
+  replica: AppReplica,
+  id: string,
+): Promise<Territory | undefined> {
+  for (;;) {
+    const { isCatchingUp } = replica.status;
+    const territory = await replica.read((view) => view.get("territories", id));
+    if (territory || !isCatchingUp) return territory;
+    await delay(100);
+  }
+}
 
 /** Marks a message as read, and goes to what it tells of. */
 export function useOpenMessage(): (message: Message) => Promise<void> {
@@ -27,9 +42,7 @@ export function useOpenMessage(): (message: Message) => Promise<void> {
     if (content.kind === "route_assigned") {
       return navigation.navigate("RouteRunner", { routeId: content.routeId });
     }
-    const territory = await replica.read((view) =>
-      view.get("territories", content.territoryId),
-    );
+    const territory = await territoryOnceIn(replica, content.territoryId);
     return territory ? showOnMap(territory.bounds) : toast(tCode("not_found"));
   };
 }
