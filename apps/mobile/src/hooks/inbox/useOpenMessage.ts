@@ -8,16 +8,21 @@ import { useShowOnMap } from "../map/useShowOnMap";
 import { useReplica } from "../sync";
 import { useInbox } from "./useInbox";
 
+const LOOK_EVERY_MS = 100;
+const LONGEST_WAIT_MS = 15_000;
+
 /** A message can outrun its territory, so a pull that is under way is awaited. */
 async function territoryOnceIn(
   replica: AppReplica,
   id: string,
 ): Promise<Territory | undefined> {
-  for (;;) {
-    const { isCatchingUp } = replica.status;
+  for (let waited = 0; ; waited += LOOK_EVERY_MS) {
+    const { isCatchingUp, connection } = replica.status;
+    const mayCome =
+      isCatchingUp && connection !== "offline" && waited < LONGEST_WAIT_MS;
     const territory = await replica.read((view) => view.get("territories", id));
-    if (territory || !isCatchingUp) return territory;
-    await delay(100);
+    if (territory || !mayCome) return territory;
+    await delay(LOOK_EVERY_MS);
   }
 }
 
