@@ -1,4 +1,10 @@
-import { isAdmin, splitAddress, streetName } from "@hailstep/domain";
+import {
+  isAdmin,
+  isDirection,
+  splitAddress,
+  streetName,
+  tidyAddress,
+} from "@hailstep/domain";
 import type { Door } from "@hailstep/domain";
 import { cellOf } from "@hailstep/geo";
 import { capitalize, uniq } from "es-toolkit";
@@ -47,6 +53,13 @@ function phoneForms(text: string): string[] {
   ].map((form) => digits.replace(/(...)(...)(....)/, form));
 }
 
+/** Up to the street's first word: its type can be spelled in several ways. */
+function addressStart(number: string, street: string): string {
+  const words = street.split(" ");
+  const start = words.slice(0, isDirection(words[0] ?? "") ? 2 : 1);
+  return street ? tidyAddress([number, ...start].join(" ")) : `${number} `;
+}
+
 async function cellsWith(
   { db, workspace }: RowTarget,
   text: string,
@@ -67,7 +80,11 @@ async function cellsWith(
   if (phones.length > 0) {
     doors = await read(pins.where("contact.phone", "in", phones));
   } else if (number) {
-    doors = (await starting("address", `${number} `)).filter(({ address }) =>
+    // A metro has one number on many streets, so the street as typed goes first.
+    const asTyped = await starting("address", addressStart(number, street));
+    doors =
+      asTyped.length > 0 ? asTyped : await starting("address", `${number} `);
+    doors = doors.filter(({ address }) =>
       streetName(splitAddress(address ?? "").street).startsWith(
         streetName(street),
       ),

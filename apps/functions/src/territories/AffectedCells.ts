@@ -24,13 +24,20 @@ async function reorderedCells(
 ): Promise<string[]> {
   if (!before || !after) return [];
   const sizes = [before.squareMiles, after.squareMiles];
+  const { south, west, north, east } = after.bounds;
   const { docs } = await tableRef(db, workspace.id, "territories")
-    .where("squareMiles", ">=", Math.min(...sizes))
-    .where("squareMiles", "<=", Math.max(...sizes))
-    .select("bounds")
+    .where("bounds.east", ">=", west)
+    .where("bounds.north", ">=", south)
+    .where("bounds.south", "<=", north)
+    .where("bounds.west", "<=", east)
+    .select("bounds", "squareMiles")
     .get();
+  const isBetween = (size: number): boolean =>
+    size >= Math.min(...sizes) && size <= Math.max(...sizes);
   const passed = docs
-    .filter(({ id }) => id !== after.id)
+    .filter(
+      (other) => other.id !== after.id && isBetween(other.get("squareMiles")),
+    )
     .map((other) => other.get("bounds") as Bounds);
   return after.cells.filter((cell) =>
     passed.some((bounds) => boundsOverlap(bounds, cellBounds(cell))),

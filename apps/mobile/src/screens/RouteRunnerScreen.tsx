@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button, EmptyState, IconButton, Loading, Screen } from "../components";
 import { RouteMenu, RouteRunner } from "../components/routes";
 import { useSyncStatus } from "../hooks";
-import { useRoutes } from "../hooks/routes";
+import { useRouteById } from "../hooks/routes";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
 
@@ -11,8 +11,7 @@ export function RouteRunnerScreen({
   navigation,
   route: { params },
 }: ScreenProps<"RouteRunner">): ReactNode {
-  const { rows, isLoading } = useRoutes();
-  const route = rows.find(({ id }) => id === params.routeId);
+  const { route, isLoading } = useRouteById(params.routeId);
   const [showsMap, setShowsMap] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
   const title = route?.name;

@@ -17,7 +17,7 @@ import {
   WorkList,
 } from "../components/routes";
 import { useMember, useTeam } from "../hooks";
-import { useRoutes } from "../hooks/routes";
+import { RECENT_MONTHS, useRoutes } from "../hooks/routes";
 import { t } from "../i18n";
 import { formatAs } from "../lib/Format";
 import type { TabProps } from "../navigation/Routes";
@@ -34,7 +34,9 @@ export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
   const { userId, isAdmin, workspace } = useMember();
   const { nameOf } = useTeam();
   const [isTeam, setIsTeam] = useState(true);
-  const [months, setMonths] = useState(2);
+  // A large team completes hundreds a month, so those wait for the list's end.
+  const [months, setMonths] = useState(isAdmin ? 0 : RECENT_MONTHS);
+  const showRecent = (): void => setMonths(Math.max(months, RECENT_MONTHS));
   const [menuId, setMenuId] = useState<string>();
   const { rows, isLoading, since } = useRoutes(months);
   const inMenu = rows.find(({ id }) => id === menuId);
@@ -44,6 +46,15 @@ export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
       ? isTeam || route.assigneeId === userId
       : route.status !== "draft" || route.requestedBy === null,
   );
+
+  const groups = (["active", "draft", "complete"] as const)
+    .filter((status) => status !== "complete" || months > 0)
+    .map((status) => ({
+      title: t(`routes.groups.${status}`),
+      items: inTurn(routes, status),
+    }));
+  const isEmpty = groups.every(({ items }) => items.length === 0);
+  if (months === 0 && isEmpty && !isLoading) showRecent();
 
   return (
     <Screen
@@ -59,10 +70,8 @@ export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
     >
       {isAdmin && <WhoseChoice isTeam={isTeam} onChange={setIsTeam} />}
       <WorkList
-        groups={(["active", "draft", "complete"] as const).map((status) => ({
-          title: t(`routes.groups.${status}`),
-          items: inTurn(routes, status),
-        }))}
+        groups={groups}
+        onEndReached={showRecent}
         empty={
           isLoading ? (
             <Loading />

@@ -62,7 +62,7 @@ export type CellCount = LatLng & {
   customers: number;
 };
 
-export function cellCountsOf({ id, counts }: CellTotal): CellCount[] {
+function readCounts({ id, counts }: CellTotal): CellCount[] {
   return Object.entries(counts)
     .filter(([key, pins]) => key.endsWith("_pins") && pins > 0)
     .map(([key, pins]) => {
@@ -77,4 +77,13 @@ export function cellCountsOf({ id, counts }: CellTotal): CellCount[] {
         lng: sum("lng") / SCALE / pins,
       };
     });
+}
+
+/** Kept for each row, since many screens go through them all at every knock. */
+const known = new WeakMap<CellTotal, readonly CellCount[]>();
+
+export function cellCountsOf(total: CellTotal): readonly CellCount[] {
+  const counts = known.get(total) ?? readCounts(total);
+  known.set(total, counts);
+  return counts;
 }

@@ -11,10 +11,6 @@ export type DoorCounts = Pick<CellCount, "pins" | "unknocked" | "customers">;
 /** No two points in a map cell lie farther apart than this. */
 export const CELL_SPAN_MILES = 0.9;
 
-/** The fewest and the most pins that a phone fetches to choose the best from. */
-export const FEWEST_PINS = 1000;
-const MOST_PINS = 10_000;
-
 /** A door that has answered since the storm has been asked about it. */
 export function isDueAKnock({ status, knocks }: Pin, stormAt: string): boolean {
   return status === "no_answer" || knocks.every(({ at }) => at < stormAt);
@@ -44,18 +40,17 @@ export function rankDoors(scored: readonly ScoredPin[], most: number): Pin[] {
     .map(({ pin }) => pin);
 }
 
-/** The first of these cells, with unknocked doors to spare for `doors` stops. */
+/** The first of these cells, as far as it takes to hold this many pins. */
 export function enoughCells(
   ranked: readonly CellCount[],
-  doors: number,
-): string[] {
-  const cells: string[] = [];
-  let [pins, unknocked] = [0, 0];
+  wanted: number,
+): CellCount[] {
+  const cells: CellCount[] = [];
+  let pins = 0;
   for (const count of ranked) {
-    if (pins >= (unknocked >= 2 * doors ? FEWEST_PINS : MOST_PINS)) break;
-    cells.push(count.cell);
+    if (pins >= wanted) break;
+    cells.push(count);
     pins += count.pins;
-    unknocked += count.unknocked;
   }
   return cells;
 }

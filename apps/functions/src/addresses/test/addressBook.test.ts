@@ -170,6 +170,23 @@ test("a search tells anyone where houses are, and only an admin where pins are",
   });
 });
 
+test("a search finds a pin whose house number is on forty other streets", async () => {
+  const others = Array.from(
+    { length: 40 },
+    (_, n) => `103 Alder${n} St,${36 + n / 1000},-97`,
+  );
+  await scene.importText(
+    ["Address,Lat,Lng", ...others, "103 Yew Street,36.5,-97"].join("\n"),
+    { kind: "leads" },
+  );
+  expect(await scene.pins()).toHaveLength(41);
+  expect(
+    await scene.admin.call("searchDoors", { text: "103 yew st" }),
+  ).toMatchObject({
+    cells: [cellOf({ lat: 36.5, lng: -97 })],
+  });
+});
+
 test("boundaries become territories once, and those with reps outlast a take-back", async () => {
   const bowTie = {
     type: "Polygon",

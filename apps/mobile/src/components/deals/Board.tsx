@@ -58,6 +58,7 @@ export function Board({ columns, ...shared }: BoardProps): ReactNode {
             {...shared}
             key={column.stage}
             width={layout.stride}
+            distance={Math.max(0, scroll.first - index, index + 1 - end)}
             isAimed={index === aimed && column.stage !== lifted?.deal.stage}
             drag={drag}
             ask={moves.ask}

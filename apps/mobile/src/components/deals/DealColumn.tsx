@@ -1,6 +1,6 @@
 import { isClosedStage } from "@hailstep/domain";
 import type { BoardColumn } from "@hailstep/domain";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_GROWTH, Space } from "../../constants";
@@ -12,8 +12,14 @@ import { Button } from "../forms";
 import { Row, Stack, Text } from "../layout";
 import { CardList } from "./CardList";
 
+/** A column that has yet to be in view draws only its top: a screenful if next. */
+const CARDS_BY_DISTANCE = [Infinity, 5];
+const CARDS_AFAR = 2;
+
 type DealColumnProps = BoardColumn & {
   width: number;
+  /** In columns from those in view. */
+  distance: number;
   isAimed: boolean;
   isSearched: boolean;
   past: Past;
@@ -26,6 +32,12 @@ export function DealColumn(props: DealColumnProps): ReactNode {
   const palette = usePalette();
   const name = t(`common.stage.${stage}`);
   const isEmpty = deals.length === 0;
+  const [nearest, setNearest] = useState(props.distance);
+  if (props.distance < nearest) setNearest(props.distance);
+  const drawn = useMemo(
+    () => deals.slice(0, CARDS_BY_DISTANCE[nearest] ?? CARDS_AFAR),
+    [deals, nearest],
+  );
 
   const footer = useMemo(() => {
     const month = formatAs(past.since, "LLLL yyyy", "UTC");
@@ -76,7 +88,7 @@ export function DealColumn(props: DealColumnProps): ReactNode {
         </Text>
       </Row>
       <CardList
-        deals={deals}
+        deals={drawn}
         drag={props.drag}
         ask={props.ask}
         footer={footer}

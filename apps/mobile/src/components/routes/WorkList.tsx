@@ -38,6 +38,7 @@ type WorkListProps<Item> = {
   empty: ReactElement;
   footer?: ReactElement;
   renderItem(item: Item): ReactElement;
+  onEndReached?(): void;
 };
 
 /** A long list under headings that count their rows. An empty group is left out. */
@@ -64,6 +65,7 @@ export function WorkList<Item extends { id: string }>(
       getItemType={(line) => ("item" in line ? "row" : "heading")}
 
       ListFooterComponent={props.footer}
+      onEndReached={props.onEndReached}
       renderItem={({ item: line }) =>
         "item" in line ? (
           props.renderItem(line.item)

@@ -1,5 +1,5 @@
 import { CELL_SPAN_MILES, MAX_STOPS, isDueAKnock } from "@hailstep/domain";
-import type { CellCount } from "@hailstep/domain";
+import type { CellCount, Pin } from "@hailstep/domain";
 import { padBounds } from "@hailstep/geo";
 import { REPORT_REACH_MILES, bestSignals, pointsUnder } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
@@ -44,12 +44,20 @@ export function CanvassSheet({
     },
     [signals],
   );
-  const { pins, ...state } = useLikelyPins(box, strongestFirst, MAX_STOPS);
+  const isDue = useCallback(
+    (pin: Pin) => isDueAKnock(pin, storm.occurredAt),
+    [storm],
+  );
+  const { pins, ...state } = useLikelyPins(
+    box,
+    strongestFirst,
+    MAX_STOPS,
+    isDue,
+  );
   const found = useMemo(() => {
-    const due = pins.filter((pin) => isDueAKnock(pin, storm.occurredAt));
-    const best = bestSignals(signals, pointsUnder(signals, due));
+    const best = bestSignals(signals, pointsUnder(signals, pins.filter(isDue)));
     return Array.from(best, ([pin, { score }]) => ({ pin, score }));
-  }, [storm, signals, pins]);
+  }, [signals, pins, isDue]);
 
   return (
     <Sheet title={t("weather.storm.canvass")} onClose={onClose}>

@@ -1,7 +1,7 @@
-import { FEWEST_PINS, countDoors, enoughCells } from "@hailstep/domain";
+import { countDoors, enoughCells } from "@hailstep/domain";
 import type { CellCount, Pin } from "@hailstep/domain";
 import type { Bounds } from "@hailstep/geo";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { countsIn } from "../../lib/pins/PinsIn";
 import { usePinsIn } from "../pins";
 import { useCellRows, useRows } from "../sync";
@@ -15,26 +15,39 @@ type LikelyPins = {
 };
 
 const NO_PINS: Pin[] = [];
+/** Up to this many pins in a box, all are fetched. */
+const FEW_PINS = 1000;
+const MOST_PINS = 10_000;
 
 /**
  * The pins in a box among which the best `most` lie. Where an admin's totals
- * show many, only the first cells are fetched, as `rank` orders them.
+ * show many, cells are fetched as `rank` orders them, until enough pins are due.
  */
 export function useLikelyPins(
   box: Bounds,
   rank: (cells: CellCount[]) => CellCount[],
   most: number,
+  isDue: (pin: Pin) => boolean = () => true,
 ): LikelyPins {
   const totals = useRows("cellTotals");
+  const [wanted, setWanted] = useState(most);
   const inBox = useMemo(() => countsIn(totals.rows, box), [totals.rows, box]);
   const ranked = useMemo(() => rank(inBox), [rank, inBox]);
-  const cells = enoughCells(ranked, most);
-  const isPartial = cells.length < ranked.length;
-  const isCrowded = countDoors(inBox, []).pins > FEWEST_PINS;
-  const all = usePinsIn(isCrowded || totals.isLoading ? null : box);
-  const best = useCellRows("pins", isCrowded ? cells : []);
+  const isCrowded = countDoors(inBox, []).pins > FEW_PINS;
+  const cells = isCrowded ? enoughCells(ranked, wanted) : [];
+  const isPartial = isCrowded && cells.length < ranked.length;
 
+  const all = usePinsIn(isCrowded || totals.isLoading ? null : box);
+  const best = useCellRows(
+    "pins",
+    cells.map(({ cell }) => cell),
+  );
   const held = isCrowded ? best : all;
   const isLoading = held.isLoading || totals.isLoading;
+  if (!isLoading && isPartial && wanted < MOST_PINS) {
+    const due = held.rows.filter((pin) => !pin.doNotKnock && isDue(pin));
+    const more = Math.min(2 * countDoors(cells, []).pins, MOST_PINS);
+    if (due.length < most) setWanted(more);
+  }
   return { pins: isLoading ? NO_PINS : held.rows, isLoading, isPartial };
 }

@@ -5,6 +5,7 @@ import { REPORT_REACH_MILES, pointsUnder } from "@hailstep/storms";
 import type { Storm } from "@hailstep/storms";
 import { useMemo } from "react";
 import { countsIn } from "../../lib/pins/PinsIn";
+import { isSmallCompany } from "../../lib/sync/Following";
 import { usePinsIn } from "../pins";
 import { useCellRows, useMember, useRows } from "../sync";
 import { useStormSignals } from "./useSignals";
@@ -16,7 +17,8 @@ export type StormDoors = DoorCounts & { isRough: boolean };
 
 /**
  * The team's doors under a storm, or null while they load. A rep's phone holds
- * its pins. An admin's adds up whole cells, and fetches only those on the edge.
+ * its pins. An admin's adds up whole cells, and counts the pins in those on the
+ * edge only in a small company, where it has them anyway.
  */
 export function useStormDoors({ id, bounds }: Storm): StormDoors | null {
   const box = useMemo(() => padBounds(bounds, REPORT_REACH_MILES), [bounds]);
@@ -30,7 +32,8 @@ export function useStormDoors({ id, bounds }: Storm): StormDoors | null {
     () => cellsUnder(signals, cells),
     [signals, cells],
   );
-  const isRough = countDoors(edge, []).pins > MOST_EDGE_PINS;
+  const isSmall = useMemo(() => isSmallCompany(totals), [totals]);
+  const isRough = countDoors(edge, []).pins > (isSmall ? MOST_EDGE_PINS : 0);
   const onEdge = useCellRows(
     "pins",
     isRough ? [] : edge.map(({ cell }) => cell),

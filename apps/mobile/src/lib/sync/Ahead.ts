@@ -1,6 +1,5 @@
 import {
   addressBlocksIn,
-  cellCountsOf,
   cellToken,
   districtTokens,
   isAdmin,
@@ -10,12 +9,10 @@ import {
 import type { Membership } from "@hailstep/domain";
 import { boundsOfPoints, countCellsIn, padBounds } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
-import { isEqual, sortBy, sumBy, uniq } from "es-toolkit";
-import { doorTables } from "./Following";
+import { isEqual, sortBy, uniq } from "es-toolkit";
+import { doorTables, isSmallCompany } from "./Following";
 import type { AppReplica, AppView, DeviceTable } from "./Model";
 
-/** An admin's phone holds every door of a company with no more pins than this. */
-const SMALL_COMPANY_PINS = 5000;
 /** Weather is fetched this far beyond a territory. */
 const MARGIN_MILES = 5;
 const MOST_WEATHER_TOKENS = 60;
@@ -54,9 +51,7 @@ function aheadOf(view: AppView, member: Membership): Ahead {
     );
     return [...weather, { tables: ["addressCells"], tokens }];
   }
-  const cells = view.all("cellTotals").flatMap(cellCountsOf);
-  const pins = sumBy(cells, (cell) => cell.pins);
-  if (pins === 0 || pins > SMALL_COMPANY_PINS) return [];
+  if (!isSmallCompany(view.all("cellTotals"))) return [];
   // Every row carries its author's token, so the team's tokens bring them all.
   const team = view.all("teammates").map(({ id }) => userToken(id));
   return [...weather, { tables: doorTables, tokens: team }];

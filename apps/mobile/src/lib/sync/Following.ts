@@ -1,12 +1,19 @@
 import {
   OPEN_TOKEN,
   WHOLE_TOKEN,
+  cellCountsOf,
   cellToken,
   isAdmin,
   tableNames,
   tables,
 } from "@hailstep/domain";
-import type { Following, Membership, TableName } from "@hailstep/domain";
+import type {
+  CellTotal,
+  Following,
+  Membership,
+  TableName,
+} from "@hailstep/domain";
+import { sumBy } from "es-toolkit";
 
 type Tokens = readonly string[];
 
@@ -14,6 +21,7 @@ const NONE: Tokens = [];
 const WHOLE: Tokens = [WHOLE_TOKEN];
 const OPEN: Tokens = [OPEN_TOKEN];
 const CELL_PREFIX = cellToken("");
+const SMALL_COMPANY_PINS = 5000;
 
 /** What is followed unasked. `own` stands for the Membership's tokens. */
 const FOLLOWED: Record<Following, { rep: Tokens | "own"; admin: Tokens }> = {
@@ -33,6 +41,12 @@ function followingOf(table: string): Following | undefined {
 export const doorTables = tableNames.filter(
   (table) => followingOf(table) === "doors",
 );
+
+/** Whether there are pins, and so few that an admin's phone holds them all. */
+export function isSmallCompany(totals: readonly CellTotal[]): boolean {
+  const pins = sumBy(totals.flatMap(cellCountsOf), (cell) => cell.pins);
+  return pins > 0 && pins <= SMALL_COMPANY_PINS;
+}
 
 /** The cell that one of these tokens names. */
 export function cellIn(tokens: Tokens): string | undefined {

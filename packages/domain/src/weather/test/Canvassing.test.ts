@@ -79,17 +79,11 @@ test("whole cells and the pins on a storm's edge add up to the pins under it", (
 });
 
 test.each([
-  [200, 5],
-  [10, 12],
-  [0, 50],
-])(
-  "of cells with 200 pins and %d unknocked, %d are fetched for a route",
-  (unknocked, fetched) => {
-    const cells = Array.from({ length: 500 }, (_, at) => ({
-      cell: `c${at}`,
-      pins: 200,
-      unknocked,
-    }));
-    expect(enoughCells(cells, 60)).toHaveLength(fetched);
-  },
-);
+  [60, 1],
+  [400, 2],
+  [401, 3],
+  [1e6, 500],
+])("for %d pins, %d cells of 200 are fetched", (wanted, fetched) => {
+  const cells = Array.from({ length: 500 }, () => ({ pins: 200 }));
+  expect(enoughCells(cells, wanted)).toHaveLength(fetched);
+});
