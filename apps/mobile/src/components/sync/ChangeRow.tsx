@@ -3,7 +3,7 @@ import type { PendingChange } from "@hailstep/sync";
 import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Button, Callout, ListRow, Row, Stack, Text } from "..";
+import { Button, ButtonRow, Callout, ListRow, Stack, Text } from "..";
 import { Space } from "../../constants";
 import { useReplica, useRow } from "../../hooks";
 import { t, tCode } from "../../i18n";
@@ -34,22 +34,20 @@ function Refused({ change, reason, lost }: RefusedProps): ReactNode {
   return (
     <>
       <Callout tone="bad" text={`${t("sync.failed")} ${tCode(reason)}`} />
-      <Row>
+      <ButtonRow>
         {reason !== UNREADABLE && (
           <Button
-            fill
             kind="secondary"
             label={t("common.retry")}
             onPress={() => replica.retry(change.id)}
           />
         )}
         <Button
-          fill
           kind="destructive"
           label={t("sync.discard.action")}
           onPress={discard}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
@@ -63,22 +61,20 @@ function Notices({ change, pinId }: NoticesProps): ReactNode {
   return (
     <>
       <Callout text={texts?.join(" ")} />
-      <Row>
+      <ButtonRow>
         {pinId && (
           <Button
-            fill
             kind="secondary"
             label={t("sync.openPin")}
             onPress={() => navigation.navigate("Pin", { pinId })}
           />
         )}
         <Button
-          fill
           kind="secondary"
           label={t("sync.understood")}
           onPress={() => replica.dismiss(change.id)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

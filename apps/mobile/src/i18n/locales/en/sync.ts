@@ -26,7 +26,7 @@ export const sync = {
     queued:
       "Your work is saved on this phone. It goes out by itself when the signal is back.",
     paused:
-      "The workspace is busy with a restore or recount. Your work is saved, and goes out afterwards.",
+      "The workspace is busy with a restore or recount. Your work is saved, and goes out afterward.",
     notices: "Your work was sent, but not all of it landed as you entered it.",
     failed:
       "Nothing is lost. A failed change stays on this phone until you retry or discard it.",
