@@ -1,6 +1,6 @@
-import type { Membership, Workspace } from "@hailstep/domain";
+import type { Membership } from "@hailstep/domain";
 import { sortBy } from "es-toolkit";
-import { workspaceRef } from "../core";
+import { readWorkspace } from "../core";
 import type { Handler } from "../core";
 import { membershipsOf } from "../team/Memberships";
 
@@ -11,8 +11,7 @@ export const listWorkspaces: Handler<"listWorkspaces"> = async (_, context) => {
     docs.map(async (stored) => {
       const { workspaceId, role, active } = stored.data() as Membership;
       if (!active && role !== "owner") return [];
-      const held = await workspaceRef(db, workspaceId).get();
-      const workspace = held.data() as Workspace | undefined;
+      const workspace = await readWorkspace(db, workspaceId);
       const isShown = workspace && (!workspace.deletedAt || role === "owner");
       return isShown ? [{ ...workspace, role }] : [];
     }),

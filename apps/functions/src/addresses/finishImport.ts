@@ -1,7 +1,11 @@
-import { Refusal, tableRef, untilUncontended } from "../core";
+import {
+  Refusal,
+  refuseWhilePaused,
+  tableRef,
+  untilUncontended,
+} from "../core";
 import type { Handler, MemberContext } from "../core";
 import { stageJob } from "../jobs";
-import { refuseWhilePaused } from "../team/Paused";
 import { holdImport } from "./Imports";
 import { packAddresses } from "./jobs/packAddresses";
 

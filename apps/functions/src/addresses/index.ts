@@ -1,4 +1,5 @@
 import type { Subject } from "../core";
+import { ROOMY } from "../core";
 import { countHouses } from "./countHouses";
 import { finishImport } from "./finishImport";
 import { packAddresses } from "./jobs/packAddresses";
@@ -13,9 +14,6 @@ import { searchDoors } from "./searchDoors";
 import { sendImportPart } from "./sendImportPart";
 import { startImport } from "./startImport";
 import { takeImportBack } from "./takeImportBack";
-
-/** For the calls that hold tens of thousands of houses at once. */
-const ROOMY = { memory: "1GiB", concurrency: 4, timeoutSeconds: 180 } as const;
 
 export const addresses = {
   calls: {

@@ -1,10 +1,9 @@
 import { MAX_CORNERS } from "@hailstep/domain";
 import type { Import } from "@hailstep/domain";
 import { boundsOf, simplifyArea } from "@hailstep/geo";
-import { untilUncontended } from "../core";
+import { refuseWhilePaused, untilUncontended } from "../core";
 import type { Handler } from "../core";
 import { stageJob } from "../jobs";
-import { refuseWhilePaused } from "../team/Paused";
 import { surveyArea } from "./book/AreaHouses";
 import { importRef, newImport } from "./Imports";
 import { pinArea } from "./jobs/pinArea";

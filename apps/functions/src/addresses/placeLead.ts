@@ -1,7 +1,7 @@
 import { partition } from "es-toolkit";
 import type { Handler } from "../core";
+import { refuseWhilePaused } from "../core";
 import { commitRows } from "../rows";
-import { refuseWhilePaused } from "../team/Paused";
 import { holdImport } from "./Imports";
 import { leadWrites } from "./lists/LeadWrites";
 import { partRef, readOutcome, stageParts } from "./Parts";

@@ -1,7 +1,6 @@
-import { Refusal } from "../core";
+import { Refusal, refuseWhilePaused } from "../core";
 import type { Handler } from "../core";
 import { commitRows } from "../rows";
-import { refuseWhilePaused } from "../team/Paused";
 import { storePieces } from "./book/Pieces";
 import { saveBoundaries } from "./Boundaries";
 import { holdImport } from "./Imports";

@@ -1,7 +1,6 @@
 import type { Import } from "@hailstep/domain";
-import { amend } from "../core";
+import { amend, refuseWhilePaused } from "../core";
 import type { Handler } from "../core";
-import { refuseWhilePaused } from "../team/Paused";
 import { importRef, newImport } from "./Imports";
 
 export const startImport: Handler<"startImport"> = async (

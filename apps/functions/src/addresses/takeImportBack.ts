@@ -1,7 +1,6 @@
-import { untilUncontended } from "../core";
+import { refuseWhilePaused, untilUncontended } from "../core";
 import type { Handler } from "../core";
 import { stageJob } from "../jobs";
-import { refuseWhilePaused } from "../team/Paused";
 import { holdImport } from "./Imports";
 import { undoImport } from "./jobs/undoImport";
 

@@ -1,14 +1,13 @@
 import type { DocumentData } from "firebase-admin/firestore";
 import type { Handler } from "../core";
-import type { Job, JobContext } from "../jobs";
+import type { Job, JobContext, Phase, PhaseCursor } from "../jobs";
+import { inPhases } from "../jobs";
 import { stageActivity } from "./Activity";
 import { readyBackup, removeBackup } from "./backups/Backups";
 import { checkFile } from "./backups/CheckFile";
 import { copyTables, joinParts } from "./backups/CopyTables";
 import type { CopyState } from "./backups/CopyTables";
 import { startTidying } from "./backups/TidyBackups";
-import { inPhases } from "./Phases";
-import type { Phase, PhaseCursor } from "./Phases";
 import { resume, startPaused, waitForPushes } from "./restore/Pause";
 import type { Paused } from "./restore/Pause";
 import { replaceTotals } from "./restore/ReplaceTotals";

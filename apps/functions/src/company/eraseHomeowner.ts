@@ -1,10 +1,9 @@
 import { anyTable, hangingTables, remove, update } from "@hailstep/domain";
 import type { Rows, TableName, View, Write } from "@hailstep/domain";
-import { Refusal } from "../core";
+import { Refusal, refuseWhilePaused } from "../core";
 import type { Handler } from "../core";
 import { removePhotoFiles } from "../photos";
 import { commitRows } from "../rows";
-import { refuseWhilePaused } from "../team/Paused";
 import { stageActivity } from "./Activity";
 import { startTidying } from "./backups/TidyBackups";
 import { stageErasure } from "./Erasures";

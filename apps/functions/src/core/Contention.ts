@@ -15,7 +15,12 @@ const LOST_RACES: unknown[] = [
 ];
 
 export function isContention(error: unknown): boolean {
-  return error instanceof Contention || LOST_RACES.includes(codeOf(error));
+  if (error instanceof Contention) return true;
+  // A query whose index is missing, or still being built, fails a precondition too.
+  return (
+    LOST_RACES.includes(codeOf(error)) &&
+    !/requires .*index/.test(String(error))
+  );
 }
 
 /** Reads and commits again, with jitter, while another write gets in first. */

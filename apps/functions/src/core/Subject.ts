@@ -23,6 +23,13 @@ export type Trigger = {
   ): Promise<void>;
 };
 
+/** For calls that hold tens of megabytes each. By default, 80 share an instance. */
+export const ROOMY = {
+  memory: "1GiB",
+  concurrency: 4,
+  timeoutSeconds: 180,
+} as const;
+
 /** All that one folder of the server deploys. */
 export type Subject = {
   calls: Partial<Handlers<CallName>>;

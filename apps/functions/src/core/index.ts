@@ -8,3 +8,4 @@ export * from "./Refusal";
 export * from "./Server";
 export * from "./Settings";
 export * from "./Subject";
+export * from "./Workspaces";

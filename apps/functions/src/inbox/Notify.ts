@@ -2,8 +2,7 @@ import { FORMAT, announcementsOf } from "@hailstep/domain";
 import type { Edit, Message } from "@hailstep/domain";
 import { GrpcStatus } from "firebase-admin/firestore";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
-import { codeOf, userRef } from "../core";
+import { codeOf, logFault, userRef } from "../core";
 import type { MemberContext, Server } from "../core";
 
 export function messageRef(
@@ -51,6 +50,6 @@ export async function announce(
       ),
   );
   await Promise.all(sending).catch((error: unknown) =>
-    logger.error("A message was not delivered", { code: codeOf(error) }),
+    logFault("A message was not delivered", error),
   );
 }

@@ -1,6 +1,10 @@
 import { FORMAT } from "@hailstep/domain";
 import type { JobStatus } from "@hailstep/domain";
-import type { DocumentReference, Firestore } from "firebase-admin/firestore";
+import type {
+  DocumentReference,
+  Firestore,
+  Query,
+} from "firebase-admin/firestore";
 import { v4 as uuid } from "uuid";
 import { amend } from "../core";
 import type { Server } from "../core";
@@ -52,6 +56,13 @@ type Start<Params> = { workspaceId: string | null; params: Params };
 
 export function jobRef(db: Firestore, id: string): DocumentReference {
   return db.collection("jobs").doc(id);
+}
+
+export function unfinishedJobs(db: Firestore, workspaceId: string): Query {
+  return db
+    .collection("jobs")
+    .where("workspaceId", "==", workspaceId)
+    .where("state", "in", ["queued", "running"]);
 }
 
 function queuedJob(

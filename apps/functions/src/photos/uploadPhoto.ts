@@ -8,7 +8,7 @@ import {
 import type { NewPhoto, Pin } from "@hailstep/domain";
 import { mapValues } from "es-toolkit";
 import type { DocumentReference } from "firebase-admin/firestore";
-import { Refusal, tableRef } from "../core";
+import { Refusal, refuseWhilePaused, tableRef } from "../core";
 import type { Handler, MemberContext } from "../core";
 import { StoreView, commitRows } from "../rows";
 import { checkedJpeg } from "./Jpeg";
@@ -70,7 +70,7 @@ async function commitPhoto(
 export const uploadPhoto: Handler<"uploadPhoto"> = async (input, context) => {
   const { workspaceId, photo } = input;
   if (photo.authorId !== context.userId) throw new Refusal("signed_out");
-  if (context.workspace.pausedBy) throw new Refusal("paused");
+  refuseWhilePaused(context.workspace);
   const view = new StoreView(context.db, workspaceId);
   if (!(await pinFor(photo, view, context))) return {};
 

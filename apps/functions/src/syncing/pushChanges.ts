@@ -1,7 +1,13 @@
 import { checkArrival } from "@hailstep/domain";
 import type { Arrival, Edit } from "@hailstep/domain";
 import type { Dependencies, PushResult } from "@hailstep/sync";
-import { Refusal, isContention, isOverLimit, untilUncontended } from "../core";
+import {
+  Refusal,
+  isContention,
+  isOverLimit,
+  refuseWhilePaused,
+  untilUncontended,
+} from "../core";
 import type { Handler, MemberContext } from "../core";
 import { announce } from "../inbox";
 import { commitBatch } from "./CommitBatch";
@@ -40,7 +46,7 @@ async function commitSome(
 
 export const pushChanges: Handler<"pushChanges"> = async (input, context) => {
   if (input.authorId !== context.userId) throw new Refusal("signed_out");
-  if (context.workspace.pausedBy) throw new Refusal("paused");
+  refuseWhilePaused(context.workspace);
 
   const arrivals = input.changes.map(checkArrival);
   const deadline = context.now().getTime() + PUSH_MS;

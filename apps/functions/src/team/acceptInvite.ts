@@ -4,12 +4,16 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { v4 as uuid } from "uuid";
 import { accountRef, signIn, userFor } from "../accounts/Users";
 import { stageActivity } from "../company/Activity";
-import { Refusal, membershipRef, workspaceRef } from "../core";
+import {
+  Refusal,
+  membershipRef,
+  refuseWhilePaused,
+  workspaceRef,
+} from "../core";
 import type { Handler, Server } from "../core";
 import { hashOfCode, statusAt } from "./Invites";
 import type { StoredInvite } from "./Invites";
 import { newMembership, saveMemberships } from "./Memberships";
-import { refuseWhilePaused } from "./Paused";
 
 const REPEAT_MINUTES = 10;
 

@@ -1,9 +1,9 @@
 import { stageActivity } from "../company/Activity";
 import type { Handler } from "../core";
+import { refuseWhilePaused } from "../core";
 import { alterable, asAdmin } from "./AsAdmin";
 import { openInvitesFrom, stageRevoked } from "./Invites";
 import { saveMemberships } from "./Memberships";
-import { refuseWhilePaused } from "./Paused";
 
 export const changeRole: Handler<"changeRole"> = async (
   { userId, role },

@@ -5,10 +5,10 @@ import { union, without } from "es-toolkit";
 import { membershipRef, tableRef } from "../core";
 import type { Server } from "../core";
 import type { Job } from "../jobs";
+import { runLater, workspaceToWrite } from "../jobs";
 import { commitRows } from "../rows";
 import type { RowTarget, StoreView } from "../rows";
 import { readMembers, stageScopes } from "../territories/MemberScopes";
-import { runLater, workspaceToWrite } from "./Paused";
 
 export type Inheritance = {
   /** Without one, open work stays as it is, for an admin to hand out. */

@@ -1,9 +1,8 @@
 import { stageActivity } from "../company/Activity";
-import { Refusal } from "../core";
+import { Refusal, refuseWhilePaused } from "../core";
 import type { Handler } from "../core";
 import { asAdmin } from "./AsAdmin";
 import { inviteRef, stageRevoked } from "./Invites";
-import { refuseWhilePaused } from "./Paused";
 
 export const revokeInvite: Handler<"revokeInvite"> = async (
   { inviteId },

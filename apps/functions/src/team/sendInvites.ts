@@ -4,13 +4,12 @@ import { addHours } from "date-fns/addHours";
 import { chunk, uniq } from "es-toolkit";
 import { accountRef } from "../accounts/Users";
 import { stageActivity } from "../company/Activity";
-import { Refusal, membershipRef, spend } from "../core";
+import { Refusal, membershipRef, refuseWhilePaused, spend } from "../core";
 import type { Handler, Limit, MemberContext } from "../core";
 import { asAdmin } from "./AsAdmin";
 import { inviteMail } from "./InviteMail";
 import { hashOfCode, inviteIdOf, inviteRef, newInviteCode } from "./Invites";
 import type { StoredInvite } from "./Invites";
-import { refuseWhilePaused } from "./Paused";
 
 const DAY = 24 * 60;
 const BY_SENDER: Limit = { name: "invites by user", most: 200, minutes: DAY };

@@ -1,8 +1,8 @@
 import { sumBy } from "es-toolkit";
 import { MAX_ALTERNATIVES } from "../core";
 import type { Job } from "../jobs";
+import { runLater, workspaceToWrite } from "../jobs";
 import type { RowTarget } from "../rows";
-import { runLater, workspaceToWrite } from "../team/Paused";
 import { cellsWithPins, placePage } from "./PinPages";
 
 type Params = {

@@ -16,7 +16,7 @@ import { Column, Space } from "../constants";
 import { useRows } from "../hooks";
 import { t } from "../i18n";
 import { formatDoor } from "../lib/Format";
-import { matches } from "../lib/team/Search";
+import { matches } from "../lib/Search";
 
 export function EvidenceCasesScreen(): ReactNode {
   const { rows, isLoading } = useRows("evidenceCases");

@@ -22,7 +22,7 @@ import { useCallQuery, useJob, useMember, useRows } from "../hooks";
 import { usePeople } from "../hooks/team/usePeople";
 import { t } from "../i18n";
 import { describeError, isUnreachable } from "../lib/Failure";
-import { FEW, matches } from "../lib/team/Search";
+import { FEW, matches } from "../lib/Search";
 import type { ScreenProps } from "../navigation/Routes";
 
 export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {

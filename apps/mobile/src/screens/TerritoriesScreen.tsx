@@ -19,7 +19,7 @@ import { TerritoryRow } from "../components/territories/TerritoryRow";
 import { Space } from "../constants";
 import { useJob, useRows, useSyncStatus, useTeam } from "../hooks";
 import { t } from "../i18n";
-import { FEW, matches } from "../lib/team/Search";
+import { FEW, matches } from "../lib/Search";
 import { MapCanvas } from "../map";
 import type { MapShape } from "../map";
 import type { ScreenProps } from "../navigation/Routes";

@@ -36,3 +36,8 @@ export function coverageOf(
   }
   return coverage;
 }
+
+/** Rounded down, so that 100 means no door is left. NaN where there is no pin. */
+export function percentKnocked({ pins, unknocked }: Coverage): number {
+  return Math.floor((100 * (pins - unknocked)) / pins);
+}

@@ -1,9 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { formatsOf } from "../core";
 
 // A day is a calendar date as YYYY-MM-DD. Sums on days are done in UTC, where
 // each has 24 hours, whatever zone this code runs in.
-
-const DAY_MS = 86_400_000;
 
 /** Both ends count. */
 export type DayRange = { from: string; to: string };
@@ -30,7 +29,9 @@ export function localTime(time: string | Date, timeZone: string): LocalTime {
 }
 
 export function daysAfter(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(day) + days * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
 }
 
 export function mondayOf(day: string): string {
@@ -39,4 +40,14 @@ export function mondayOf(day: string): string {
 
 export function firstOfMonth(day: string): string {
   return `${day.slice(0, 7)}-01`;
+}
+
+/** A range with one end moved. Moved past the other, it takes that along. */
+export function withEnd(
+  range: DayRange,
+  end: keyof DayRange,
+  day: string,
+): DayRange {
+  const moved = { ...range, [end]: day };
+  return moved.from <= moved.to ? moved : { from: day, to: day };
 }

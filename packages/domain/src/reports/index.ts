@@ -1,5 +1,5 @@
 export * from "./Calls";
-export { coverageOf } from "./Coverage";
+export { coverageOf, percentKnocked } from "./Coverage";
 export type { Coverage } from "./Coverage";
 export * from "./Days";
 export * from "./Figures";

@@ -1,7 +1,6 @@
 import type { Import, Workspace } from "@hailstep/domain";
-import { Refusal, amend, workspaceRef } from "../../core";
+import { Refusal, amend, readWorkspace, refuseWhilePaused } from "../../core";
 import type { Job, JobContext } from "../../jobs";
-import { refuseWhilePaused } from "../../team/Paused";
 import { holdImport, importRef } from "../Imports";
 import type { HeldImport } from "../Imports";
 
@@ -34,9 +33,9 @@ export function importJob<Params extends ImportParams>({
     params: Params,
     job: JobContext,
   ): Promise<ImportContext | null> {
-    const stored = await workspaceRef(job.db, params.workspaceId).get();
-    if (!stored.exists) return null;
-    const target = { ...job, workspace: stored.data() as Workspace };
+    const workspace = await readWorkspace(job.db, params.workspaceId);
+    if (!workspace) return null;
+    const target = { ...job, workspace };
     return {
       ...target,
       hold: () => holdImport(target, params.importId, [during]),

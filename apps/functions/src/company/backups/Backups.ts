@@ -3,7 +3,6 @@ import type { Backup, Reason } from "@hailstep/domain";
 import type {
   DocumentReference,
   Firestore,
-  Query,
   Timestamp,
 } from "firebase-admin/firestore";
 import { Refusal, tableRef } from "../../core";
@@ -87,11 +86,4 @@ export async function removeBackup(
   await removeParts(server, backup);
   await server.mediaStore.remove(backup.fileKey);
   await backupRef(server.db, ids).delete();
-}
-
-export function unfinishedJobs(db: Firestore, workspaceId: string): Query {
-  return db
-    .collection("jobs")
-    .where("workspaceId", "==", workspaceId)
-    .where("state", "in", ["queued", "running"]);
 }

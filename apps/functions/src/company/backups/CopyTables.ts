@@ -4,9 +4,8 @@ import { sum, sumBy } from "es-toolkit";
 import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
 import { Refusal, pageAfter, tableRef, workspaceRef } from "../../core";
 import type { Server } from "../../core";
-import type { JobContext } from "../../jobs";
+import type { JobContext, Phase } from "../../jobs";
 import { rowOf } from "../../rows";
-import type { Phase } from "../Phases";
 import { putBackup, putText, rowsAt } from "./BackupFile";
 import {
   backedUpTables,

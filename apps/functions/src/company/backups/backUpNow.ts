@@ -1,11 +1,9 @@
-import { Refusal, workspaceRef } from "../../core";
+import { readWorkspace, refuseWhilePaused } from "../../core";
 import type { Handler } from "../../core";
-import { stageJob } from "../../jobs";
-import type { Job } from "../../jobs";
+import { inPhases, stageJob, unfinishedJobs } from "../../jobs";
+import type { Job, PhaseCursor } from "../../jobs";
 import { stageActivity } from "../Activity";
-import { inPhases } from "../Phases";
-import type { PhaseCursor } from "../Phases";
-import { removeBackup, unfinishedJobs } from "./Backups";
+import { removeBackup } from "./Backups";
 import { copyTables, joinParts } from "./CopyTables";
 import type { CopyParams, CopyState } from "./CopyTables";
 import { startTidying } from "./TidyBackups";
@@ -24,8 +22,7 @@ export const backUp: Job<CopyParams, PhaseCursor<CopyState>> = {
 export const backUpNow: Handler<"backUpNow"> = ({ workspaceId }, context) => {
   const { db, userId } = context;
   return db.runTransaction(async (transaction) => {
-    const workspace = await transaction.get(workspaceRef(db, workspaceId));
-    if (workspace.get("pausedBy")) throw new Refusal("paused");
+    refuseWhilePaused(await readWorkspace(db, workspaceId, transaction));
     const { docs } = await transaction.get(unfinishedJobs(db, workspaceId));
     const running = docs.find((job) => job.get("kind") === backUp.kind);
     if (running) return { jobId: running.id };

@@ -1,6 +1,7 @@
 import { BACKUPS_KEPT } from "@hailstep/domain";
 import type { Handler } from "../../core";
-import { listedBackups, unfinishedJobs } from "./Backups";
+import { unfinishedJobs } from "../../jobs";
+import { listedBackups } from "./Backups";
 import { backUp } from "./backUpNow";
 
 export const listBackups: Handler<"listBackups"> = async (input, { db }) => {

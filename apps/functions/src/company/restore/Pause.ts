@@ -2,13 +2,11 @@ import { delay } from "es-toolkit";
 import type { DocumentData, Transaction } from "firebase-admin/firestore";
 import { Refusal, workspaceRef } from "../../core";
 import type { MemberContext } from "../../core";
-import { stageJob } from "../../jobs";
-import type { Job, JobContext } from "../../jobs";
+import { stageJob, unfinishedJobs } from "../../jobs";
+import type { Job, JobContext, Phase } from "../../jobs";
 import { handOver } from "../../team/handOver";
 import { placePins } from "../../territories/placePins";
-import { unfinishedJobs } from "../backups/Backups";
 import { asOwner } from "../Owned";
-import type { Phase } from "../Phases";
 
 /** How long a push that was admitted before a pause can go on committing. */
 const DRAIN_MS = 30_000;

@@ -3,7 +3,8 @@ import type { TableName } from "@hailstep/domain";
 import { FieldValue } from "firebase-admin/firestore";
 import { Refusal } from "../../core";
 import type { Handler, Server } from "../../core";
-import type { Job } from "../../jobs";
+import type { Job, Phase, PhaseCursor } from "../../jobs";
+import { inPhases } from "../../jobs";
 import type { RowTarget } from "../../rows";
 import { stageActivity } from "../Activity";
 import {
@@ -17,8 +18,6 @@ import type { CheckedFile } from "../backups/CheckFile";
 import { copyTables, joinParts } from "../backups/CopyTables";
 import type { CopyState } from "../backups/CopyTables";
 import { eraseFrom, startTidying } from "../backups/TidyBackups";
-import { inPhases } from "../Phases";
-import type { Phase, PhaseCursor } from "../Phases";
 import type { Files, Position } from "./Pairs";
 import { resume, startPaused, waitForPushes } from "./Pause";
 import type { Paused } from "./Pause";

@@ -1,12 +1,12 @@
-import { parseISO } from "date-fns/parseISO";
+import { withEnd } from "@hailstep/domain";
+import type { DayRange } from "@hailstep/domain";
 import { mapValues } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { useServices } from "../../hooks";
 import { t } from "../../i18n";
-import { formatDate, localDay } from "../../lib/Format";
+import { formatDay, localDay } from "../../lib/Format";
 import { MAX_DAYS_BACK, periodOf } from "../../lib/map/Filters";
-import type { Days } from "../../lib/map/Filters";
 import { filterWeather, useFilters } from "../../stores/Filters";
 import { Button, ButtonRow, Choice, DayPicker } from "../forms";
 
@@ -16,17 +16,15 @@ const CHOSEN = 0;
 export function DateFilter(): ReactNode {
   const { now } = useServices();
   const dates = useFilters(({ weather }) => weather.dates);
-  const [picking, setPicking] = useState<keyof Days | null>(null);
-  const daysOf = (span: typeof dates): Days =>
+  const [picking, setPicking] = useState<keyof DayRange | null>(null);
+  const daysOf = (span: typeof dates): DayRange =>
     mapValues(periodOf(span, now()), (time) => localDay(time));
   const days = daysOf(dates);
   const limits = daysOf(MAX_DAYS_BACK);
   const isChosen = typeof dates !== "number";
 
   function pick(day: string): void {
-    const picked = { ...days, [picking ?? "from"]: day };
-    const isInOrder = picked.from <= picked.to;
-    filterWeather({ dates: isInOrder ? picked : { from: day, to: day } });
+    filterWeather({ dates: withEnd(days, picking ?? "from", day) });
     setPicking(null);
   }
 
@@ -53,7 +51,7 @@ export function DateFilter(): ReactNode {
               key={end}
               kind={picking === end ? "primary" : "secondary"}
               label={t(`map.filters.${end}`, {
-                date: formatDate(parseISO(days[end])),
+                date: formatDay(days[end]),
               })}
               onPress={() => setPicking(picking === end ? null : end)}
             />

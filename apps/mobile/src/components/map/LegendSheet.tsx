@@ -8,8 +8,8 @@ import { markName } from "../../lib/pins/Wording";
 import { StatusMark } from "../../map";
 import { MarkerFace } from "../../map/MarkerFace";
 import { Row, Section, Sheet, Text } from "../layout";
-import { Swatch } from "../territories/Swatch";
 import { WeatherLegend } from "../weather";
+import { Swatch } from "..";
 
 const MAX_TERRITORIES = 12;
 

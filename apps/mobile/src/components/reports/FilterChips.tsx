@@ -1,13 +1,14 @@
 import type { DayRange } from "@hailstep/domain";
+import { withEnd } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Chip, Choice, DayPicker, Icon, SearchBox, Sheet } from "..";
 import type { IconName, Option } from "..";
 import { t } from "../../i18n";
+import { formatDay } from "../../lib/Format";
 import { NAMED_SPANS, formatSpan, rangeOf } from "../../lib/reports/Spans";
 import type { Span } from "../../lib/reports/Spans";
-import { formatDay } from "../../lib/reports/Wording";
-import { FEW, matches } from "../../lib/team/Search";
+import { FEW, matches } from "../../lib/Search";
 
 const MOST_OFFERED = 30;
 
@@ -91,8 +92,7 @@ export function SpanChip({ span, today, onChange }: SpanChipProps): ReactNode {
   const range = rangeOf(span, today);
 
   function pick(day: string): void {
-    const next = { ...range, [end ?? "from"]: day };
-    onChange(next.from <= next.to ? next : { from: day, to: day });
+    onChange(withEnd(range, end ?? "from", day));
     setEnd("to");
   }
 

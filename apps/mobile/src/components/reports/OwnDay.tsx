@@ -13,7 +13,7 @@ import {
 import { useMember, useRows } from "../../hooks";
 import { useToday } from "../../hooks/reports/useToday";
 import { t } from "../../i18n";
-import { formatDay } from "../../lib/reports/Wording";
+import { formatDay } from "../../lib/Format";
 import { Headline } from "./Headline";
 import { Outcomes } from "./Outcomes";
 import { OpeningHours } from "./TimeCharts";

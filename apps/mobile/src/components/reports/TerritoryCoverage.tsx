@@ -1,4 +1,4 @@
-import { coverageOf } from "@hailstep/domain";
+import { coverageOf, percentKnocked } from "@hailstep/domain";
 import type { Report } from "@hailstep/domain";
 import { compact, sortBy } from "es-toolkit";
 import { useMemo } from "react";
@@ -29,8 +29,7 @@ export function TerritoryCoverage({
     <Chart title={t("reports.coverage.title")}>
       {territories.map(({ id, name, colour }) => {
         const { pins = 0, unknocked = 0 } = coverage.get(id) ?? {};
-        // Rounded down, so that 100% means no door is left.
-        const share = Math.floor((100 * (pins - unknocked)) / pins) / 100;
+        const share = percentKnocked({ pins, unknocked }) / 100;
         const figures = report.territories[id];
         const worked = t(`reports.coverage.${pins ? "knocked" : "noPins"}`, {
           knocked: formatCount(pins - unknocked),

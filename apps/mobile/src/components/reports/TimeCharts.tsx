@@ -1,12 +1,11 @@
 import type { DayRange, Report } from "@hailstep/domain";
 import type { ReactNode } from "react";
-import { Row, Text } from "..";
+import { Row, Swatch, Text } from "..";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
-import { formatAs, formatCount } from "../../lib/Format";
+import { formatAs, formatCount, formatDay } from "../../lib/Format";
 import { bestHour, doorSeries, hourSeries } from "../../lib/reports/Series";
-import { formatDay, formatDoors, formatShare } from "../../lib/reports/Wording";
-import { Swatch } from "../territories/Swatch";
+import { formatDoors, formatShare } from "../../lib/reports/Wording";
 import { BarChart } from "./BarChart";
 import { Chart } from "./Chart";
 

@@ -4,7 +4,7 @@ import { Choice, MultiChoice, SearchBox, Stack } from "..";
 import type { Option } from "..";
 import { usePeople } from "../../hooks/team/usePeople";
 import { t } from "../../i18n";
-import { FEW, matches } from "../../lib/team/Search";
+import { FEW, matches } from "../../lib/Search";
 
 type PeopleProps = {
   label: string;

@@ -10,6 +10,7 @@ import {
   Row,
   Screen,
   Stack,
+  Swatch,
   TextField,
 } from "..";
 import { Space } from "../../constants";
@@ -19,7 +20,6 @@ import { MapCanvas } from "../../map";
 import { PeopleChoice } from "../team";
 import { OutlineFacts } from "./OutlineFacts";
 import { OutlineStep } from "./OutlineStep";
-import { Swatch } from "./Swatch";
 import { TerritoryActions } from "./TerritoryActions";
 
 type TerritoryEditorProps = {

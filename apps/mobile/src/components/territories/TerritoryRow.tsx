@@ -1,10 +1,10 @@
 import type { Coverage, Territory } from "@hailstep/domain";
+import { percentKnocked } from "@hailstep/domain";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
-import { ListRow, Row, Tag, Text } from "..";
+import { ListRow, Row, Swatch, Tag, Text } from "..";
 import { t } from "../../i18n";
 import { formatPins, formatSquareMiles } from "../../lib/territories/Wording";
-import { Swatch } from "./Swatch";
 
 type TerritoryRowProps = {
   territory: Territory;
@@ -16,7 +16,7 @@ type TerritoryRowProps = {
 export function TerritoryRow(props: TerritoryRowProps): ReactNode {
   const { territory, reps } = props;
   const { pins = 0, unknocked = 0 } = props.coverage ?? {};
-  const share = Math.floor((100 * (pins - unknocked)) / pins);
+  const share = percentKnocked({ pins, unknocked });
   const facts = [
     formatPins(pins),
     pins > 0 && t("territories.knocked", { share }),

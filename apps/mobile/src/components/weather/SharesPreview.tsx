@@ -1,11 +1,10 @@
 import { boundsOf, boxAround, squareMilesOf } from "@hailstep/geo";
 import type { Area, Bounds } from "@hailstep/geo";
 import type { ReactNode } from "react";
-import { ListGroup, ListRow, Text } from "..";
+import { ListGroup, ListRow, Swatch, Text } from "..";
 import { useTeam } from "../../hooks";
 import { formatArea } from "../../lib/weather";
 import { MapCanvas } from "../../map";
-import { Swatch } from "../territories/Swatch";
 
 type SharesPreviewProps = {
   shares: { id: string; polygon: Area; colour: string; repIds: string[] }[];

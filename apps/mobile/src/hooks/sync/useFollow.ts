@@ -2,18 +2,13 @@ import { cellToken } from "@hailstep/domain";
 import { cellOf } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
 import { uniq } from "es-toolkit";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { doorTables } from "../../lib/sync/Following";
 import type { DeviceTable } from "../../lib/sync/Model";
+import { useSame } from "../useSame";
 import { useReplica } from "./useReplica";
 
 const AT_A_DOOR: DeviceTable[] = [...doorTables, "deals", "followUps"];
-
-/** The same list for as long as it holds the same texts. */
-export function useSameTexts<T extends string>(texts: readonly T[]): T[] {
-  const key = JSON.stringify(texts);
-  return useMemo(() => JSON.parse(key) as T[], [key]);
-}
 
 /** Keeps these tokens current while mounted, as far as the member may. */
 export function useFollow(
@@ -21,8 +16,8 @@ export function useFollow(
   tokens: readonly string[],
 ): void {
   const replica = useReplica();
-  const sameTables = useSameTexts(tables);
-  const sameTokens = useSameTexts(tokens);
+  const sameTables = useSame(tables);
+  const sameTokens = useSame(tokens);
   useEffect(() => {
     if (sameTokens.length > 0) return replica.follow(sameTables, sameTokens);
   }, [replica, sameTables, sameTokens]);

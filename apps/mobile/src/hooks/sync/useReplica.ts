@@ -1,13 +1,14 @@
-import type { ChangeName, Payload } from "@hailstep/domain";
 import type { SyncStatus } from "@hailstep/sync";
 import {
   createContext,
   useCallback,
   useContext,
+  useMemo,
   useSyncExternalStore,
 } from "react";
-import { Failure } from "../../lib/Failure";
 import type { AppReplica } from "../../lib/sync/Model";
+import { saverOf } from "../../lib/sync/Save";
+import type { Save } from "../../lib/sync/Save";
 
 export const ReplicaContext = createContext<AppReplica | null>(null);
 
@@ -32,19 +33,7 @@ export function useSyncStatus(): SyncStatus {
   return useReplicaState(({ status }) => status);
 }
 
-export type Save = <N extends ChangeName>(
-  name: N,
-  payload: Payload<N>,
-) => Promise<void>;
-
-/** Saving resolves once storage has the change, or rejects with a `Failure`. */
 export function useSave(): Save {
   const replica = useReplica();
-  return useCallback(
-    async (name, payload) => {
-      const refusal = await replica.save(name, payload);
-      if (refusal) throw new Failure(refusal);
-    },
-    [replica],
-  );
+  return useMemo(() => saverOf(replica), [replica]);
 }

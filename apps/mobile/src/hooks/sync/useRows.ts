@@ -12,7 +12,8 @@ import {
 import { liveRows } from "../../lib/sync/LiveRows";
 import type { Loaded } from "../../lib/sync/LiveRows";
 import type { AppView, DeviceRows, DeviceTable } from "../../lib/sync/Model";
-import { useFollow, useSameTexts } from "./useFollow";
+import { useSame } from "../useSame";
+import { useFollow } from "./useFollow";
 import { useReplica } from "./useReplica";
 
 /** Follows the tokens, and reads. While new tokens load, the last rows stay. */
@@ -22,7 +23,7 @@ function useReading<R>(
   followed: readonly string[] = [],
 ): Loaded<R> {
   const replica = useReplica();
-  const tokens = useSameTexts(followed);
+  const tokens = useSame(followed);
   const last = useRef<readonly R[]>(undefined);
   useFollow([table], tokens);
   const live = useMemo(() => {
@@ -47,7 +48,7 @@ export function useRowsById<T extends DeviceTable>(
   table: T,
   ids: readonly string[],
 ): Loaded<DeviceRows[T]> {
-  const wanted = useSameTexts(ids);
+  const wanted = useSame(ids);
   const read = useCallback(
     (view: AppView) => compact(readAll(wanted, (id) => view.get(table, id))),
     [table, wanted],
@@ -82,7 +83,7 @@ export function useCellRows<T extends TableName>(
   table: T,
   cells: readonly string[],
 ): Loaded<DeviceRows[T]> {
-  const places = useSameTexts(cells);
+  const places = useSame(cells);
   const read = useCallback(
     (view: AppView) => view.at(table, places),
     [table, places],
@@ -95,7 +96,7 @@ export function useTokenRows<T extends SharedTableName>(
   table: T,
   tokens: readonly string[],
 ): Loaded<DeviceRows[T]> {
-  const keys = useSameTexts(tokens);
+  const keys = useSame(tokens);
   const read = useCallback(
     (view: AppView) =>
       uniq(readAll(keys, (key) => view.find(table, key)).flatMap((r) => r)),

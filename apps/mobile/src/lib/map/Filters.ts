@@ -1,5 +1,5 @@
 import { isUnknocked } from "@hailstep/domain";
-import type { CellCount, Pin } from "@hailstep/domain";
+import type { CellCount, DayRange, Pin } from "@hailstep/domain";
 import type { Hazard, StormSignal } from "@hailstep/storms";
 import { endOfDay } from "date-fns/endOfDay";
 import { max } from "date-fns/max";
@@ -12,12 +12,9 @@ import type { PinMark } from "./Surface";
 
 export const MAX_DAYS_BACK = 365;
 
-/** Local days, as `yyyy-MM-dd`. Both are included. */
-export type Days = { from: string; to: string };
-
 export type WeatherFilters = {
   /** So many days back from today, or chosen days. */
-  dates: number | Days;
+  dates: number | DayRange;
   hazard: Hazard | "all";
   leastScore: number;
   warnings: boolean;

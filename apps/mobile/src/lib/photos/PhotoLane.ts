@@ -1,8 +1,8 @@
 import type { Owner } from "@hailstep/sync";
-import { Failure } from "../Failure";
 import { callServer } from "../firebase/Calls";
 import type { Services } from "../Services";
 import type { AppReplica } from "../sync/Model";
+import { saverOf } from "../sync/Save";
 import { PhotoQueue } from "./PhotoQueue";
 import { PhotoSender } from "./PhotoSender";
 import type { PhotoLink } from "./PhotoSender";
@@ -32,10 +32,7 @@ export function photoLane(
 
 function linkOf({ firebase }: LaneServices, replica: AppReplica): PhotoLink {
   const { workspaceId } = replica.standing.membership;
-  async function save(name: string, payload: object): Promise<void> {
-    const refusal = await replica.save(name, payload);
-    if (refusal) throw new Failure(refusal);
-  }
+  const save = saverOf(replica);
   return {
     upload: (photo, files) =>
       callServer(

@@ -1,7 +1,7 @@
 import { daysAfter, firstOfMonth } from "@hailstep/domain";
 import type { DayRange } from "@hailstep/domain";
 import { t } from "../../i18n";
-import { formatDay } from "./Wording";
+import { formatDay } from "../Format";
 
 const SPANS = {
   today: (to) => ({ from: to, to }),

@@ -1,19 +1,13 @@
 import { winRate } from "@hailstep/domain";
 import type { Figures } from "@hailstep/domain";
-import { parseISO } from "date-fns/parseISO";
 import { t } from "../../i18n";
-import { formatAs, formatCount } from "../Format";
+import { formatCount } from "../Format";
 
 /** A dash where there is nothing to divide by. */
 export function formatShare(share: number | null): string {
   return share === null || Number.isNaN(share)
     ? "–"
     : `${Math.round(share * 100)}%`;
-}
-
-/** A calendar day, which is the same in every time zone. */
-export function formatDay(day: string, pattern = "PP"): string {
-  return formatAs(parseISO(day), pattern);
 }
 
 export function formatDoors(count: number): string {

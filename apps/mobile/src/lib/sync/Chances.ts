@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
+import { watchReturns } from "../Foreground";
 import type { FirebaseClient } from "../firebase/Client";
 import { watchSignIn } from "../firebase/Remote";
 
@@ -15,11 +15,8 @@ export function watchChances(
   onChance: () => void,
 ): () => void {
   let network: string | undefined;
-  const appState = AppState.addEventListener("change", (state) => {
-    if (state === "active") onChance();
-  });
   const stops = [
-    () => appState.remove(),
+    watchReturns(onChance),
     watchSignIn(firebase, onChance),
     NetInfo.addEventListener(({ type, isConnected }) => {
       const former = network;

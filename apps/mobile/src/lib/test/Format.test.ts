@@ -14,6 +14,7 @@ test.each([
   ["2026-05-07T02:30:00Z", "America/Chicago", "May 6, 2026, 9:30 PM CDT"],
   ["2026-01-07T06:05:00Z", "America/Chicago", "Jan 7, 2026, 12:05 AM CST"],
   ["2026-03-08T09:30:00Z", "America/Phoenix", "Mar 8, 2026, 2:30 AM MST"],
+  ["2026-05-07T02:30:00Z", "Etc/GMT+5", "May 7, 2026, 2:30 AM UTC"],
 ])("on a phone, %s in %s reads %s", (time, zone, shown) => {
   expect(formatDateTime(time, zone)).toBe(shown);
 });

@@ -1,17 +1,13 @@
 import type { Workspace } from "@hailstep/domain";
-import { Refusal, workspaceRef } from "../core";
+import { readWorkspace } from "../core";
 import type { Server } from "../core";
-import { jobRef, stageJob } from "../jobs";
-import type { Job } from "../jobs";
+import { jobRef, stageJob } from "./Job";
+import type { Job } from "./Job";
 
 /** Longer than any call that was under way can go on writing. */
 const LATER_MS = 60_000;
 
 type InWorkspace = { workspaceId: string };
-
-export function refuseWhilePaused({ pausedBy }: Workspace): void {
-  if (pausedBy) throw new Refusal("paused");
-}
 
 /** A job under a lease that nobody holds waits for `reviveJobs` to queue it. */
 export async function runLater<Params extends InWorkspace, Cursor>(
@@ -34,8 +30,7 @@ export async function workspaceToWrite<Params extends InWorkspace, Cursor>(
   job: Job<Params, Cursor>,
   params: Params,
 ): Promise<Workspace | null> {
-  const held = await workspaceRef(server.db, params.workspaceId).get();
-  const workspace = held.data() as Workspace | undefined;
+  const workspace = await readWorkspace(server.db, params.workspaceId);
   if (!workspace?.pausedBy) return workspace ?? null;
   await runLater(server, job, params);
   return null;

@@ -1,5 +1,5 @@
 import type { JobStatus } from "@hailstep/domain";
-import type { Job, JobContext } from "../jobs";
+import type { Job, JobContext } from "./Job";
 
 /** What a phase leaves for its own next step, and for the phases after it. */
 type Turn<State> = {
