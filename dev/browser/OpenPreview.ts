@@ -5,7 +5,7 @@ import { LOOPBACK } from "../stack/Listen";
 import type { Stack } from "../stack/Neighbours";
 
 /** No server is there: the page's own files are answered from the disk. */
-export const PREVIEW_ORIGIN = `http://${LOOPBACK}:8079`;
+const PREVIEW_ORIGIN = `http://${LOOPBACK}:8079`;
 
 /** A local run, and the folder that holds its exported preview. */
 export type Site = Stack & { site: string };

@@ -4,8 +4,6 @@ import { menuStop } from "./MenuStops";
 import { findersOn } from "./Stop";
 import type { Stop, Texts } from "./Stop";
 
-export type { Stop } from "./Stop";
-
 /** Given each stop, and the step that gets there, which it must take. */
 export type Visitor = (
   stop: Stop,

@@ -15,7 +15,7 @@ export { box } from "../../dev/drive";
 export { en, es, expect, sharedPath };
 
 if (!process.env.HAILSTEP_STACK) throw new Error("Use `npm run test:e2e`.");
-export const stack = JSON.parse(process.env.HAILSTEP_STACK);
+const stack = JSON.parse(process.env.HAILSTEP_STACK);
 
 export const mailTo = (email) => mailFor(stack, email);
 export const signIn = (page, email, texts = en) =>

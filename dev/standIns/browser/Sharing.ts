@@ -1,6 +1,6 @@
 import type { SharingServices } from "@hailstep/mobile/src/lib/sharing/Services";
 
-export function download(name: string, content: Blob): void {
+function download(name: string, content: Blob): void {
   const link = document.createElement("a");
   link.href = URL.createObjectURL(content);
   link.download = name;

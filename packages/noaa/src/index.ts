@@ -1,5 +1,5 @@
 export { FileFault } from "./Delivery";
-export type { Delivery, WeatherFile } from "./Delivery";
+export type { Delivery } from "./Delivery";
 export { LINK_MS } from "./merging/Linking";
 export { mergeDelivery } from "./merging/Merge";
 export { meshKey } from "./radar/HailGrid";

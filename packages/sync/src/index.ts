@@ -1,7 +1,6 @@
 export * from "./contract";
 export type { DeviceView } from "./copy/Copy";
 export type { Owner } from "./Keys";
-export type { RowChanges } from "./News";
 export { MAX_ATTEMPTS, UNREADABLE, hasFailed } from "./queue/PendingChange";
 export type { PendingChange } from "./queue/PendingChange";
 export * from "./Replica";

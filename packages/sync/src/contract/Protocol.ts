@@ -18,7 +18,7 @@ export const sentChangeSchema = z.strictObject({
 });
 export type SentChange = z.infer<typeof sentChangeSchema>;
 
-export const pushResultSchema = z.discriminatedUnion("status", [
+const pushResultSchema = z.discriminatedUnion("status", [
   z.object({
     id: z.string(),
     status: z.literal("applied"),

@@ -20,7 +20,7 @@ export type PageQuery = {
 
 /** What is new to a listener. It has an `end` once the page is full. */
 export type Delivery = { docs: readonly Doc[]; end?: PageEnd };
-export type PageEnd = { syncedAt: number; position: unknown };
+type PageEnd = { syncedAt: number; position: unknown };
 
 export type Listener<News> = {
   onNews(news: News): void;

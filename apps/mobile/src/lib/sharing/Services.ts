@@ -1,5 +1,5 @@
 /** A file to hand over: its text, or an address to download it from. */
-export type SharedFile = { name: string; mimeType: string } & (
+type SharedFile = { name: string; mimeType: string } & (
   { text: string } | { url: string }
 );
 

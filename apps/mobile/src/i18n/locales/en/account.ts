@@ -44,7 +44,6 @@ export const account = {
     EvidenceCases: "Evidence cases",
     WorkspaceSettings: "Workspace settings",
   },
-  changes: {},
   codes: {
     code_invalid: "Enter the 6 digits from the e-mail",
     code_wrong: "That code is not right. Check the newest e-mail.",

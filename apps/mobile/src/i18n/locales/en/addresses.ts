@@ -182,7 +182,6 @@ export const addresses = {
     repeat: "Repeats an earlier row",
     known: "Already in Hailstep",
   },
-  changes: {},
   codes: {
     import_busy:
       "Another address file is being saved. Continue when it is done.",

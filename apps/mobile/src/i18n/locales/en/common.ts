@@ -7,7 +7,6 @@ export const common = {
   delete: "Delete",
   dismiss: "Dismiss",
   done: "Done",
-  edit: "Edit",
   retry: "Retry",
   save: "Save",
   saved: "Saved",

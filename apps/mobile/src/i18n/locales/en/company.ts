@@ -183,7 +183,6 @@ export const company = {
     googlePrivacy: "Google's privacy policy",
     googleTerms: "Google Maps terms",
   },
-  changes: {},
   codes: {
     backup_damaged:
       "This backup's file is damaged or cut off, so it can't be used.",

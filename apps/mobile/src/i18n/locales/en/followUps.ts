@@ -26,5 +26,4 @@ export const followUps = {
     completeFollowUp: "Follow-up done",
     reopenFollowUp: "Follow-up reopened",
   },
-  codes: {},
 };

@@ -30,6 +30,4 @@ export const inbox = {
       "This phone blocks Hailstep's notifications. Messages still come to the inbox.",
     unblock: "Open the phone's settings",
   },
-  changes: {},
-  codes: {},
 };

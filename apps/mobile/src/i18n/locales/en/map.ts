@@ -83,6 +83,4 @@ export const map = {
     house: "A house in the address book. Tap it to log a knock.",
     territories: "Territories in view",
   },
-  changes: {},
-  codes: {},
 };

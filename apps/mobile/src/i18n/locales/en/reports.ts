@@ -91,6 +91,4 @@ export const reports = {
       appointments: "iCalendar · The last 90 days and all to come",
     },
   },
-  changes: {},
-  codes: {},
 };

@@ -73,7 +73,6 @@ export const sync = {
     message:
       "Nothing has been removed. Try again, or restart the phone if this goes on.",
   },
-  changes: {},
   codes: {
     storage_full:
       "Not saved: this phone's storage is full. Free some space, then save again.",

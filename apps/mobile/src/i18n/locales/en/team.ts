@@ -73,7 +73,6 @@ export const team = {
       "This invite is for %{email}, and you are signed in as %{current}. Accepting signs that account out. Its unsent work stays on this phone.",
     switchAction: "Switch and join",
   },
-  changes: {},
   codes: {
     invite_invalid: "Invite no longer valid",
     invite_for_another: "This invite is for another account.",

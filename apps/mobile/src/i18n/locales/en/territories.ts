@@ -57,7 +57,6 @@ export const territories = {
       zoom: "Zoom in to move single corners.",
     },
   },
-  changes: {},
   codes: {
     outline_crosses: "The outline crosses itself. Move or remove a corner.",
     outline_empty: "The outline holds no ground. Spread its corners out.",

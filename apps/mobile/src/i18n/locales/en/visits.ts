@@ -16,6 +16,4 @@ export const visits = {
     message:
       "Its note goes, with any follow-up or deal that it made. The earlier status returns.",
   },
-  changes: {},
-  codes: {},
 };

@@ -47,7 +47,6 @@ export const account: typeof english = {
     EvidenceCases: "Expedientes",
     WorkspaceSettings: "Ajustes del espacio",
   },
-  changes: {},
   codes: {
     code_invalid: "Escribe los 6 dígitos del correo",
     code_wrong: "El código no es correcto. Revisa el correo más reciente.",

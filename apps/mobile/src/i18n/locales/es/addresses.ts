@@ -194,7 +194,6 @@ export const addresses: typeof english = {
     repeat: "Repite una fila anterior",
     known: "Ya está en Hailstep",
   },
-  changes: {},
   codes: {
     import_busy:
       "Se está guardando otro archivo de direcciones. Continúa cuando termine.",

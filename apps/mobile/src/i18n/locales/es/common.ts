@@ -9,7 +9,6 @@ export const common: typeof english = {
   delete: "Eliminar",
   dismiss: "Descartar",
   done: "Listo",
-  edit: "Editar",
   retry: "Reintentar",
   save: "Guardar",
   saved: "Guardado",

@@ -187,7 +187,6 @@ export const company: typeof english = {
     googlePrivacy: "Política de privacidad de Google",
     googleTerms: "Condiciones de Google Maps",
   },
-  changes: {},
   codes: {
     backup_damaged:
       "El archivo de este respaldo está dañado o incompleto y no se puede usar.",

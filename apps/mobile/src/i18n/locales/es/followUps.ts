@@ -24,5 +24,4 @@ export const followUps: typeof english = {
     completeFollowUp: "Pendiente terminado",
     reopenFollowUp: "Pendiente reabierto",
   },
-  codes: {},
 };

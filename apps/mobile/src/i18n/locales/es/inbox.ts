@@ -32,6 +32,4 @@ export const inbox: typeof english = {
       "Este teléfono bloquea las notificaciones de Hailstep. Los mensajes siguen llegando a la bandeja.",
     unblock: "Abrir los ajustes del teléfono",
   },
-  changes: {},
-  codes: {},
 };

@@ -84,6 +84,4 @@ export const map: typeof english = {
     house: "Una casa del directorio. Tócala para anotar una visita.",
     territories: "Territorios a la vista",
   },
-  changes: {},
-  codes: {},
 };

@@ -94,6 +94,4 @@ export const reports: typeof english = {
       appointments: "iCalendar · Los últimos 90 días y todas las próximas",
     },
   },
-  changes: {},
-  codes: {},
 };

@@ -78,7 +78,6 @@ export const sync: typeof english = {
     message:
       "No se ha borrado nada. Inténtalo de nuevo o reinicia el teléfono si continúa.",
   },
-  changes: {},
   codes: {
     storage_full:
       "No se guardó: el teléfono no tiene espacio. Libera espacio y vuelve a guardar.",

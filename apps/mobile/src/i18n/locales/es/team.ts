@@ -80,7 +80,6 @@ export const team: typeof english = {
       "Esta invitación es para %{email} y tu sesión es de %{current}. Al aceptar se cierra esa sesión. Su trabajo sin enviar queda en este teléfono.",
     switchAction: "Cambiar y unirme",
   },
-  changes: {},
   codes: {
     invite_invalid: "La invitación ya no es válida",
     invite_for_another: "Esta invitación es para otra cuenta.",

@@ -59,7 +59,6 @@ export const territories: typeof english = {
       zoom: "Acerca el mapa para mover cada esquina.",
     },
   },
-  changes: {},
   codes: {
     outline_crosses: "El contorno se cruza. Mueve o quita una esquina.",
     outline_empty: "El contorno no abarca terreno. Separa sus esquinas.",

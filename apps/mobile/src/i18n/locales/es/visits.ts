@@ -18,6 +18,4 @@ export const visits: typeof english = {
     message:
       "Se borra su nota, con el pendiente o el trato que haya creado. Vuelve el estado anterior.",
   },
-  changes: {},
-  codes: {},
 };
