@@ -80,6 +80,13 @@ export const TextStyles = {
   caption: { fontFamily: Fonts.regular, fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
+/** Five of these fit across the narrowest phone. */
+export const TabLabel = {
+  fontFamily: Fonts.semibold,
+  fontSize: 11.5,
+  lineHeight: 14,
+};
+
 /** Type that starts large grows less, so that a word still fits on a line. */
 export const TextGrowth: { [Name in keyof typeof TextStyles]?: number } = {
   display: 1.3,

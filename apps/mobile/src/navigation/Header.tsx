@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton, Row, Text } from "../components";
+import { IconButton, Row, Text, TextGrowthContext } from "../components";
 import { SyncStrip } from "../components/sync";
 import { BAR_TEXT_GROWTH, HEADER_HEIGHT, Space } from "../constants";
 import { usePalette } from "../hooks";
@@ -14,32 +14,33 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ backgroundColor: palette.slate, paddingTop: top }}>
-      <Row
-        gap="xs"
-        style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: Space.xs }}
-      >
-        {onBack && (
-          <IconButton
-            icon="arrow-left"
-            colour="onSlate"
-            label={t("common.back")}
-            onPress={onBack}
-          />
-        )}
-        <Text
-          fill
-          role="heading"
-          variant="title"
-          colour="onSlate"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          style={!onBack && { paddingLeft: Space.m }}
+      <TextGrowthContext value={BAR_TEXT_GROWTH}>
+        <Row
+          gap="xs"
+          style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: Space.xs }}
         >
-          {title}
-        </Text>
-        {children}
-      </Row>
-      <SyncStrip />
+          {onBack && (
+            <IconButton
+              icon="arrow-left"
+              colour="onSlate"
+              label={t("common.back")}
+              onPress={onBack}
+            />
+          )}
+          <Text
+            fill
+            role="heading"
+            variant="title"
+            colour="onSlate"
+            numberOfLines={1}
+            style={!onBack && { paddingLeft: Space.m }}
+          >
+            {title}
+          </Text>
+          {children}
+        </Row>
+        <SyncStrip />
+      </TextGrowthContext>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, IconButton, ScreenBoundary } from "../components";
 import type { IconName } from "../components";
 import { InboxButton } from "../components/inbox";
-import { Fonts } from "../constants";
+import { TabLabel } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
 import { DealsScreen } from "../screens/DealsScreen";
@@ -56,7 +56,7 @@ export function Tabs(): ReactNode {
         tabBarActiveBackgroundColor: palette.chalkTint,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontFamily: Fonts.semibold, fontSize: 11.5 },
+        tabBarLabelStyle: TabLabel,
         tabBarStyle: { height: 58 + bottom, borderTopWidth: 2 },
       })}
     >

@@ -1,11 +1,11 @@
 import type { BoardColumn } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BAR_TEXT_GROWTH, Space } from "../../constants";
+import { BAR_TEXT_GROWTH, TabLabel } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
 import { STRIP_HEIGHT } from "../../lib/deals/BoardLayout";
-import { Text, Touchable } from "../layout";
+import { Row, Text, Touchable } from "../layout";
 import { Icon } from "../media";
 import { STAGE_LOOKS } from "./StageTag";
 
@@ -40,14 +40,24 @@ export function StageStrip(props: StageStripProps): ReactNode {
               },
             ]}
           >
-            <Icon name={icon} colour={isAimed ? "onChalk" : tone} size={20} />
             <Text
-              variant="strong"
-              colour={isAimed ? "onChalk" : "ink"}
-              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              allowFontScaling={false}
+              numberOfLines={1}
+              colour={isAimed ? "onChalk" : "muted"}
+              style={TabLabel}
             >
-              {count}
+              {name}
             </Text>
+            <Row gap="xs">
+              <Icon name={icon} colour={isAimed ? "onChalk" : tone} size={20} />
+              <Text
+                variant="strong"
+                colour={isAimed ? "onChalk" : "ink"}
+                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              >
+                {count}
+              </Text>
+            </Row>
           </Touchable>
         );
       })}
@@ -60,10 +70,8 @@ const styles = StyleSheet.create({
   strip: { flexDirection: "row", height: STRIP_HEIGHT, zIndex: 1 },
   stage: {
     flex: 1,
-    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: Space.xs,
     borderBottomWidth: 3,
   },
 });

@@ -6,6 +6,7 @@ import type { TextInputProps } from "react-native";
 import { Fonts, Shingle, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { InSheetContext } from "../layout/Sheet";
+import { TextGrowthContext } from "../layout/Text";
 
 type InputProps = TextInputProps & { invalid?: boolean };
 
@@ -16,6 +17,7 @@ export function Input({ invalid, style, ...props }: InputProps): ReactNode {
   return (
     <Box
       placeholderTextColor={palette.muted}
+      maxFontSizeMultiplier={useContext(TextGrowthContext)}
       cursorColor={palette.chalk}
       {...props}
       style={[

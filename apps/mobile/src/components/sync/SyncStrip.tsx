@@ -18,13 +18,7 @@ function Strip(): ReactNode {
     return (
       <Row style={[styles.quiet, { backgroundColor: palette.slate }]}>
         <Icon name={icon} colour="onSlateMuted" size={16} />
-        <Text
-          fill
-          variant="caption"
-          colour="onSlateMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
+        <Text fill variant="caption" colour="onSlateMuted" numberOfLines={1}>
           {headline}
         </Text>
       </Row>

@@ -24,7 +24,7 @@ export const company = {
     inUse: "In use",
     confirmTitle: "Count on %{zone} time?",
     confirm:
-      "Every report is counted again on the new clock. Phones keep working meanwhile, and send their changes afterwards.",
+      "Every report is counted again on the new clock. Phones keep working meanwhile, and send their changes afterward.",
     action: "Count again",
     names: {
       New_York: "Eastern",
@@ -63,7 +63,7 @@ export const company = {
       safety: "A safety backup is made first, so you can come back to today.",
       people:
         "Members, invites, erasures and do-not-knock marks stay as they are.",
-      phones: "Work that is still waiting on a phone lands afterwards.",
+      phones: "Work that is still waiting on a phone lands afterward.",
     },
     action: "Restore this backup",
     confirmTitle: "Restore this backup?",

@@ -69,7 +69,7 @@ export const common: typeof english = {
   },
   stage: {
     appointment: "Cita",
-    inspected: "Inspeccionado",
+    inspected: "Inspección",
     proposal: "Propuesta",
     won: "Ganado",
     lost: "Perdido",

@@ -119,7 +119,7 @@ export const company: typeof english = {
   deleteAccount: {
     title: "Eliminar mis datos",
     warning: "Esto no se puede deshacer.",
-    goes: "Se eliminan tu cuenta, tu perfil y tus avisos, y sales de todos tus equipos.",
+    goes: "Se eliminan tu cuenta, tu perfil y tus mensajes, y sales de todos tus equipos.",
     stays:
       "Tus pines, visitas, tratos y fotos quedan en la empresa, sin tu nombre.",
     unsent: "Se pierden los cambios que este teléfono aún no haya enviado.",
@@ -166,7 +166,7 @@ export const company: typeof english = {
     title: "Privacidad",
     you: {
       title: "Sobre ti",
-      text: "Hailstep guarda tu correo, tu nombre, tus preferencias y tus avisos hasta que elimines tus datos. Tus equipos ven tu nombre y tu trabajo, y sus admins ven tu correo.",
+      text: "Hailstep guarda tu correo, tu nombre, tus preferencias y tus mensajes hasta que elimines tus datos. Tus equipos ven tu nombre y tu trabajo, y sus admins ven tu correo.",
     },
     location: {
       title: "Tu ubicación",
