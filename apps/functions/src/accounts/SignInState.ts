@@ -7,6 +7,8 @@ import type { Server } from "../core";
 type SignInState = {
   /** Null once the code has been used. */
   codeHash: string | null;
+  /** Of the used code and the attempt that used it. */
+  repeatHash?: string | null;
   codeUntil: number;
   /** Wrong codes since the last sign-in or lock, across all codes sent. */
   wrong: number;

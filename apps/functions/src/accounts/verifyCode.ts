@@ -9,14 +9,25 @@ const MAX_WRONG = 5;
 
 /** A guess is answered only once it is counted, so parallel ones gain nothing. */
 export const verifyCode: Handler<"verifyCode"> = async (input, context) => {
-  const { email, code } = input;
+  const { email, code, attemptId } = input;
   const { now, keyedHash } = context;
+  const repeatHash = attemptId ? keyedHash("repeat", code, attemptId) : null;
   const state = await stepSignIn(context, email, (held) => {
-    if (!held.codeHash || held.codeUntil <= now().getTime()) {
+    if (held.codeUntil <= now().getTime()) throw new Refusal("code_expired");
+    if (!held.codeHash) {
+      if (repeatHash && repeatHash === held.repeatHash) return held;
       throw new Refusal("code_expired");
     }
-    const spent = { ...held, codeHash: null, wrong: 0, lockedUntil: 0 };
-    if (held.codeHash === keyedHash("code", email, code)) return spent;
+    const spent = {
+      ...held,
+      codeHash: null,
+      repeatHash: null,
+      wrong: 0,
+      lockedUntil: 0,
+    };
+    if (held.codeHash === keyedHash("code", email, code)) {
+      return { ...spent, repeatHash };
+    }
     const wrong = held.wrong + 1;
     return wrong < MAX_WRONG
       ? { ...held, wrong }

@@ -1,6 +1,7 @@
 export * from "./Callable";
 export * from "./Contention";
 export * from "./Faults";
+export * from "./Pace";
 export * from "./Paths";
 export * from "./Queries";
 export * from "./RateLimit";

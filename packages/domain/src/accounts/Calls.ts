@@ -42,7 +42,12 @@ export const accountCalls = {
   },
   verifyCode: {
     access: "anyone",
-    input: z.strictObject({ email: emailSchema, code: signInCodeSchema }),
+    input: z.strictObject({
+      email: emailSchema,
+      code: signInCodeSchema,
+      /** Made on the device, which may then repeat a call whose reply was lost. */
+      attemptId: z.uuid().optional(),
+    }),
     output: signedInSchema,
   },
   listWorkspaces: {

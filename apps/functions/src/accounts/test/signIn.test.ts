@@ -82,6 +82,19 @@ test("the right code sent twice at once signs in once", async () => {
   expect(tries.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
 });
 
+test("only the device whose reply was lost can repeat a code, while it lasts", async () => {
+  const input = { email, code: await requestCode(), attemptId: randomUUID() };
+  const send = (more) =>
+    backend.call(null, "verifyCode", { ...input, ...more });
+  const { user } = await send();
+  expect((await send()).user).toEqual(user);
+  await expect(send({ attemptId: randomUUID() })).rejects.toMatchObject(
+    refusal("code_expired"),
+  );
+  backend.advance(10 * MINUTE);
+  await expect(send()).rejects.toMatchObject(refusal("code_expired"));
+});
+
 test("a sixth request within 15 minutes is refused", async () => {
   for (let count = 0; count < 5; count++) await requestCode();
   await expect(requestCode()).rejects.toMatchObject(refusal("rate_limited"));

@@ -1,6 +1,6 @@
 import type { Edit, TableName } from "@hailstep/domain";
-import { delay, isEqual } from "es-toolkit";
-import { tableRef, untilUncontended } from "../../core";
+import { isEqual } from "es-toolkit";
+import { keepPace, tableRef, untilUncontended } from "../../core";
 import { stageEdit } from "../../rows";
 import type { RowTarget } from "../../rows";
 import type { Files, Position } from "./Pairs";
@@ -9,8 +9,6 @@ import { restoredRows } from "./Restored";
 const BATCH_ROWS = 400;
 /** A commit holds at most 10 MiB. */
 const BATCH_LENGTH = 2_000_000;
-/** Firestore's ceiling for a collection with an indexed field that only rises. */
-const WRITES_A_SECOND = 500;
 const STEP_WRITES = 8000;
 const STEP_ROWS = 200_000;
 
@@ -20,7 +18,7 @@ async function commit(
   edits: readonly Edit[],
 ): Promise<void> {
   const { db, workspace } = target;
-  const end = server.now().getTime() + (edits.length / WRITES_A_SECOND) * 1000;
+  const start = server.now().getTime();
   await untilUncontended(async () => {
     const stored = await db.getAll(
       ...edits.map((e) => tableRef(db, workspace.id, e.table).doc(e.id)),
@@ -30,7 +28,7 @@ async function commit(
     edits.forEach((edit, at) => stageEdit(batch, target, edit, stored[at]));
     await batch.commit();
   });
-  await delay(Math.max(0, end - server.now().getTime()));
+  await keepPace(edits.length, server.now().getTime() - start);
 }
 
 /**

@@ -13,6 +13,7 @@ import { regroup } from "@hailstep/storms";
 import type { Signal, Storm, StormSignal } from "@hailstep/storms";
 import { chunk, orderBy, partition, union } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
+import { keepPace } from "../../core";
 import type { Server } from "../../core";
 import { stageJob } from "../../jobs";
 import { alertStorms } from "../alerts/alertStorms";
@@ -113,6 +114,7 @@ export async function storeDay(
   );
   let times = locks.map(({ updateTime }) => updateTime);
   for (const writes of batches) {
+    const start = performance.now();
     const isLast = writes === batches.at(-1);
     const batch = db.batch();
     locks.forEach(({ id, ref }, index) => {
@@ -131,5 +133,6 @@ export async function storeDay(
       stageJob(batch, server, alertStorms, { workspaceId: null, params });
     }
     times = (await batch.commit()).map(({ writeTime }) => writeTime);
+    await keepPace(writes.length, performance.now() - start);
   }
 }

@@ -1,5 +1,7 @@
 import { CODE_MINUTES, calls } from "@hailstep/domain";
+import { useState } from "react";
 import type { ReactNode } from "react";
+import { v4 as uuid } from "uuid";
 import { Button, Callout, Text, TextField } from "..";
 import { useAccount, useCallMutation, useZodForm } from "../../hooks";
 import { currentLanguage, t } from "../../i18n";
@@ -11,16 +13,14 @@ export function CodeForm({ email }: CodeFormProps): ReactNode {
   const { signIn } = useAccount();
   const verifyCode = useCallMutation("verifyCode");
   const requestCode = useCallMutation("requestCode");
+  const [attemptId] = useState(() => uuid());
   const form = useZodForm(
     calls.verifyCode.input,
-    { email, code: "" },
-    // A code works once, so a sign-in that lost signal reuses what it was given.
-    async (input) =>
-      signIn(verifyCode.data ?? (await verifyCode.mutateAsync(input))),
+    { email, code: "", attemptId },
+    async (input) => signIn(await verifyCode.mutateAsync(input)),
   );
 
   function sendAgain(): void {
-    verifyCode.reset();
     form.reset();
     requestCode
       .mutateAsync({ email, language: currentLanguage() })
