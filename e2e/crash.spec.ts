@@ -11,12 +11,16 @@ import { mapOn } from "./support/map";
 
 const ROOF = { lat: 35.46756, lng: -97.516428 };
 
-/** The phone forgets Hawaii's clock, which only the Time zone screen reads. */
-function loseHawaii() {
+/** Hawaii's clock throws when it is read, which only the Time zone screen does. */
+function breakHawaii() {
+  const fail = () => {
+    throw new Error("A broken clock");
+  };
   Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
     construct(Format, [locale, options]) {
-      if (options?.timeZone === "Pacific/Honolulu") throw new RangeError();
-      return new Format(locale, options);
+      const clock = new Format(locale, options);
+      if (options?.timeZone !== "Pacific/Honolulu") return clock;
+      return Object.defineProperty(clock, "format", { value: fail });
     },
   });
 }
@@ -35,7 +39,7 @@ test("a crash in one screen leaves a way out, and the queue whole", async ({
   await map.longPress(ROOF);
   await expect(queued).toBeVisible();
 
-  await page.evaluate(loseHawaii);
+  await page.evaluate(breakHawaii);
   await openFromMenu(page, en.account.menu.WorkspaceSettings);
   await shown(page, en.company.timeZone.title).click();
   await expect(shown(page, en.common.crash.title)).toBeVisible();
