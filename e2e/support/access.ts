@@ -1,10 +1,11 @@
 import axe from "axe-core";
+import { intersection } from "es-toolkit";
 
 const CONTROLS =
   "input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]";
 
 /** What axe finds serious, and each control that is too small or off the side. */
-export async function faultsOn(page) {
+async function faultsNow(page) {
   if (!(await page.evaluate(() => "axe" in window))) {
     await page.evaluate(axe.source);
   }
@@ -29,6 +30,14 @@ export async function faultsOn(page) {
       ...(isTooWide ? ["wider than the phone"] : []),
     ];
   }, CONTROLS);
+}
+
+/** The faults that outlast a fade, such as a toast's or a map label's. */
+export async function faultsOn(page) {
+  const faults = await faultsNow(page);
+  if (faults.length === 0) return faults;
+  await page.waitForTimeout(600);
+  return intersection(faults, await faultsNow(page));
 }
 
 /** A browser has no text size setting for the app to follow, so this is one. */
