@@ -1,12 +1,12 @@
-import { CELL_SPAN_MILES, MAX_PLANNED } from "@hailstep/domain";
+import { CELL_SPAN_MILES, MAX_PLANNED, MAX_STOPS } from "@hailstep/domain";
 import type { CellCount } from "@hailstep/domain";
 import { padBounds } from "@hailstep/geo";
 import { pointsNear, scoreOf } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
 import { sortBy } from "es-toolkit";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import type { ReactNode } from "react";
-import { Choice, Sheet } from "..";
+import { Button, Choice, Sheet } from "..";
 import { useLikelyPins } from "../../hooks/weather/useLikelyPins";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
@@ -36,7 +36,9 @@ export function FindPinsSheet({
       ]).map(({ point }) => point),
     [signal, within],
   );
-  const { pins, ...state } = useLikelyPins(box, nearestFirst, MAX_PLANNED);
+  // A whole crew's doors take a while to fetch, so one route's come first.
+  const [sought, setSought] = useState(MAX_STOPS);
+  const { pins, ...state } = useLikelyPins(box, nearestFirst, sought);
   const found = useMemo(
     () =>
       pointsNear(signal, pins, within).map(({ point, miles }) => ({
@@ -63,6 +65,13 @@ export function FindPinsSheet({
         name={workName(signal)}
         onLeave={onClose}
       />
+      {state.isPartial && !state.isLoading && sought < MAX_PLANNED && (
+        <Button
+          kind="plain"
+          label={t("weather.find.more")}
+          onPress={() => setSought(MAX_PLANNED)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -34,7 +34,7 @@ export function useLikelyPins(
   const inBox = useMemo(() => countsIn(totals.rows, box), [totals.rows, box]);
   const ranked = useMemo(() => rank(inBox), [rank, inBox]);
   const isCrowded = countDoors(inBox, []).pins > FEW_PINS;
-  const cells = isCrowded ? enoughCells(ranked, wanted) : [];
+  const cells = isCrowded ? enoughCells(ranked, Math.max(wanted, most)) : [];
   const isPartial = isCrowded && cells.length < ranked.length;
 
   const all = usePinsIn(isCrowded || totals.isLoading ? null : box);

@@ -109,6 +109,7 @@ export const weather = {
     expires: "The NWS keeps this link for seven days.",
   },
   find: {
+    more: "Find more pins",
     title: "Pins near this signal",
     within: "Within",
     count: { one: "1 pin to knock", other: "%{pins} pins to knock" },

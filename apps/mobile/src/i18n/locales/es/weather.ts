@@ -113,6 +113,7 @@ export const weather: typeof english = {
     expires: "El NWS conserva este enlace siete días.",
   },
   find: {
+    more: "Buscar más pines",
     title: "Pines cerca de esta señal",
     within: "A menos de",
     count: { one: "1 pin por visitar", other: "%{pins} pines por visitar" },
