@@ -1,10 +1,11 @@
 import { boundsAround, boundsOverlap, distanceMiles } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
-import { groupBy, orderBy } from "es-toolkit";
+import { groupBy, maxBy, orderBy } from "es-toolkit";
 import { pointsNear } from "./PointsNear";
 import { scoreOf } from "./Score";
 import { LEAST_MAGNITUDE, isEvidence } from "./Signal";
 import type { Signal } from "./Signal";
+import { freshnessOf } from "./StormDay";
 
 export const NEARBY_MILES = 5;
 /** A report is one point, so it stands for the mile around it. */
@@ -65,6 +66,16 @@ export function roofHistory(
     groupBy(near, ({ signal }) => signal.stormId ?? signal.day),
   ).map(([id, all]) => ({ id, evidence: withoutOutdone(all) }) as RoofStorm);
   return orderBy(storms, [({ evidence }) => evidence[0].signal.day], ["desc"]);
+}
+
+/** The record to speak of at a door: a fresh storm beats a slightly stronger old one. */
+export function talkingPoint(
+  history: readonly RoofStorm[],
+): RoofStorm["evidence"][0] | undefined {
+  return maxBy(
+    history.map(({ evidence }) => evidence[0]),
+    ({ score, signal }) => score + freshnessOf(signal.day),
+  );
 }
 
 /** The signal that scores each door highest. A door with none near is left out. */

@@ -26,3 +26,8 @@ export function stormDaysBack(last: string, first: string, step = 1): string[] {
   }
   return days;
 }
+
+/** For comparing storms: one loses a point every four days, as others work it. */
+export function freshnessOf(day: string): number {
+  return startOfStormDay(day) / (4 * millisecondsInDay);
+}

@@ -1,11 +1,10 @@
 import { boxAround, squareMilesOf } from "@hailstep/geo";
-import { millisecondsInDay } from "date-fns/constants";
 import { orderBy, round, sumBy } from "es-toolkit";
 import { scoreOf } from "./Score";
 import { HAIL_SIZES } from "./Signal";
 import type { Signal } from "./Signal";
 import type { Storm } from "./Storm";
-import { startOfStormDay } from "./StormDay";
+import { freshnessOf } from "./StormDay";
 import { stripsOf } from "./Strips";
 
 /** The ground where radar estimated hail of at least one size. */
@@ -77,10 +76,8 @@ export function summarise(group: readonly Signal[]): StormSummary {
   };
 }
 
-/** By rank, of which a storm loses a point every four days as others work it. */
 export function bestFirst(storms: readonly Storm[]): Storm[] {
-  const worth = ({ rank, day }: Storm): number =>
-    rank + startOfStormDay(day) / (4 * millisecondsInDay);
+  const worth = ({ rank, day }: Storm): number => rank + freshnessOf(day);
   return orderBy(storms, [worth], ["desc"]);
 }
 

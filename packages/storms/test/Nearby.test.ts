@@ -5,6 +5,7 @@ import {
   pointsUnder,
   roofHistory,
   signalsNear,
+  talkingPoint,
 } from "../src";
 import { report, ring, swath } from "./Signals";
 
@@ -88,4 +89,11 @@ test("a storm lies over its swaths and the mile around each report", () => {
   expect(pointsUnder(signals, points).map(({ lat }) => lat)).toEqual([
     35, 35.51,
   ]);
+});
+
+test("at a door, this week's storm is named before a slightly stronger one of months ago", () => {
+  const storm = (day, score) => ({ evidence: [{ score, signal: { day } }] });
+  const old = storm("2026-01-10", 69);
+  expect(talkingPoint([storm("2026-05-06", 65), old]).score).toBe(65);
+  expect(talkingPoint([storm("2026-05-06", 10), old]).score).toBe(69);
 });

@@ -1,8 +1,8 @@
 import type { LatLng } from "@hailstep/geo";
-import { useMemo } from "react";
+import { talkingPoint } from "@hailstep/storms";
 import type { ReactNode } from "react";
 import { Row, Stack, Text } from "..";
-import { useDoorScores } from "../../hooks/weather";
+import { useRoofHistory } from "../../hooks/weather";
 import {
   localDate,
   signalDistance,
@@ -13,10 +13,9 @@ import { SizeMark } from "./SizeMark";
 
 type StormLineProps = { point: LatLng };
 
-/** What a rep can say at a door: its best signal of the last year, if any. */
-export function StormLine({ point: { lat, lng } }: StormLineProps): ReactNode {
-  const { scores } = useDoorScores(useMemo(() => [{ lat, lng }], [lat, lng]));
-  const [best] = scores.values();
+/** What a rep can say at a door, if a storm came near it in the last year. */
+export function StormLine({ point }: StormLineProps): ReactNode {
+  const best = talkingPoint(useRoofHistory(point).storms);
   if (!best) return null;
   const { signal, miles } = best;
   return (
