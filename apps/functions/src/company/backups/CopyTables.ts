@@ -18,8 +18,8 @@ import type { StoredBackup } from "./Backups";
 
 const FIRST_PAGE = 200;
 /** Later pages hold about this much JSON, going by the rows before them. */
-const PAGE_LENGTH = 3_000_000;
-const PAGES_IN_PART = 8;
+const PAGE_LENGTH = 1_000_000;
+const PAGES_IN_PART = 16;
 /** Firestore answers for a past moment for an hour. */
 const MOMENT_MS = 50 * 60_000;
 const MAX_STARTS = 3;
