@@ -60,7 +60,7 @@ async function runJourneys(keep: Keep, stack: Stack): Promise<Counts> {
     },
   );
   return countsOf<{ stats: Figures }>(keep(playwright), file, ({ stats }) => ({
-    passed: stats.expected,
+    passed: (stats.expected ?? 0) + (stats.flaky ?? 0),
     failed: stats.unexpected,
     skipped: stats.skipped,
   }));
