@@ -1,7 +1,7 @@
 import { boundsOfPoints, boxArea, padBounds } from "@hailstep/geo";
 import type { Ring } from "@hailstep/geo";
 import { meshKey } from "@hailstep/noaa";
-import { addStormDays, startOfStormDay, stormDayOf } from "@hailstep/storms";
+import { daysAfter, startOfStormDay, stormDayOf } from "@hailstep/storms";
 import { addMinutes } from "date-fns/addMinutes";
 import { millisecondsInHour, minutesInDay } from "date-fns/constants";
 import { groupBy } from "es-toolkit";
@@ -24,7 +24,7 @@ const after = (time: number, minutes: number): string =>
 /** Each storm lasts an hour: late in the afternoon, or the last that radar has. */
 function startOf({ daysAgo }: SampleStorm, now: Date): number {
   return daysAgo > 0
-    ? startOfStormDay(addStormDays(stormDayOf(now), -daysAgo)) +
+    ? startOfStormDay(daysAfter(stormDayOf(now), -daysAgo)) +
         11 * millisecondsInHour
     : Math.floor(now.getTime() / millisecondsInHour - 1.25) *
         millisecondsInHour;

@@ -14,14 +14,15 @@ export function startOfStormDay(day: string): number {
   return Date.parse(`${day}T12:00:00Z`);
 }
 
-export function addStormDays(day: string, days: number): string {
+/** For any day as YYYY-MM-DD. The sum is done in UTC, where each has 24 hours. */
+export function daysAfter(day: string, days: number): string {
   return stormDayOf(startOfStormDay(day) + days * millisecondsInDay);
 }
 
 /** Each storm day from `last` back to `first`. */
 export function stormDaysBack(last: string, first: string, step = 1): string[] {
   const days: string[] = [];
-  for (let day = last; day >= first; day = addStormDays(day, -step)) {
+  for (let day = last; day >= first; day = daysAfter(day, -step)) {
     days.push(day);
   }
   return days;

@@ -1,5 +1,5 @@
 import { FileFault } from "@hailstep/noaa";
-import { addStormDays, stormDayOf, stormDaysBack } from "@hailstep/storms";
+import { daysAfter, stormDayOf, stormDaysBack } from "@hailstep/storms";
 import type { Feed } from "@hailstep/storms";
 import { millisecondsInHour } from "date-fns/constants";
 import { partition, pick } from "es-toolkit";
@@ -93,10 +93,7 @@ export const ingest: Job<{ feed: Feed }, true> = {
     if (now.getTime() < ledger.notBefore) return { cursor: null };
 
     const today = stormDayOf(now);
-    const days = stormDaysBack(
-      today,
-      addStormDays(today, -settings.WEATHER_DAYS),
-    );
+    const days = stormDaysBack(today, daysAfter(today, -settings.WEATHER_DAYS));
     const newsDays = days
       .slice(0, NEWS_DAYS)
       .filter((day) => day >= stormDayOf(ledger.since));

@@ -1,10 +1,7 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { daysAfter } from "@hailstep/storms";
 import { formatsOf } from "../core";
 
-// A day is a calendar date as YYYY-MM-DD. Sums on days are done in UTC, where
-// each has 24 hours, whatever zone this code runs in.
-
-/** Both ends count. */
+/** Calendar dates as YYYY-MM-DD. Both ends count. */
 export type DayRange = { from: string; to: string };
 export type LocalTime = { day: string; hour: number; minute: number };
 
@@ -26,12 +23,6 @@ export function localTime(time: string | Date, timeZone: string): LocalTime {
     hour: Number(hour) % 24,
     minute: Number(minute),
   };
-}
-
-export function daysAfter(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * millisecondsInDay)
-    .toISOString()
-    .slice(0, 10);
 }
 
 export function mondayOf(day: string): string {

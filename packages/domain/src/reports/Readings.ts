@@ -1,5 +1,6 @@
+import { daysAfter } from "@hailstep/storms";
 import type { Count } from "../core";
-import { daysAfter, firstOfMonth, mondayOf } from "./Days";
+import { firstOfMonth, mondayOf } from "./Days";
 import type { DayRange } from "./Days";
 import type { Fact } from "./Facts";
 import { pack, unpack } from "./Packing";

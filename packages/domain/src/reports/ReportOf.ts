@@ -1,9 +1,9 @@
+import { daysAfter } from "@hailstep/storms";
 import { groupBy, memoize } from "es-toolkit";
 import { stageSchema } from "../deals/Deal";
 import type { Deal } from "../deals/Deal";
 import { outcomeSchema } from "../visits/Visit";
 import type { Visit } from "../visits/Visit";
-import { daysAfter } from "./Days";
 import { dealFact, doorFacts, visitFact } from "./Facts";
 import type { Figures, Report, ReportFilter } from "./Report";
 import { OVERLAP, readingsOf } from "./Readings";

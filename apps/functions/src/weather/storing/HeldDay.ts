@@ -1,5 +1,5 @@
 import { LINK_MS } from "@hailstep/noaa";
-import { addStormDays, stormDayOf } from "@hailstep/storms";
+import { daysAfter, stormDayOf } from "@hailstep/storms";
 import type { StormSignal } from "@hailstep/storms";
 import { uniq } from "es-toolkit";
 import type {
@@ -48,7 +48,7 @@ export async function readDay(
   isWhole: boolean,
 ): Promise<HeldDay> {
   const locks = await db.getAll(
-    ...[-1, 0, 1].map((shift) => dayRef(db, addStormDays(day, shift))),
+    ...[-1, 0, 1].map((shift) => dayRef(db, daysAfter(day, shift))),
   );
   const table = db.collection("stormSignals");
   const [signals, storms]: [Documents, Documents] = isWhole

@@ -1,4 +1,5 @@
-import { daysAfter, reportFromRows } from "@hailstep/domain";
+import { reportFromRows } from "@hailstep/domain";
+import { daysAfter } from "@hailstep/storms";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {

@@ -1,7 +1,7 @@
 import { leadingTokens, recordToken, regionTokens } from "@hailstep/domain";
 import type { StormDays, WatchArea } from "@hailstep/domain";
 import {
-  addStormDays,
+  daysAfter,
   bestFirst,
   stormDayOf,
   stripsTouch,
@@ -14,7 +14,7 @@ import { useNow } from "../useNow";
 
 export function useRecentDays(daysBack: number): StormDays {
   const last = stormDayOf(useNow());
-  return { first: addStormDays(last, -daysBack), last };
+  return { first: daysAfter(last, -daysBack), last };
 }
 
 /** The storms in these watch areas, or with none, the leading ones anywhere. */

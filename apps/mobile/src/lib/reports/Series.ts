@@ -1,5 +1,6 @@
-import { daysAfter, mondayOf } from "@hailstep/domain";
+import { mondayOf } from "@hailstep/domain";
 import type { DayRange, Report } from "@hailstep/domain";
+import { daysAfter } from "@hailstep/storms";
 import { maxBy, range, sumBy } from "es-toolkit";
 
 /** More bars than this are too thin to tap on a phone. */

@@ -1,5 +1,6 @@
-import { daysAfter, firstOfMonth } from "@hailstep/domain";
+import { firstOfMonth } from "@hailstep/domain";
 import type { DayRange } from "@hailstep/domain";
+import { daysAfter } from "@hailstep/storms";
 import { t } from "../../i18n";
 import { formatDay } from "../Format";
 

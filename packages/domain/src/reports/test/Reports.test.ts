@@ -1,8 +1,8 @@
+import { daysAfter } from "@hailstep/storms";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import {
   coverageOf,
-  daysAfter,
   funnelOf,
   localTime,
   periodsOf,
