@@ -1,3 +1,4 @@
+export * from "./exports/ReportCsv";
 export { FIELDS } from "./imports/Columns";
 export type { ChosenField } from "./imports/Columns";
 export * from "./imports/FileProblem";

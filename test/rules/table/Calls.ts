@@ -117,10 +117,7 @@ export const CALLS = {
   })),
 
   getReport: here(ADMINS, () => ({ filter: FILTER })),
-  exportReport: here(ADMINS, () => ({
-    filter: FILTER,
-    disclaimer: "Not proof of damage.",
-  })),
+  noteReportExport: here(ADMINS),
   exportRows: here(ADMINS, () => ({ what: "pins", after: null })),
   listActivity: here(ADMINS, () => ({ after: null })),
   eraseHomeowner: here(ADMINS, ({ barePinId: pinId }) => ({ pinId })),

@@ -1,37 +1,35 @@
 import type { Names } from "@hailstep/file-formats/src/exports";
-import { uniq } from "es-toolkit";
-import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { tableRef } from "../core";
 import type { MemberContext } from "../core";
 
-type Named = Record<"teammates" | "territories", string[]>;
-
-/** The names of all people and territories, or only of those with these ids. */
-export async function namesIn(
+/** Writes a text twice: to learn which names it needs, and with those read. */
+export async function withNames(
   { db, workspace }: MemberContext,
-  only?: Named,
-): Promise<Names> {
-  async function read(
-    table: keyof Named,
-    field: string,
-  ): Promise<DocumentSnapshot[]> {
-    const all = tableRef(db, workspace.id, table);
-    if (!only) return (await all.select(field).get()).docs;
-    const refs = uniq(only[table]).map((id) => all.doc(id));
-    return refs.length > 0 ? db.getAll(...refs, { fieldMask: [field] }) : [];
+  write: (names: Names) => string,
+): Promise<string> {
+  const byPath = new Map<string, string>();
+  const namer =
+    (table: "teammates" | "territories"): Names["person"] =>
+    (id) => {
+      if (!id) return "";
+      const { path } = tableRef(db, workspace.id, table).doc(id);
+      const name = byPath.get(path) ?? "";
+      byPath.set(path, name);
+      return name;
+    };
+  const names: Names = {
+    company: workspace.name,
+    timeZone: workspace.timeZone,
+    person: namer("teammates"),
+    territory: namer("territories"),
+  };
+
+  const nameless = write(names);
+  if (byPath.size === 0) return nameless;
+  const refs = [...byPath.keys()].map((path) => db.doc(path));
+  const fieldMask = ["displayName", "name"];
+  for (const row of await db.getAll(...refs, { fieldMask })) {
+    byPath.set(row.ref.path, row.get("displayName") ?? row.get("name") ?? "");
   }
-  async function namer(
-    table: keyof Named,
-    field: string,
-  ): Promise<Names["person"]> {
-    const docs = (await read(table, field)).filter(({ exists }) => exists);
-    const names = new Map(docs.map((row) => [row.id, String(row.get(field))]));
-    return (id) => names.get(id ?? "") ?? "";
-  }
-  const [person, territory] = await Promise.all([
-    namer("teammates", "displayName"),
-    namer("territories", "name"),
-  ]);
-  const { name: company, timeZone } = workspace;
-  return { company, timeZone, person, territory };
+  return write(names);
 }

@@ -1,10 +1,13 @@
 import type { Subject } from "../core";
 import { ROOMY } from "../core";
-import { exportReport } from "./exportReport";
 import { exportRows } from "./exportRows";
+import { gather, gatherTotals } from "./gatherTotals";
 import { getReport } from "./getReport";
+import { noteReportExport } from "./noteReportExport";
 
 export const reports = {
-  calls: { exportReport, exportRows, getReport },
-  callOptions: { exportReport: ROOMY, exportRows: ROOMY, getReport: ROOMY },
+  calls: { exportRows, getReport, noteReportExport },
+  callOptions: { exportRows: ROOMY, getReport: ROOMY },
+  jobs: [gather],
+  schedules: [gatherTotals],
 } satisfies Subject;

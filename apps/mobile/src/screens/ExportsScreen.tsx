@@ -1,11 +1,10 @@
 import { exportKindSchema } from "@hailstep/domain";
 import type { ExportKind } from "@hailstep/domain";
 import type { ReactNode } from "react";
-import { ListGroup, ListRow, ProgressBar, Screen, Text } from "../components";
+import { JobProgress, ListGroup, ListRow, Screen, Text } from "../components";
 import type { IconName } from "../components";
-import { useRowExport } from "../hooks/reports/useExport";
+import { useRowExport } from "../hooks/reports/useRowExport";
 import { t } from "../i18n";
-import { formatCount } from "../lib/Format";
 import type { ScreenProps } from "../navigation/Routes";
 
 const ICONS: Record<ExportKind, IconName> = {
@@ -21,8 +20,7 @@ const ICONS: Record<ExportKind, IconName> = {
 export function ExportsScreen({
   navigation,
 }: ScreenProps<"Exports">): ReactNode {
-  const { mutate, isPending, rows } = useRowExport();
-  const progress = t("reports.exports.progress", { shown: formatCount(rows) });
+  const { mutate, isPending, progress } = useRowExport();
 
   function choose(what: ExportKind): void {
     if (what === "report") navigation.navigate("Reports");
@@ -33,10 +31,10 @@ export function ExportsScreen({
     <Screen
       footer={
         isPending && (
-          <>
-            <Text variant="label">{progress}</Text>
-            <ProgressBar label={progress} share={null} />
-          </>
+          <JobProgress
+            label={t("reports.exports.progress")}
+            job={{ progress }}
+          />
         )
       }
     >

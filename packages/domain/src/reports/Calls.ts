@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { exportKindSchema } from "../company/Activity";
-import { inWorkspace } from "../core";
+import { inWorkspace, nothing } from "../core";
 import { reportFilterSchema, reportSchema } from "./Report";
 
 export const reportCalls = {
@@ -9,15 +9,8 @@ export const reportCalls = {
     input: inWorkspace.extend({ filter: reportFilterSchema }),
     output: reportSchema,
   },
-  exportReport: {
-    access: "admin",
-    input: inWorkspace.extend({
-      filter: reportFilterSchema,
-      /** As the app words it, for the file's last line. */
-      disclaimer: z.string().min(1).max(2000),
-    }),
-    output: z.object({ text: z.string() }),
-  },
+  /** The phone writes that file itself, from the report and the names that it has. */
+  noteReportExport: { access: "admin", input: inWorkspace, output: nothing },
   /** A file comes in parts, so that the server keeps no copy of it. */
   exportRows: {
     access: "admin",
@@ -28,7 +21,11 @@ export const reportCalls = {
     }),
     output: z.object({
       text: z.string(),
+      /** The lines, events or outlines in `text`. */
+      lines: z.int(),
+      /** How many rows it went through, of the `total` that the first part gives. */
       rows: z.int(),
+      total: z.int().nullable(),
       next: z.string().nullable(),
     }),
   },

@@ -1,4 +1,5 @@
 import { daysAfter } from "@hailstep/storms";
+import { groupBy, isEmptyObject, mergeWith, pickBy } from "es-toolkit";
 import type { Count } from "../core";
 import { firstOfMonth, mondayOf } from "./Days";
 import type { DayRange } from "./Days";
@@ -18,10 +19,7 @@ export type Reading = {
   count: number;
 };
 
-/**
- * One rep's week or month, so that no two reps write the same document. Its
- * counts are keyed `<place>|<day>|<measure>`, and packed.
- */
+/** One rep's week or month. Its counts are keyed `<place>|<day>|<measure>`, and packed. */
 export type PeriodTotal = {
   repId: string;
   start: string;
@@ -68,6 +66,24 @@ export function countsOf(fact: Fact): Count[] {
       { ...month, counts: { [`${place}|${monthDay}|${name}`]: stored } },
     ];
   });
+}
+
+/**
+ * One total for each rep and period that has any count. A part may take away
+ * what another added, so only their sum can be unpacked.
+ */
+export function sumByRep(parts: readonly PeriodTotal[]): PeriodTotal[] {
+  const plus = (sum: PeriodTotal, part: PeriodTotal): PeriodTotal => {
+    const counts = mergeWith(
+      { ...sum.counts },
+      part.counts,
+      (a = 0, b) => a + b,
+    );
+    return { ...sum, counts: pickBy(counts, Boolean) as Count["counts"] };
+  };
+  return Object.values(groupBy(parts, ({ repId, start }) => repId + start))
+    .map((same) => same.reduce(plus))
+    .filter(({ counts }) => !isEmptyObject(counts));
 }
 
 export function readingsIn(

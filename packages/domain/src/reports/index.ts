@@ -3,7 +3,7 @@ export { coverageOf, percentKnocked } from "./Coverage";
 export type { Coverage } from "./Coverage";
 export * from "./Days";
 export * from "./Figures";
-export { periodsOf, readingsIn } from "./Readings";
+export { periodsOf, readingsIn, sumByRep } from "./Readings";
 export type { PeriodTotal } from "./Readings";
 export type { Figures, Report, ReportFilter } from "./Report";
 export * from "./ReportOf";

@@ -2,13 +2,10 @@ import type { Deal } from "@hailstep/domain";
 import { addHours } from "date-fns/addHours";
 import { compact } from "es-toolkit";
 import { ICalCalendar } from "ical-generator";
-import type { Names } from "./Csv";
+import type { PartWriter } from "./Csv";
 
 /** Each event keeps its id, so that importing again moves it and doubles none. */
-export function appointmentsCalendar(
-  deals: readonly Deal[],
-  names: Names,
-): string {
+export const appointmentsCalendar: PartWriter<Deal> = (deals, names, ends) => {
   const calendar = new ICalCalendar({
     prodId: { company: "Hailstep", product: "Hailstep" },
   });
@@ -30,5 +27,9 @@ export function appointmentsCalendar(
       ]).join("\n"),
     });
   }
-  return `${calendar.toString()}\r\n`;
-}
+  const whole = `${calendar.toString()}\r\n`;
+  return whole.slice(
+    ends.isFirst ? 0 : whole.search(/BEGIN:VEVENT|END:VCALENDAR/),
+    ends.isLast ? undefined : whole.lastIndexOf("END:VCALENDAR"),
+  );
+};

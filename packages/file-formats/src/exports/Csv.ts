@@ -9,6 +9,13 @@ export type Names = {
   territory(id: string | null | undefined): string;
 };
 
+/** Writes some lines of a file. The parts, joined as they are, make the whole. */
+export type PartWriter<Line> = (
+  lines: readonly Line[],
+  names: Names,
+  ends: { isFirst: boolean; isLast: boolean },
+) => string;
+
 export type Cell = string | number | null | undefined;
 /** Each header, with how its cell is made. */
 export type Columns<Line> = Record<string, (line: Line, names: Names) => Cell>;
@@ -39,6 +46,11 @@ export function csvRows<Line>(
 ): string {
   const cells = Object.values(columns);
   return csvLines(lines.map((line) => cells.map((cell) => cell(line, names))));
+}
+
+export function csvOf<Line>(columns: Columns<Line>): PartWriter<Line> {
+  return (lines, names, { isFirst }) =>
+    (isFirst ? csvHeader(columns) : "") + csvRows(columns, lines, names);
 }
 
 /** On the workspace's clock, in a form that spreadsheets take for a time. */

@@ -1,12 +1,13 @@
 import { outlineOf } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
 import { sortBy } from "es-toolkit";
-import type { Names } from "./Csv";
+import type { PartWriter } from "./Csv";
 
-export function territoriesGeoJson(
-  territories: readonly Territory[],
-  names: Names,
-): string {
+export const territoriesGeoJson: PartWriter<Territory> = (
+  territories,
+  names,
+  ends,
+) => {
   const features = sortBy(territories, ["name"]).map((territory) => {
     const { id, name, colour, repIds } = territory;
     return {
@@ -16,5 +17,7 @@ export function territoriesGeoJson(
       geometry: outlineOf(territory),
     };
   });
-  return JSON.stringify({ type: "FeatureCollection", features });
-}
+  const more = features.map((one) => `,${JSON.stringify(one)}`).join("");
+  const first = `{"type":"FeatureCollection","features":[${more.slice(1)}`;
+  return (ends.isFirst ? first : more) + (ends.isLast ? "]}" : "");
+};

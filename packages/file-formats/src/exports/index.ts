@@ -1,7 +1,6 @@
 export * from "./Calendar";
 export * from "./Contacts";
-export { csvHeader, csvRows } from "./Csv";
-export type { Columns, Names } from "./Csv";
-export * from "./ReportCsv";
+export { csvOf } from "./Csv";
+export type { Names, PartWriter } from "./Csv";
 export * from "./Sheets";
 export * from "./Territories";

@@ -104,7 +104,6 @@ test("a rep can make none of the office's calls, nor an admin the owner's", asyn
       name: "Name",
       timeZone: "UTC",
       filter: ALWAYS,
-      disclaimer: "a",
       ...TYPED,
     },
   };

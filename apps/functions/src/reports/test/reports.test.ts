@@ -7,6 +7,7 @@ import { memoryFile } from "../../../../../dev/imports/MemoryFile";
 import { ALWAYS, DOOR, openOffice } from "../../../test/TestOffice";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
 import { commitRows } from "../../rows";
+import { gatherTotals } from "../gatherTotals";
 
 let server, office, rep, territory;
 const TOWN = box(35.4, -97.6, 35.5, -97.5);
@@ -23,6 +24,10 @@ beforeEach(async () => {
 });
 
 const onDay = (day) => ({ ...ALWAYS, from: day, to: day });
+async function gather() {
+  await gatherTotals.run(server.server);
+  await server.runJobs();
+}
 const exported = async (what) =>
   (await office.owner.call("exportRows", { what, after: null })).text;
 const lines = async (what) =>
@@ -50,6 +55,47 @@ test("F22: an undone appointment and a deleted pin are not counted", async () =>
 
   await office.owner.save("deletePin", { pinId });
   expect((await office.checkedReport()).reps).toEqual({});
+});
+
+test("totals kept rep by rep, as in format 1, are gathered into one document a period", async () => {
+  const madeAt = "2026-05-12T15:00:00.000Z";
+  for (const phone of [rep, office.owner]) {
+    await office.knock(phone, { outcome: "appointment" }, { madeAt });
+  }
+  const filters = [ALWAYS, onDay("2026-05-12"), { ...ALWAYS, repId: rep.id }];
+  const reports = () => Promise.all(filters.map(office.checkedReport));
+  const apart = await reports();
+  expect(await office.rows("monthTotals")).toHaveLength(2);
+
+  await gather();
+  expect(await office.rows("weekTotals")).toHaveLength(1);
+  expect(await office.rows("monthTotals")).toHaveLength(1);
+  expect(await reports()).toEqual(apart);
+});
+
+test("undo, late work and a restore keep gathered totals right", async () => {
+  const late = { madeAt: "2026-05-12T15:00:00.000Z" };
+  const outcomes = async () => {
+    await office.checkedReport(onDay("2026-05-12"));
+    return (await office.checkedReport()).totals.outcomes;
+  };
+  const undone = await office.knock(rep, {}, late);
+  const backup = await office.backUp();
+  await gather();
+
+  await rep.save("undoOutcome", undone);
+  await office.knock(rep, { outcome: "interested" }, late);
+  expect(await outcomes()).toMatchObject({ no_answer: 0, interested: 1 });
+  await Promise.all([
+    gather(),
+    office.knock(rep, { outcome: "interested" }, late),
+  ]);
+  expect(await outcomes()).toMatchObject({ no_answer: 0, interested: 2 });
+
+  await office.restore(backup);
+  expect(await outcomes()).toMatchObject({ no_answer: 1, interested: 0 });
+  await gather();
+  expect(await outcomes()).toMatchObject({ no_answer: 1, interested: 0 });
 });
 
 test("a new time zone moves a knock to its day there, and leaves no backup", async () => {
@@ -135,7 +181,7 @@ test("a long table is exported in parts, logged once, and backed up whole", asyn
   };
   const createdAt = server.server.now().toISOString();
   await commitRows(office.target, async () =>
-    range(2001).map((n) =>
+    range(501).map((n) =>
       insert("pins", newPin({ ...start, createdAt, id: `pin-${n}` })),
     ),
   );
@@ -144,35 +190,18 @@ test("a long table is exported in parts, logged once, and backed up whole", asyn
   const first = await part(null);
   const last = await part(first.next);
 
-  expect(last.next).toBeNull();
+  expect(first).toMatchObject({ rows: 500, total: 501 });
+  expect(last).toMatchObject({ rows: 1, next: null });
+  // In another workspace it would lead to rows without a line in the log.
+  const { owner } = await server.addCompany("Other Roofing", office.owner);
+  await expect(
+    owner.call("exportRows", { what: "pins", after: first.next }),
+  ).rejects.toMatchObject(refusal("malformed"));
   await expect(part("0")).rejects.toMatchObject(refusal("malformed"));
   const rows = parse(first.text + last.text, { bom: true, columns: true });
-  expect(new Set(rows.map((row) => row["Pin Id"])).size).toBe(2001);
+  expect(new Set(rows.map((row) => row["Pin Id"])).size).toBe(501);
   expect(await office.deeds()).toEqual(["exported"]);
-  expect((await office.backUp()).rows.pins).toBe(2001);
-});
-
-test("an exported report has its figures and the disclaimer", async () => {
-  const ids = await office.knock(rep, { outcome: "appointment" });
-  await rep.save("moveDeal", {
-    pinId: ids.pinId,
-    dealId: ids.visitId,
-    stage: "won",
-  });
-  const asked = {
-    filter: onDay("2026-06-10"),
-    disclaimer: "Not proof of damage.",
-  };
-  const { text } = await office.owner.call("exportReport", asked);
-
-  expect(text.split("\r\n")).toEqual(
-    expect.arrayContaining([
-      "Rep,Sample rep,2026-06-10,2026-06-10,1,0,0,0,0,1,1,0,100.0%,0",
-      "2026-06-10,1",
-      "10:00,1,0",
-      "Not proof of damage.",
-    ]),
-  );
+  expect((await office.backUp()).rows.pins).toBe(501);
 });
 
 test("our pins and territories import back unchanged", async () => {

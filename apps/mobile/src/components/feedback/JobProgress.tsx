@@ -6,7 +6,7 @@ import { Fact, Stack } from "../layout";
 import { Callout } from "./Callout";
 import { ProgressBar } from "./ProgressBar";
 
-type JobProgressProps = { label: string; job: JobStatus | undefined };
+type JobProgressProps = { label: string; job: Partial<JobStatus> | undefined };
 
 /** A server job's progress or failure, from `useJob`. Nothing once it is done. */
 export function JobProgress({ label, job }: JobProgressProps): ReactNode {

@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Disclaimer, EmptyState, FromServer, Row, Screen } from "..";
 import { useCallQuery, useMember, useRows, useTeam } from "../../hooks";
-import { useReportExport } from "../../hooks/reports/useExport";
+import { useReportExport } from "../../hooks/reports/useReportExport";
 import { useToday } from "../../hooks/reports/useToday";
 import { t } from "../../i18n";
 import { rangeOf } from "../../lib/reports/Spans";
@@ -52,6 +52,7 @@ export function TeamReport(): ReactNode {
   const [territoryId, setTerritoryId] = useState<string | null>(null);
   const filter = { ...rangeOf(span, today), repId, territoryId };
   const query = useCallQuery("getReport", { workspaceId, filter });
+  const report = query.data;
   const exporting = useReportExport();
 
   // Those who have left are offered too: their work still counts.
@@ -70,9 +71,9 @@ export function TeamReport(): ReactNode {
         <Button
           icon="tray-arrow-up"
           label={t("reports.export")}
-          disabled={!query.data}
+          disabled={!report}
           busy={exporting.isPending}
-          onPress={() => exporting.mutate(filter)}
+          onPress={() => report && exporting.mutate({ report, filter })}
         />
       }
     >
@@ -98,7 +99,7 @@ export function TeamReport(): ReactNode {
         )}
       </Row>
       <FromServer query={query}>
-        {(report) => <Charts report={report} filter={filter} />}
+        {(loaded) => <Charts report={loaded} filter={filter} />}
       </FromServer>
       <Disclaimer />
     </Screen>

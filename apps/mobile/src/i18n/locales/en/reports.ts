@@ -70,7 +70,7 @@ export const reports = {
   exports: {
     title: "Export",
     hint: "These files hold homeowners' details. Each export shows in the activity log.",
-    progress: "Exporting: %{shown} rows so far",
+    progress: "Exporting",
     empty: "There is nothing to export yet",
     names: {
       report: "Report",

@@ -73,7 +73,7 @@ export const reports: typeof english = {
   exports: {
     title: "Exportar",
     hint: "Estos archivos tienen datos de propietarios. Cada exportación queda en el registro de actividad.",
-    progress: "Exportando: van %{shown} filas",
+    progress: "Exportando",
     empty: "Aún no hay nada que exportar",
     names: {
       report: "Informe",
