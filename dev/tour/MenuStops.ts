@@ -170,6 +170,7 @@ function workspaceStop({ texts, button, text }: Finders): Stop {
         company.activity.title,
         company.activity.deeds.backed_up,
       ),
+      page("DeletedDoors", company.deleted.title, company.deleted.hint),
       page("Transfer", company.transfer.title, "Andre Sample"),
       page("DeleteWorkspace", company.delete.title, company.delete.typeName),
     ],

@@ -60,6 +60,9 @@ export async function openOffice(test) {
     },
     restore: async ({ id: backupId }) =>
       finish(await owner.call("restoreBackup", { backupId })),
+    /** What the job of one of the owner's calls finds. */
+    resultOf: async (name, input) =>
+      (await finish(await owner.call(name, input))).result,
     async download({ id: backupId }) {
       const { url } = await owner.call("downloadBackup", { backupId });
       return (await fetch(url)).text();

@@ -121,6 +121,7 @@ export const CALLS = {
   exportRows: here(ADMINS, () => ({ what: "pins", after: null })),
   listActivity: here(ADMINS, () => ({ after: null })),
   eraseHomeowner: here(ADMINS, ({ barePinId: pinId }) => ({ pinId })),
+  findDeletedDoors: here(ADMINS, () => ({ text: DOOR.address })),
   backUpNow: here(ADMINS),
   listBackups: here(ADMINS),
   downloadBackup: here(ADMINS, ofBackup),

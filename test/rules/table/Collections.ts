@@ -65,6 +65,7 @@ export const COLLECTIONS = {
   evidenceCases: readBy(ADMINS),
   cellTotals: readBy(ADMINS),
   invites: SERVER_ONLY,
+  roster: SERVER_ONLY,
   receipts: SERVER_ONLY,
   photoFiles: SERVER_ONLY,
   activity: SERVER_ONLY,

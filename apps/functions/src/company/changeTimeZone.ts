@@ -3,11 +3,10 @@ import type { Handler } from "../core";
 import type { Job, JobContext, Phase, PhaseCursor } from "../jobs";
 import { inPhases } from "../jobs";
 import { stageActivity } from "./Activity";
-import { readyBackup, removeBackup } from "./backups/Backups";
-import { checkFile } from "./backups/CheckFile";
-import { copyTables, joinParts } from "./backups/CopyTables";
-import type { CopyState } from "./backups/CopyTables";
+import { discardBackup } from "./backups/Backups";
 import { startTidying } from "./backups/TidyBackups";
+import { COPY_LIVE_ROWS, checked, isUnaltered } from "./restore/LiveCopy";
+import type { LiveState } from "./restore/LiveCopy";
 import { resume, startPaused, waitForPushes } from "./restore/Pause";
 import type { Paused } from "./restore/Pause";
 import { replaceTotals } from "./restore/ReplaceTotals";
@@ -15,13 +14,12 @@ import { replaceTotals } from "./restore/ReplaceTotals";
 type Given = { purpose: "recount"; timeZone: string };
 type Params = Given & Paused;
 
-const count: Phase<Params> = async (server, { workspaceId, timeZone }) => {
-  const { db, jobId: backupId } = server;
-  const backup = await readyBackup(db, { workspaceId, backupId });
-  const file = await checkFile(server, backup);
+const count: Phase<Params, LiveState> = async (server, params, state) => {
+  const { workspaceId: id, timeZone } = params;
+  const live = checked(state.live);
   await replaceTotals(
-    { server, saved: file, live: file },
-    { db, workspace: { id: workspaceId, timeZone } },
+    { server, saved: live, live },
+    { db: server.db, workspace: { id, timeZone } },
   );
   return {};
 };
@@ -31,7 +29,7 @@ async function end(
   { workspaceId, userId, timeZone }: Params,
   hasCounted: boolean,
 ): Promise<void> {
-  await removeBackup(context, { workspaceId, backupId: context.jobId });
+  await discardBackup(context.db, { workspaceId, backupId: context.jobId });
   await resume(context, workspaceId, (transaction): DocumentData => {
     if (!hasCounted) return {};
     const doer = { ...context, userId, workspace: { id: workspaceId } };
@@ -43,12 +41,12 @@ async function end(
 }
 
 /** Counts from a backup of its own, which reads any number of rows in steps. */
-export const recount: Job<Params, PhaseCursor<CopyState>> = {
+export const recount: Job<Params, PhaseCursor<LiveState>> = {
   kind: "recount",
-  step: inPhases<Params, CopyState>(
+  givesUpSoon: isUnaltered,
+  step: inPhases<Params, LiveState>(
     waitForPushes,
-    copyTables,
-    joinParts,
+    ...COPY_LIVE_ROWS,
     count,
     (context, params) => end(context, params, true).then(() => ({})),
   ),

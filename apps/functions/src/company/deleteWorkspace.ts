@@ -1,26 +1,20 @@
 import { isTypedName } from "@hailstep/domain";
-import { Refusal, tableRef, workspaceRef } from "../core";
+import { Refusal } from "../core";
 import type { Handler } from "../core";
 import { stageActivity } from "./Activity";
 import { asOwner } from "./Owned";
+import { stageDeletedAt } from "./TeamAccess";
 
-/**
- * The rules look only at Memberships, so this shuts everyone out at once. The
- * `teammates` rows stay as they are, and remember who was active.
- */
 export const deleteWorkspace: Handler<"deleteWorkspace"> = (
-  { workspaceId, typedName },
+  { typedName },
   context,
 ) =>
-  asOwner(context, async (transaction, { name }) => {
-    const { db, now } = context;
-    if (!isTypedName(typedName, name)) throw new Refusal("typed_wrong");
-    const members = tableRef(db, workspaceId, "memberships");
-    for (const { ref } of (await transaction.get(members)).docs) {
-      transaction.update(ref, { active: false });
+  asOwner(context, async (transaction, workspace) => {
+    if (!isTypedName(typedName, workspace.name)) {
+      throw new Refusal("typed_wrong");
     }
-    const deletedAt = now().toISOString();
-    transaction.update(workspaceRef(db, workspaceId), { deletedAt });
+    const deletedAt = context.now().toISOString();
+    await stageDeletedAt(transaction, context, workspace, deletedAt);
     stageActivity(transaction, context, { kind: "deleted" });
     return {};
   });

@@ -1,9 +1,10 @@
 import { anyTable, hangingTables, remove, update } from "@hailstep/domain";
 import type { Rows, TableName, View, Write } from "@hailstep/domain";
-import { Refusal, refuseWhilePaused } from "../core";
+import { Refusal, refuseWhilePaused, tableRef } from "../core";
 import type { Handler } from "../core";
 import { removePhotoFiles } from "../photos";
 import { commitRows } from "../rows";
+import type { RowTarget } from "../rows";
 import { stageActivity } from "./Activity";
 import { startTidying } from "./backups/TidyBackups";
 import { stageErasure } from "./Erasures";
@@ -16,11 +17,24 @@ function erase<T extends TableName>(table: T, row: Rows[T]): Write[] {
 
 function erasingWrites(view: View, pinId: string): Write[] {
   const pin = view.get("pins", pinId);
-  if (!pin) throw new Refusal("not_found");
   const hanging = hangingTables.flatMap((table) =>
     view.find(table, pinId).flatMap((row) => erase(table, row)),
   );
-  return [...erase("pins", pin), ...hanging];
+  return pin ? [...erase("pins", pin), ...hanging] : hanging;
+}
+
+/** A deleted pin may live on in backups, and so may its photos' files. */
+async function wasEverHere(
+  { db, workspace }: RowTarget,
+  pinId: string,
+): Promise<boolean> {
+  if ((await tableRef(db, workspace.id, "pins").doc(pinId).get()).exists) {
+    return true;
+  }
+  const tombstones = tableRef(db, workspace.id, "tombstones")
+    .where("table", "==", "pins")
+    .where("rowId", "==", pinId);
+  return !(await tombstones.limit(1).get()).empty;
 }
 
 /** The door and what was counted there stay. The person and the photos go. */
@@ -29,6 +43,7 @@ export const eraseHomeowner: Handler<"eraseHomeowner"> = async (
   context,
 ) => {
   refuseWhilePaused(context.workspace);
+  if (!(await wasEverHere(context, pinId))) throw new Refusal("not_found");
   await commitRows(context, (view, batch) => {
     stageErasure(batch, context.db, workspaceId, { pinIds: [pinId] });
     stageActivity(batch, context, { kind: "homeowner_erased", pinId });

@@ -1,8 +1,9 @@
 import type { Subject } from "../core";
 import { backUp, backUpNow } from "./backups/backUpNow";
 import { downloadBackup } from "./backups/downloadBackup";
+import { findDeletedDoors, searchBackups } from "./backups/findDeletedDoors";
 import { listBackups } from "./backups/listBackups";
-import { tidyBackups } from "./backups/TidyBackups";
+import { tidyAgain, tidyBackups } from "./backups/TidyBackups";
 import { changeTimeZone, recount } from "./changeTimeZone";
 import { deleteAccount } from "./deleteAccount";
 import { deleteWorkspace } from "./deleteWorkspace";
@@ -10,9 +11,10 @@ import { eraseHomeowner } from "./eraseHomeowner";
 import { listActivity } from "./listActivity";
 import { purge, purgeWorkspaces } from "./purgeWorkspaces";
 import { renameWorkspace } from "./renameWorkspace";
-import { previewRestore } from "./restore/previewRestore";
+import { countChanges, previewRestore } from "./restore/previewRestore";
 import { restore, restoreBackup } from "./restore/restoreBackup";
 import { takeBackWorkspace } from "./takeBackWorkspace";
+import { followDeletion } from "./TeamAccess";
 import { transferOwnership } from "./transferOwnership";
 
 export const company = {
@@ -23,6 +25,7 @@ export const company = {
     deleteWorkspace,
     downloadBackup,
     eraseHomeowner,
+    findDeletedDoors,
     listActivity,
     listBackups,
     previewRestore,
@@ -31,6 +34,16 @@ export const company = {
     takeBackWorkspace,
     transferOwnership,
   },
-  jobs: [backUp, purge, recount, restore, tidyBackups],
+  jobs: [
+    backUp,
+    countChanges,
+    followDeletion,
+    purge,
+    recount,
+    restore,
+    searchBackups,
+    tidyAgain,
+    tidyBackups,
+  ],
   schedules: [purgeWorkspaces],
 } satisfies Subject;

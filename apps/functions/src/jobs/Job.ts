@@ -13,9 +13,8 @@ import type { Writer } from "../rows";
 export type JobContext = Server & { jobId: string };
 
 /** `cursor` is where the next step starts, or null when the work is done. */
-type Stepped<Cursor> = {
+type Stepped<Cursor> = Partial<Pick<JobStatus, "progress" | "result">> & {
   cursor: Cursor | null;
-  progress?: JobStatus["progress"];
 };
 
 /**
@@ -29,6 +28,8 @@ export type Job<Params = unknown, Cursor = unknown> = {
     cursor: Cursor | null,
     context: JobContext,
   ): Promise<Stepped<Cursor>>;
+  /** Whether people wait on this step, and lose nothing if the job ends there. */
+  givesUpSoon?(cursor: Cursor | null): boolean;
   /** Tidies up before the job is marked as failed. */
   abandon?(
     params: Params,

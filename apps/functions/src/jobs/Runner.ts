@@ -1,3 +1,4 @@
+import type { Reason } from "@hailstep/domain";
 import { Refusal, isContention, logFault } from "../core";
 import type { Server } from "../core";
 import { LEASE_MS, jobRef } from "./Job";
@@ -5,8 +6,11 @@ import type { Job, JobContext, StoredJob } from "./Job";
 
 /** A run takes no new step after this long, and hands over to a fresh one. */
 const RUN_MS = 240_000;
-const MAX_TRIES = 8;
+/** With the waits between them, about an hour and about two minutes. */
+const TRIES = { usual: 8, few: 3 };
 const FIRST_RETRY_MS = 30_000;
+/** What a job was given may name a person, so it is not kept. */
+const ENDED = { params: "null", cursor: "null", leaseUntil: null };
 
 /** Takes one step, and gives what to store of it. */
 async function advance(
@@ -16,25 +20,25 @@ async function advance(
 ): Promise<Partial<StoredJob>> {
   const params: unknown = JSON.parse(stored.params);
   const from: unknown = JSON.parse(stored.cursor);
+  const tries = Math.max(1, stored.tries);
+  const most = job.givesUpSoon?.(from) ? TRIES.few : TRIES.usual;
+  async function fail(reason: Reason): Promise<Partial<StoredJob>> {
+    await job.abandon?.(params, from, context);
+    return { ...ENDED, state: "failed", reason };
+  }
+
+  if (tries > most) return fail("server_error");
   try {
-    if (stored.tries > MAX_TRIES) throw new Refusal("server_error");
-    const { cursor, progress } = await job.step(params, from, context);
-    return {
-      cursor: JSON.stringify(cursor),
-      progress: progress ?? stored.progress,
-      tries: 0,
-      ...(cursor === null && { state: "done", leaseUntil: null }),
-    };
+    const stepped = await job.step(params, from, context);
+    const { cursor, progress = stored.progress, result = null } = stepped;
+    return cursor === null
+      ? { ...ENDED, state: "done", progress, result }
+      : { cursor: JSON.stringify(cursor), progress, tries: 0 };
   } catch (error) {
-    if (error instanceof Refusal) {
-      await job.abandon?.(params, from, context);
-      return { state: "failed", reason: error.reason, leaseUntil: null };
-    }
-    logFault("A job's step failed", error, {
-      jobId: stored.id,
-      kind: stored.kind,
-    });
-    const tries = Math.max(1, stored.tries);
+    if (error instanceof Refusal) return fail(error.reason);
+    const { id: jobId, kind } = stored;
+    logFault("A job's step failed", error, { jobId, kind });
+    if (tries === most) return fail("server_error");
     const wait = FIRST_RETRY_MS * 2 ** (tries - 1);
     return { tries, leaseUntil: context.now().getTime() + wait };
   }

@@ -4,6 +4,7 @@ import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 import { membershipRef, tableRef, userRef } from "../core";
 import { rowOf, stageEdits } from "../rows";
 import type { RowTarget } from "../rows";
+import { stageOnRoster } from "./Roster";
 
 export function newMembership(
   workspaceId: string,
@@ -55,6 +56,9 @@ export async function saveMemberships(
     const after = { id, displayName, role, active };
     const ref = membershipRef(db, workspace.id, id);
     transaction.set(ref, { ...membership, format: FORMAT });
+    const email = active ? user?.get("email") : undefined;
+    const isFounder = role === "owner" && !before;
+    stageOnRoster(transaction, target, { id, email, isFounder });
     stageEdits(
       transaction,
       target,

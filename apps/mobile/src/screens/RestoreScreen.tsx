@@ -1,8 +1,10 @@
+import { tableChangeSchema } from "@hailstep/domain";
 import type { TableChange } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import {
   Button,
   FromServer,
+  JobProgress,
   ListGroup,
   ListRow,
   Screen,
@@ -10,12 +12,14 @@ import {
   Text,
 } from "../components";
 import { Points } from "../components/company";
-import { useCallMutation, useCallQuery, useMember } from "../hooks";
+import { useCallMutation, useCallQuery, useJob, useMember } from "../hooks";
 import { t } from "../i18n";
 import { formatTable } from "../lib/company/Tables";
 import { formatCount, formatDateTime } from "../lib/Format";
 import type { ScreenProps } from "../navigation/Routes";
 import { confirm, toastError } from "../stores";
+
+const changesSchema = tableChangeSchema.array();
 
 function ChangeRow(change: TableChange): ReactNode {
   const { table, now, inBackup, writtenSince: count } = change;
@@ -42,6 +46,8 @@ export function RestoreScreen({
 }: ScreenProps<"Restore">): ReactNode {
   const ids = { workspaceId: useMember().workspaceId, ...route.params };
   const preview = useCallQuery("previewRestore", ids);
+  const counting = useJob(preview.isFetching ? null : preview.data?.jobId);
+  const changes = changesSchema.safeParse(counting?.result).data;
   const restoring = useCallMutation("restoreBackup");
   const time = preview.data ? formatDateTime(preview.data.createdAt) : "";
 
@@ -64,22 +70,26 @@ export function RestoreScreen({
           kind="destructive"
           icon="backup-restore"
           label={t("company.restore.action")}
-          disabled={!preview.isSuccess || preview.isFetching}
+          disabled={!preview.isSuccess || !changes}
           busy={restoring.isPending}
           onPress={() => restore().catch(toastError)}
         />
       }
     >
       <FromServer query={preview}>
-        {({ changes }) => (
+        {() => (
           <>
             <Text variant="title">{t("company.restore.goBack", { time })}</Text>
             <Section title={t("company.restore.changes")}>
-              {changes.length === 0 && (
+              <JobProgress
+                label={t("company.restore.counting")}
+                job={counting}
+              />
+              {changes?.length === 0 && (
                 <Text>{t("company.restore.nothing")}</Text>
               )}
               <ListGroup>
-                {changes.map((change) => (
+                {changes?.map((change) => (
                   <ChangeRow key={change.table} {...change} />
                 ))}
               </ListGroup>

@@ -55,6 +55,12 @@ export function WorkspaceSettingsScreen({
             detail={t("company.settings.activityHint")}
             onPress={() => navigation.navigate("Activity")}
           />
+          <ListRow
+            icon="map-marker-off-outline"
+            title={t("company.deleted.title")}
+            detail={t("company.settings.deletedHint")}
+            onPress={() => navigation.navigate("DeletedDoors")}
+          />
         </ListGroup>
       </Section>
       <Section title={t("company.settings.ownership")}>

@@ -5,12 +5,13 @@ import {
   inWorkspace,
   nothing,
   startedJob,
+  textSchema,
   timeSchema,
   timeZoneSchema,
   workspaceNameSchema,
 } from "../core";
 import { activitySchema } from "./Activity";
-import { backupSchema, tableChangeSchema } from "./Backup";
+import { backupSchema } from "./Backup";
 
 const ofBackup = inWorkspace.extend({ backupId: idSchema });
 const typedSchema = z.string().max(300);
@@ -32,13 +33,11 @@ export const companyCalls = {
     input: ofBackup,
     output: z.object({ url: z.url() }),
   },
+  /** The job's result is a `TableChange` for each table that would change. */
   previewRestore: {
     access: "owner",
     input: ofBackup,
-    output: z.object({
-      createdAt: timeSchema,
-      changes: z.array(tableChangeSchema),
-    }),
+    output: startedJob.extend({ createdAt: timeSchema }),
   },
   restoreBackup: { access: "owner", input: ofBackup, output: startedJob },
   renameWorkspace: {
@@ -71,6 +70,12 @@ export const companyCalls = {
     access: "user",
     input: z.strictObject({ typedEmail: typedSchema }),
     output: nothing,
+  },
+  /** The job's result is a list of `DeletedDoor`. */
+  findDeletedDoors: {
+    access: "admin",
+    input: inWorkspace.extend({ text: textSchema(200).min(1, "required") }),
+    output: startedJob,
   },
   eraseHomeowner: {
     access: "admin",

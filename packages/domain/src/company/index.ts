@@ -1,6 +1,7 @@
 export * from "./Activity";
 export * from "./Backup";
 export * from "./Calls";
+export * from "./DeletedDoor";
 export * from "./Deletion";
 
 export type CompanyReason =
@@ -9,6 +10,8 @@ export type CompanyReason =
   | "backup_newer"
   | "backup_foreign"
   | "backup_being_erased"
+  | "storage_down"
+  | "search_too_wide"
   | "workspace_busy"
   | "heir_not_admin"
   | "typed_wrong"

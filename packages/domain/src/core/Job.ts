@@ -10,6 +10,8 @@ export const jobStatusSchema = z.object({
   progress: z.object({ done: z.number(), total: z.number().nullable() }),
   /** Why it failed, as a reason code. */
   reason: z.string().nullable(),
+  /** What it found, once it is done. The call that starts it names the shape. */
+  result: z.unknown().optional(),
 });
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 

@@ -13,4 +13,5 @@ export const teamTables = { teammates };
 export const teamServerTables = {
   memberships: { backup: "keep" },
   invites: { backup: "keep" },
+  roster: { backup: "skip" },
 } as const;

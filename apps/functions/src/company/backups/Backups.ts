@@ -4,6 +4,7 @@ import type {
   DocumentReference,
   Firestore,
   Timestamp,
+  Transaction,
 } from "firebase-admin/firestore";
 import { Refusal, tableRef } from "../../core";
 import type { Server } from "../../core";
@@ -14,6 +15,8 @@ export type BackupIds = { workspaceId: string; backupId: string };
 export type StoredBackup = Backup & {
   format: number;
   isReady: boolean;
+  /** It waits for `tidyBackups` to remove its files. */
+  isDiscarded?: boolean;
   /** How many of its temporary files may exist. */
   parts: number;
   /** `createdAt` by the database's clock. */
@@ -41,6 +44,14 @@ export function partKey({ fileKey }: Backup, part: number): string {
   return `${fileKey}.part-${part}`;
 }
 
+export function atMoment<T>(
+  { db }: Server,
+  { moment }: StoredBackup,
+  read: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  return db.runTransaction(read, { readOnly: true, readTime: moment });
+}
+
 export async function heldBackup(
   db: Firestore,
   ids: BackupIds,
@@ -66,6 +77,15 @@ export async function listedBackups(
   return (await all.get()).docs
     .map((stored) => stored.data() as StoredBackup)
     .filter(({ isReady, purpose }) => isReady && purpose !== "recount");
+}
+
+/** It does not ask the media store, whose failure may be why the backup goes. */
+export async function discardBackup(
+  db: Firestore,
+  ids: BackupIds,
+): Promise<void> {
+  if (!(await heldBackup(db, ids))) return;
+  await backupRef(db, ids).update({ isReady: false, isDiscarded: true });
 }
 
 export async function removeParts(

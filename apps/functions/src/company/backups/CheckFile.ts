@@ -5,8 +5,9 @@ import { createHash } from "node:crypto";
 import { z } from "zod";
 import { Refusal } from "../../core";
 import type { Server } from "../../core";
-import { footerOf, isRowLine, linesOf, parseRow } from "./BackupFile";
-import type { Header } from "./BackupFile";
+import { isRowLine, linesOf, parseRow } from "./ReadFile";
+import { footerOf } from "./WriteFile";
+import type { Header } from "./WriteFile";
 
 /** A file that has been read whole, with the offset of each table's rows. */
 export type CheckedFile = {

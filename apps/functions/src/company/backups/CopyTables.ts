@@ -1,20 +1,20 @@
 import { FORMAT, tables } from "@hailstep/domain";
 import type { AnyRow, Backup } from "@hailstep/domain";
 import { sum, sumBy } from "es-toolkit";
-import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { Refusal, pageAfter, tableRef, workspaceRef } from "../../core";
 import type { Server } from "../../core";
 import type { JobContext, Phase } from "../../jobs";
 import { rowOf } from "../../rows";
-import { putBackup, putText, rowsAt } from "./BackupFile";
 import {
+  atMoment,
   backedUpTables,
   backupRef,
   heldBackup,
   partKey,
-  removeParts,
 } from "./Backups";
 import type { StoredBackup } from "./Backups";
+import { putText } from "./WriteFile";
 
 const FIRST_PAGE = 200;
 /** Later pages hold about this much JSON, going by the rows before them. */
@@ -41,14 +41,6 @@ type Copying = {
   total: number;
 };
 export type CopyState = { copying: Copying };
-
-function atMoment<T>(
-  { db }: Server,
-  { moment }: StoredBackup,
-  read: (transaction: Transaction) => Promise<T>,
-): Promise<T> {
-  return db.runTransaction(read, { readOnly: true, readTime: moment });
-}
 
 function savedRow(table: string, stored: DocumentSnapshot): AnyRow {
   if (table in tables) return { ...rowOf(stored), id: stored.id };
@@ -154,39 +146,4 @@ export const copyTables: Phase<CopyParams, CopyState> = async (
   const { left, done, total } = copying;
   const progress = { done, total };
   return { state: { copying }, again: left.length > 0, progress };
-};
-
-/** Joins the temporary files into the backup, which is then ready. */
-export const joinParts: Phase<CopyParams, CopyState> = async (
-  context,
-  { workspaceId },
-  { copying },
-) => {
-  const { db, jobId: backupId } = context;
-  const backup = await heldBackup(db, { workspaceId, backupId });
-  if (!backup || !copying) throw new Refusal("backup_missing");
-  const keys = copying.parts.map((_, part) => partKey(backup, part));
-
-  async function* rowsOf(table: string): AsyncGenerator<AnyRow> {
-    for (const key of keys.filter((_, at) => copying?.parts[at] === table)) {
-      for await (const { row } of rowsAt(context, key, 0)) yield row;
-    }
-  }
-
-  const ref = backupRef(db, { workspaceId, backupId });
-  if (!backup.isReady) {
-    const home = workspaceRef(db, workspaceId);
-    const stored = await atMoment(context, backup, (at) => at.get(home));
-    const workspace = { ...stored.data(), id: workspaceId };
-    const written = await putBackup(
-      context,
-      backup.fileKey,
-      { createdAt: backup.createdAt, workspace },
-      backedUpTables.map((table) => ({ table, rows: rowsOf(table) })),
-    );
-    await ref.update({ ...written, isReady: true });
-  }
-  await removeParts(context, backup);
-  await ref.update({ parts: 0 });
-  return {};
 };

@@ -1,14 +1,15 @@
 import { BACKUPS_KEPT } from "@hailstep/domain";
 import type { AnyRow } from "@hailstep/domain";
-import { Refusal, workspaceRef } from "../../core";
+import { Refusal, tableRef, workspaceRef } from "../../core";
 import type { Server } from "../../core";
-import { startJob } from "../../jobs";
+import { jobRef, runLater, startJob } from "../../jobs";
 import type { Job } from "../../jobs";
 import { eraserOf, erasuresSince } from "../Erasures";
-import { putBackup, rowsAt } from "./BackupFile";
 import { backupRef, listedBackups, removeBackup } from "./Backups";
 import type { StoredBackup } from "./Backups";
 import { checkFile } from "./CheckFile";
+import { rowsAt } from "./ReadFile";
+import { putBackup } from "./WriteFile";
 
 type Params = {
   workspaceId: string;
@@ -54,6 +55,12 @@ export const tidyBackups: Job<Params, string[]> = {
     const workspace = await workspaceRef(db, workspaceId).get();
     if (workspace.get("pausedBy")) return { cursor: null };
 
+    const all = tableRef(db, workspaceId, "backups");
+    const discarded = await all.where("isDiscarded", "==", true).get();
+    for (const { id: backupId } of discarded.docs) {
+      await removeBackup(server, { workspaceId, backupId });
+    }
+
     const unreadable = cursor ?? [];
     const backups = await listedBackups(db, workspaceId);
     const oldest = backups.filter(({ id }) => id !== spared).at(-1);
@@ -76,11 +83,23 @@ export const tidyBackups: Job<Params, string[]> = {
   },
 };
 
+export const tidyAgain: Job<Params, never> = {
+  kind: "tidyAgain",
+  async step(params, _, server) {
+    await startTidying(server, params);
+    return { cursor: null };
+  },
+};
+
 export async function startTidying(
   server: Server,
   params: Params,
 ): Promise<void> {
   const { workspaceId } = params;
   const id = `${tidyBackups.kind}_${workspaceId}`;
-  await startJob(server, tidyBackups, { id, workspaceId, params });
+  // A run that is under way may have taken its last look already.
+  const isRunning =
+    (await jobRef(server.db, id).get()).get("state") === "running";
+  if (isRunning) await runLater(server, tidyAgain, params);
+  else await startJob(server, tidyBackups, { id, workspaceId, params });
 }

@@ -3,19 +3,23 @@ import type { Handler } from "../../core";
 import { inPhases, stageJob, unfinishedJobs } from "../../jobs";
 import type { Job, PhaseCursor } from "../../jobs";
 import { stageActivity } from "../Activity";
-import { removeBackup } from "./Backups";
-import { copyTables, joinParts } from "./CopyTables";
+import { discardBackup } from "./Backups";
+import { copyTables } from "./CopyTables";
 import type { CopyParams, CopyState } from "./CopyTables";
+import { joinParts } from "./JoinParts";
 import { startTidying } from "./TidyBackups";
 
 export const backUp: Job<CopyParams, PhaseCursor<CopyState>> = {
   kind: "backUp",
+  givesUpSoon: () => true,
   step: inPhases(copyTables, joinParts, async (context, { workspaceId }) => {
     await startTidying(context, { workspaceId });
     return {};
   }),
-  abandon: ({ workspaceId }, _, context) =>
-    removeBackup(context, { workspaceId, backupId: context.jobId }),
+  async abandon({ workspaceId }, _, context) {
+    await discardBackup(context.db, { workspaceId, backupId: context.jobId });
+    await startTidying(context, { workspaceId });
+  },
 };
 
 /** A second call joins the backup that is under way. */

@@ -1,7 +1,7 @@
 import type { AnyRow } from "@hailstep/domain";
 import type { Server } from "../../core";
-import { rowsAt } from "../backups/BackupFile";
 import type { CheckedFile } from "../backups/CheckFile";
+import { rowsAt } from "../backups/ReadFile";
 
 /** The backup to restore, and the safety backup: the workspace as it is now. */
 export type Files = { server: Server; saved: CheckedFile; live: CheckedFile };

@@ -6,13 +6,22 @@ import { stageJob, unfinishedJobs } from "../../jobs";
 import type { Job, JobContext, Phase } from "../../jobs";
 import { handOver } from "../../team/handOver";
 import { placePins } from "../../territories/placePins";
+import { searchBackups } from "../backups/findDeletedDoors";
+import { tidyAgain } from "../backups/TidyBackups";
 import { asOwner } from "../Owned";
+import { countChanges } from "./previewRestore";
 
 /** How long a push that was admitted before a pause can go on committing. */
 const DRAIN_MS = 30_000;
 const LONGEST_NAP_MS = 3000;
-/** These wait out a pause by themselves. Any other job must end before one. */
-const PATIENT_JOBS = [handOver.kind, placePins.kind];
+/** These only read, or wait out a pause. Any other job must end before one. */
+const PATIENT_JOBS = [
+  countChanges,
+  handOver,
+  placePins,
+  searchBackups,
+  tidyAgain,
+].map(({ kind }) => kind);
 
 export type Paused = { workspaceId: string; userId: string; pausedAt: number };
 

@@ -1,7 +1,6 @@
 import { anyTable } from "@hailstep/domain";
 import type { TableName } from "@hailstep/domain";
 import { FieldValue } from "firebase-admin/firestore";
-import { Refusal } from "../../core";
 import type { Handler, Server } from "../../core";
 import type { Job, Phase, PhaseCursor } from "../../jobs";
 import { inPhases } from "../../jobs";
@@ -10,14 +9,15 @@ import { stageActivity } from "../Activity";
 import {
   backedUpTables,
   collectionsThat,
+  discardBackup,
   readyBackup,
-  removeBackup,
 } from "../backups/Backups";
 import { checkFile } from "../backups/CheckFile";
 import type { CheckedFile } from "../backups/CheckFile";
-import { copyTables, joinParts } from "../backups/CopyTables";
-import type { CopyState } from "../backups/CopyTables";
+import { refuseUnlessReachable } from "../backups/ReadFile";
 import { eraseFrom, startTidying } from "../backups/TidyBackups";
+import { COPY_LIVE_ROWS, checked, isUnaltered } from "./LiveCopy";
+import type { LiveState } from "./LiveCopy";
 import type { Files, Position } from "./Pairs";
 import { resume, startPaused, waitForPushes } from "./Pause";
 import type { Paused } from "./Pause";
@@ -27,9 +27,8 @@ import { placeStrayPins, resetScopes } from "./ResetScopes";
 
 type Given = { sourceId: string; purpose: "safety"; timeZone: string };
 type Params = Given & Paused;
-type State = CopyState & {
+type State = LiveState & {
   saved: CheckedFile;
-  live: CheckedFile;
   /** An index into `WRITTEN`, and the place within that table. */
   table: number;
   position: Position;
@@ -45,8 +44,7 @@ const WRITTEN = [
 const NEXT_EPOCH = { epoch: FieldValue.increment(1) };
 
 function filesOf(server: Server, { saved, live }: Partial<State>): Files {
-  if (!saved || !live) throw new Refusal("backup_missing");
-  return { server, saved, live };
+  return { server, saved: checked(saved), live: checked(live) };
 }
 
 function targetOf({ db }: Server, params: Params): RowTarget {
@@ -66,12 +64,6 @@ const checkSource: Phase<Params, State> = async (context, params) => {
     return !table || anyTable(table).schema.safeParse(row).success;
   });
   return { state: { saved, total } };
-};
-
-const checkSafety: Phase<Params, State> = async (context, { workspaceId }) => {
-  const ids = { workspaceId, backupId: context.jobId };
-  const live = await checkFile(context, await readyBackup(context.db, ids));
-  return { state: { live } };
 };
 
 const putBack: Phase<Params, State> = async (context, params, state) => {
@@ -99,7 +91,7 @@ const recompute: Phase<Params, State> = async (context, params, state) => {
 
 const reopen: Phase<Params, State> = async (context, params, state) => {
   const { workspaceId, userId, sourceId } = params;
-  const backupAt = filesOf(context, state).saved.header.createdAt;
+  const backupAt = checked(state.saved).header.createdAt;
   await resume(context, workspaceId, (transaction) => {
     const doer = { ...context, userId, workspace: { id: workspaceId } };
     stageActivity(transaction, doer, { kind: "restored", backupAt });
@@ -111,21 +103,21 @@ const reopen: Phase<Params, State> = async (context, params, state) => {
 
 export const restore: Job<Params, PhaseCursor<State>> = {
   kind: "restore",
+  givesUpSoon: isUnaltered,
   step: inPhases<Params, State>(
-    checkSource,
+    // First, since an erasure that was under way must reach the source too.
     waitForPushes,
-    copyTables,
-    joinParts,
-    checkSafety,
+    checkSource,
+    ...COPY_LIVE_ROWS,
     putBack,
     recompute,
     reopen,
   ),
   /** Once rows may have changed, both backups stay for the owner to choose from. */
   async abandon({ workspaceId, sourceId }, cursor, context) {
-    const hasWritten = cursor?.state.live !== undefined;
+    const hasWritten = !isUnaltered(cursor);
     if (!hasWritten) {
-      await removeBackup(context, { workspaceId, backupId: context.jobId });
+      await discardBackup(context.db, { workspaceId, backupId: context.jobId });
     }
     await resume(context, workspaceId, () => (hasWritten ? NEXT_EPOCH : {}));
     await startTidying(context, { workspaceId, spared: sourceId });
@@ -133,7 +125,8 @@ export const restore: Job<Params, PhaseCursor<State>> = {
 };
 
 export const restoreBackup: Handler<"restoreBackup"> = async (ids, context) => {
-  const { id: sourceId } = await readyBackup(context.db, ids);
+  const { id: sourceId, fileKey } = await readyBackup(context.db, ids);
+  await refuseUnlessReachable(context, fileKey);
   const { timeZone } = context.workspace;
   const given: Given = { sourceId, purpose: "safety", timeZone };
   return startPaused(context, restore, given);

@@ -23,6 +23,7 @@ test("every table that the server names is backed up, or left out on purpose", (
     ...["cellTotals", "weekTotals", "monthTotals"], // Counted again.
     ...["receipts", "tombstones"], // The state of syncing.
     ...["backups", "photoFiles"], // Lists of what the media store holds.
+    "roster", // A copy of the members' addresses, built again if lost.
     ...["imports", "importParts", "importPieces"], // Imports in progress.
   ];
 

@@ -5,6 +5,8 @@ import { box, refusal, startTestServer } from "../../../test/TestServer";
 import { userFor } from "../../accounts/Users";
 import { userRef } from "../../core";
 import { jobRef } from "../../jobs";
+import { reviveJobs } from "../../jobs/reviveJobs";
+import { eraseHomeowner } from "../eraseHomeowner";
 
 let server, office, owner;
 beforeAll(async () => void (server = await startTestServer()));
@@ -20,7 +22,7 @@ const deleteAccount = ({ id, email }) =>
 async function homeowner(name) {
   const { pinId, visitId: dealId } = await office.knock(owner, {
     outcome: "appointment",
-    contact: { name, phone: "" },
+    contact: { name, phone: "(405) 555-0101" },
     note: `${name} has a dog`,
     followUpAt: "2030-01-01T00:00:00.000Z",
   });
@@ -74,6 +76,70 @@ test("a restore does not bring a homeowner back, even from a file not yet rewrit
   });
 });
 
+test("an erasure that was under way as a restore began is not undone by it", async () => {
+  const { pinId } = await homeowner("Erasable");
+  const { id: backupId } = await office.backUp();
+  const admitted = { userId: owner.id, workspace: await office.workspace() };
+  const started = await owner.call("restoreBackup", { backupId });
+  server.advance(29_500);
+  await server.runJobs(1);
+  await eraseHomeowner(
+    { workspaceId: office.id, pinId },
+    { ...server.server, ...admitted },
+  );
+
+  expect(await office.finish(started)).toMatchObject({ state: "done" });
+  expect(JSON.stringify(await office.everyRow())).not.toContain("Erasable");
+});
+
+test("an erasure reaches the backups though their tidying was just ending", async () => {
+  const { pinId } = await homeowner("Erasable");
+  const backup = await office.backUp();
+  const tidying = jobRef(server.db, `tidyBackups_${office.id}`);
+  await tidying.update({ state: "running", leaseUntil: Infinity });
+  await owner.call("eraseHomeowner", { pinId });
+  await tidying.update({ state: "done", leaseUntil: null });
+
+  server.advance(61_000);
+  await reviveJobs.run(server.server);
+  await server.runJobs();
+  expect(readFileSync(office.fileOf(backup), "utf8")).not.toContain("Erasable");
+});
+
+test("a homeowner whose pin was deleted is found in the backups and erased from them", async () => {
+  const { pinId, photo } = await homeowner("Erasable");
+  await homeowner("Keepable");
+  const backup = await office.backUp();
+  await owner.save("clearDoNotKnock", { pinId });
+  await owner.save("deletePin", { pinId });
+  const find = (text) => office.resultOf("findDeletedDoors", { text });
+
+  for (const text of [
+    "ERASABLE",
+    "+1 405.555.0101",
+    "412 North Sample Street, Oklahoma City, OK",
+  ]) {
+    expect(await find(text)).toEqual([{ pinId, ...DOOR }]);
+  }
+  expect(await find("Keepable")).toEqual([]);
+  await owner.call("eraseHomeowner", { pinId });
+  expect(await find(DOOR.address)).toEqual([]);
+
+  await office.restore(backup);
+  const jobs = (await server.db.collection("jobs").get()).docs;
+  const left = [
+    await office.download(backup),
+    await office.everyRow(),
+    jobs.map((job) => job.data()),
+  ];
+  expect(JSON.stringify(left)).not.toMatch(/erasable/i);
+  expect(await office.row("pins", pinId)).toMatchObject(DOOR);
+  expect(existsSync(office.fileOf(photo))).toBe(false);
+  await expect(
+    owner.call("eraseHomeowner", { pinId: "never-here" }),
+  ).rejects.toMatchObject(refusal("not_found"));
+});
+
 test("a user's account, inbox, invites and name go, and their work stays", async () => {
   const email = "leaver@example.com";
   const elsewhere = await openOffice(server);
@@ -109,6 +175,7 @@ test("a user's account, inbox, invites and name go, and their work stays", async
     await office.everyRow(),
     await office.download(backup),
     await owner.call("listActivity", { after: null }),
+    await office.rows("roster"),
     await elsewhere.rows("invites"),
   ];
   expect(JSON.stringify(left)).not.toMatch(/leaver/i);

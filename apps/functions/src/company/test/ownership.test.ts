@@ -102,6 +102,7 @@ test("a rep can make none of the office's calls, nor an admin the owner's", asyn
     },
     ...{
       name: "Name",
+      text: "Name",
       timeZone: "UTC",
       filter: ALWAYS,
       ...TYPED,
@@ -151,6 +152,30 @@ test("deleting needs the typed name and shuts everyone out, until the owner take
     refusal("not_member"),
   );
   expect(await office.deeds()).toEqual(["taken_back", "deleted", "removed"]);
+});
+
+test("a large team's calls end at once, and a job shuts out and lets in its last reps", async () => {
+  const reps = [];
+  while (reps.length < 9) reps.push(await office.addMember());
+  const active = async () =>
+    (await office.rows("memberships")).filter((m) => m.active);
+  await owner.call("deleteWorkspace", TYPED);
+
+  expect((await active()).map((m) => m.role)).toEqual(["rep", "rep", "rep"]);
+  for (const rep of reps) {
+    await expect(office.knock(rep)).rejects.toMatchObject(
+      refusal("not_member"),
+    );
+  }
+  await server.runJobs();
+  expect(await active()).toEqual([]);
+
+  // Their jobs run in any order.
+  await owner.call("takeBackWorkspace");
+  await owner.call("deleteWorkspace", TYPED);
+  await owner.call("takeBackWorkspace");
+  await server.runJobs();
+  expect(await active()).toHaveLength(11);
 });
 
 test("after 30 days the purge leaves no document, photo or backup, and spares others", async () => {

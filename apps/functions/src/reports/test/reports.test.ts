@@ -6,7 +6,7 @@ import { importAs } from "../../../../../dev/imports/ImportAs";
 import { memoryFile } from "../../../../../dev/imports/MemoryFile";
 import { ALWAYS, DOOR, openOffice } from "../../../test/TestOffice";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
-import { commitRows } from "../../rows";
+import { commitRows, stageTotals } from "../../rows";
 import { gatherTotals } from "../gatherTotals";
 
 let server, office, rep, territory;
@@ -71,6 +71,27 @@ test("totals kept rep by rep, as in format 1, are gathered into one document a p
   expect(await office.rows("weekTotals")).toHaveLength(1);
   expect(await office.rows("monthTotals")).toHaveLength(1);
   expect(await reports()).toEqual(apart);
+});
+
+test("a team too large for one document, and for one step of the job, is gathered whole", async () => {
+  const doorOf = (repId, start) => ({
+    collection: "weekTotals",
+    id: `${repId}_${start}`,
+    labels: { repId, start },
+    counts: { [`|${start}|doors`]: 1 },
+  });
+  const batch = server.db.batch();
+  stageTotals(batch, office.target, [
+    ...range(201).map((n) => doorOf(`rep-${n}`, "2026-05-11")),
+    doorOf("rep-last", "2026-05-18"),
+  ]);
+  await batch.commit();
+
+  await gather();
+  const filter = { ...ALWAYS, from: "2026-05-11", to: "2026-05-18" };
+  const { totals } = await office.owner.call("getReport", { filter });
+  expect(totals.doors).toBe(202);
+  expect(await office.rows("weekTotals")).toHaveLength(3);
 });
 
 test("undo, late work and a restore keep gathered totals right", async () => {

@@ -1,6 +1,6 @@
 import { randomUUID as newId } from "node:crypto";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
-import { workspaceRef } from "../../core";
+import { tableRef, workspaceRef } from "../../core";
 import { reviveJobs } from "../../jobs/reviveJobs";
 
 const DOOR = { lat: 35.45, lng: -97.55, address: "1 Sample St" };
@@ -88,4 +88,22 @@ test("the heir must be someone who stays", async () => {
       owner.call("removeMember", { userId: rep.id, heirId }),
     ).rejects.toMatchObject(refusal("assignee_unknown"));
   }
+});
+
+test.each([
+  ["a new workspace", false],
+  ["a format-1 workspace, which has no roster,", true],
+])("%s lists its active members' addresses", async (_, isOld) => {
+  if (isOld)
+    await backend.db.recursiveDelete(
+      tableRef(backend.db, company.id, "roster"),
+    );
+  const newcomer = await company.addMember();
+  const listed = async () => (await owner.call("listTeam")).emails;
+  const of = (...people) =>
+    Object.fromEntries(people.map(({ id, email }) => [id, email]));
+
+  expect(await listed()).toEqual(of(owner, rep, newcomer));
+  await owner.call("removeMember", { userId: rep.id, heirId: owner.id });
+  expect(await listed()).toEqual(of(owner, newcomer));
 });

@@ -1,4 +1,5 @@
 export * from "./BackupRow";
+export * from "./DeletedDoorRow";
 export * from "./DeletedWorkspaceRow";
 export * from "./EraseHomeowner";
 export * from "./PausedWork";

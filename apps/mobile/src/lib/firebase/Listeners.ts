@@ -105,7 +105,9 @@ function watchStanding(
   let workspace: Workspace | undefined;
   let stopWorkspace: (() => void) | undefined;
   const report = (): void =>
-    membership && workspace && listener.onNews({ membership, workspace });
+    membership &&
+    workspace &&
+    listener.onNews(workspace.deletedAt ? null : { membership, workspace });
 
   const onWorkspace = confirmed<DocumentSnapshot>(listener, (stored) => {
     workspace = stored.data() as Workspace | undefined;

@@ -1,6 +1,7 @@
 import { ActivityScreen } from "../../screens/ActivityScreen";
 import { BackupsScreen } from "../../screens/BackupsScreen";
 import { DeleteAccountScreen } from "../../screens/DeleteAccountScreen";
+import { DeletedDoorsScreen } from "../../screens/DeletedDoorsScreen";
 import { DeleteWorkspaceScreen } from "../../screens/DeleteWorkspaceScreen";
 import { ExportsScreen } from "../../screens/ExportsScreen";
 import { PrivacyScreen } from "../../screens/PrivacyScreen";
@@ -20,6 +21,7 @@ export type CompanyParams = {
   Restore: { backupId: string };
   Exports: undefined;
   Activity: undefined;
+  DeletedDoors: undefined;
   Transfer: undefined;
   DeleteWorkspace: undefined;
   DeleteAccount: undefined;
@@ -60,6 +62,11 @@ export const companyScreens: ScreenList = {
   Activity: {
     component: ActivityScreen,
     title: "company.activity.title",
+    shownTo: ADMINS,
+  },
+  DeletedDoors: {
+    component: DeletedDoorsScreen,
+    title: "company.deleted.title",
     shownTo: ADMINS,
   },
   Transfer: {

@@ -7,6 +7,7 @@ export const company = {
     backupsHint: "Back up, download and restore",
     exportsHint: "Spreadsheets, contacts, maps and calendars",
     activityHint: "Who invited, removed, exported or restored",
+    deletedHint: "Erase a homeowner who is left only in backups",
     ownership: "Ownership and leaving",
     ownerOnly:
       "Only the owner, %{name}, can rename, restore, transfer or delete this workspace.",
@@ -52,6 +53,7 @@ export const company = {
     title: "Restore",
     goBack: "Go back to %{time}",
     changes: "What will change",
+    counting: "Comparing with today",
     nothing: "Nothing has changed since this backup.",
     counts: "%{now} now, %{after} after",
     undone: {
@@ -133,6 +135,15 @@ export const company = {
     confirmAction: "Erase",
     done: "The homeowner's details are erased",
   },
+  deleted: {
+    title: "Deleted pins",
+    hint: "A deleted pin stays in older backups. Find it here to erase its homeowner's details and photos from them.",
+    field: "Address, name, phone or e-mail",
+    search: "Search the backups",
+    searching: "Searching the backups",
+    none: "No deleted pin that matches is left to erase. If the pin is still on the map, open it and erase the homeowner there.",
+    erased: "Erased",
+  },
   activity: {
     title: "Activity log",
     none: "Nothing logged yet",
@@ -192,6 +203,9 @@ export const company = {
     backup_foreign: "This backup belongs to another workspace.",
     backup_being_erased:
       "Erased details are being taken out of this backup. Try again in a minute.",
+    storage_down:
+      "The backups' storage can't be reached, so nothing was changed. Try again later.",
+    search_too_wide: "Too many doors match. Type more of the address or name.",
     workspace_busy:
       "A backup or an import is still running. Try again when it is done.",
     heir_not_admin: "Only an active admin can become the owner.",

@@ -9,6 +9,7 @@ export const company: typeof english = {
     backupsHint: "Respalda, descarga y restaura",
     exportsHint: "Hojas de cálculo, contactos, mapas y calendarios",
     activityHint: "Quién invitó, quitó, exportó o restauró",
+    deletedHint: "Borra a un propietario que solo queda en los respaldos",
     ownership: "Titularidad y salida",
     ownerOnly:
       "Solo %{name}, titular, puede renombrar, restaurar, transferir o eliminar este espacio.",
@@ -54,6 +55,7 @@ export const company: typeof english = {
     title: "Restaurar",
     goBack: "Volver al %{time}",
     changes: "Qué cambiará",
+    counting: "Comparando con hoy",
     nothing: "Nada ha cambiado desde este respaldo.",
     counts: "%{now} ahora, %{after} después",
     undone: {
@@ -136,6 +138,15 @@ export const company: typeof english = {
     confirmAction: "Borrar",
     done: "Se borraron los datos del propietario",
   },
+  deleted: {
+    title: "Pines eliminados",
+    hint: "Un pin eliminado sigue en los respaldos anteriores. Búscalo aquí para borrar de ellos los datos y las fotos de su propietario.",
+    field: "Dirección, nombre, teléfono o correo",
+    search: "Buscar en los respaldos",
+    searching: "Buscando en los respaldos",
+    none: "No queda por borrar ningún pin eliminado que coincida. Si el pin sigue en el mapa, ábrelo y borra ahí al propietario.",
+    erased: "Borrado",
+  },
   activity: {
     title: "Registro de actividad",
     none: "Aún no hay actividad",
@@ -197,6 +208,10 @@ export const company: typeof english = {
     backup_foreign: "Este respaldo es de otro espacio.",
     backup_being_erased:
       "Se están quitando datos borrados de este respaldo. Reintenta en un minuto.",
+    storage_down:
+      "No se puede acceder al almacenamiento de los respaldos, así que nada cambió. Reintenta más tarde.",
+    search_too_wide:
+      "Coinciden demasiadas puertas. Escribe más de la dirección o del nombre.",
     workspace_busy:
       "Hay un respaldo o una importación en curso. Reintenta cuando termine.",
     heir_not_admin: "Solo un admin activo puede ser titular.",

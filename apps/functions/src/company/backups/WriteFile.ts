@@ -1,67 +1,18 @@
 import { FORMAT } from "@hailstep/domain";
 import type { AnyRow, Backup } from "@hailstep/domain";
-import { noop } from "es-toolkit";
 import { createHash } from "node:crypto";
-import { Readable, pipeline } from "node:stream";
-import split from "split2";
-import { Refusal } from "../../core";
+import { Readable } from "node:stream";
 import type { Server } from "../../core";
 
 // A backup is one JSON value with a line for each row, so that it can be read
 // as a stream and from the middle. docs/company.md shows the layout.
 
-const READ_MS = 240_000;
 const CHUNK_LENGTH = 65_536;
 
 export type Header = { createdAt: string; workspace: { id: string } };
-export type TableRows = { table: string; rows: AsyncIterable<AnyRow> };
-export type StoredLine = { line: string; offset: number };
-export type FileRow = { row: AnyRow; offset: number };
+type TableRows = { table: string; rows: AsyncIterable<AnyRow> };
 
 export const footerOf = (sha256: string): string => `},"sha256":"${sha256}"}`;
-
-export async function* linesOf(
-  { mediaStore }: Server,
-  key: string,
-  from = 0,
-): AsyncGenerator<StoredLine> {
-  const response = await fetch(await mediaStore.signedUrl(key), {
-    headers: from > 0 ? { Range: `bytes=${from}-` } : {},
-    signal: AbortSignal.timeout(READ_MS),
-  });
-  if (response.status === 404) throw new Refusal("backup_missing");
-  if (response.status !== (from > 0 ? 206 : 200) || !response.body) {
-    throw new Error(`The media store answered ${response.status}`);
-  }
-  let offset = from;
-  // An error on the way ends the loop by itself, so the callback has no work.
-  const lines = pipeline(Readable.from(response.body), split("\n"), noop);
-  for await (const line of lines) {
-    yield { line, offset };
-    offset += Buffer.byteLength(line) + 1;
-  }
-}
-
-export function isRowLine(line: string): boolean {
-  return line.startsWith("{");
-}
-
-export function parseRow(line: string): AnyRow {
-  return JSON.parse(line.endsWith(",") ? line.slice(0, -1) : line) as AnyRow;
-}
-
-/** The rows from an offset to the end of their table. With no offset, none. */
-export async function* rowsAt(
-  server: Server,
-  key: string,
-  from: number | undefined,
-): AsyncGenerator<FileRow, undefined> {
-  if (from === undefined) return;
-  for await (const { line, offset } of linesOf(server, key, from)) {
-    if (!isRowLine(line)) return;
-    yield { row: parseRow(line), offset };
-  }
-}
 
 export function putText(
   { mediaStore }: Server,
