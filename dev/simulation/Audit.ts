@@ -1,8 +1,14 @@
-import { OPEN_TOKEN, anyTable, isAdmin, tableNames } from "@hailstep/domain";
+import {
+  OPEN_TOKEN,
+  anyTable,
+  isAdmin,
+  monthToken,
+  tableNames,
+} from "@hailstep/domain";
 import type { TableName } from "@hailstep/domain";
 import { doorTables } from "@hailstep/mobile/src/lib/sync/Following";
 import type { AppReplica, AppView } from "@hailstep/mobile/src/lib/sync/Model";
-import { hasFailed } from "@hailstep/sync";
+import { Holdups, hasFailed, isNeedless } from "@hailstep/sync";
 import type { Row } from "@hailstep/sync";
 import { isEqual, sortBy } from "es-toolkit";
 import type { Phone } from "./Phone";
@@ -37,8 +43,25 @@ export function auditChanges({ world, saved, discarded }: Scene): void {
   const applied = world.backend.applied.map(({ id }) => id);
   const once = new Set(applied);
   if (once.size < applied.length) throw new Error("A change was applied twice");
-  const lost = saved.find(({ id }) => !once.has(id) && !discarded.has(id));
+  const needless = world.backend.refusals
+    .filter(({ change, reason }) => isNeedless(change.rule, reason))
+    .map(({ change }) => change.id);
+  const ended = new Set([...once, ...discarded, ...needless]);
+  const lost = saved.find(({ id }) => !ended.has(id));
   if (lost) throw new Error(`A change that ${lost.userId} saved was lost`);
+}
+
+/** These phones forge nothing, so only what follows a refused change may seem to. */
+export function auditRefusals({ world }: Scene): void {
+  const refused = new Holdups();
+  for (const { change, reason } of world.backend.refusals) {
+    const isExcused =
+      refused.holds(change.dependencies) || isNeedless(change.rule, reason);
+    if (!isExcused && ["not_found", "version_unknown"].includes(reason)) {
+      throw new Error(`An honest ${change.name} was refused as ${reason}`);
+    }
+    refused.add(change.dependencies);
+  }
 }
 
 /** Checks that a phone shows exactly what its user may see. */
@@ -72,8 +95,13 @@ export async function auditPhone(
   };
 
   if (isAdmin(member)) {
-    await compare("deals", OPEN_TOKEN);
-    await compare("followUps", OPEN_TOKEN);
+    for (const table of ["deals", "followUps", "routes"] as const) {
+      await compare(table, OPEN_TOKEN);
+    }
+    replica.follow(
+      ["routes"],
+      [monthToken(new Date(time.now()).toISOString())],
+    );
     replica.follow([...doorTables, "deals", "followUps"], TOWN_TOKENS);
     await time.pass(CALM_MS);
   }

@@ -6,12 +6,13 @@ import {
   placementAt,
   runBatch,
   runChange,
+  scopesAfter,
   sharedTables,
-  territoryToken,
   update,
   userToken,
 } from "@hailstep/domain";
 import type {
+  CheckedChange,
   Membership,
   Pin,
   Reason,
@@ -23,7 +24,6 @@ import { assumedStanding } from "@hailstep/mobile/src/lib/sync/Model";
 import type { Standing } from "@hailstep/mobile/src/lib/sync/Model";
 import { TOMBSTONES_BY_TABLE } from "@hailstep/sync";
 import type { Clock, PushReply, SentChange } from "@hailstep/sync";
-import { union, without } from "es-toolkit";
 import type { Database } from "./Database";
 
 export const WORKSPACE = { id: "sample", name: "Sample Roofing" };
@@ -47,6 +47,8 @@ export class Backend {
   readonly members = new Map<string, Membership>();
   /** Every change that took effect, in order, once for each time it did. */
   readonly applied: SentChange[] = [];
+  /** Every refusal by a change's own rules, in order. */
+  readonly refusals: { change: CheckedChange; reason: Reason }[] = [];
   checksReceipts = true;
   /** Lets a test have the server refuse a change. */
   objectTo: (change: SentChange) => Reason | null = () => null;
@@ -79,12 +81,10 @@ export class Backend {
   }
 
   assign(userId: string, territoryId: string, isAssigned = true): void {
-    const token = territoryToken(territoryId);
-    const { scopes = [], formerScopes = [] } = this.members.get(userId) ?? {};
-    this.amendMember(userId, {
-      scopes: isAssigned ? union(scopes, [token]) : without(scopes, token),
-      formerScopes: isAssigned ? formerScopes : union(formerScopes, [token]),
-    });
+    const member = this.members.get(userId);
+    const given = [{ id: territoryId, repIds: isAssigned ? [userId] : [] }];
+    const now = new Date(this.clock.now());
+    if (member) this.amendMember(userId, scopesAfter(member, given, now));
   }
 
   drawTerritory(id: string, area: Area): void {
@@ -128,11 +128,16 @@ export class Backend {
     const ran = runBatch({
       arrivals: changes.slice(0, most).map(checkArrival),
       view: this.db.view,
+      past: this.db.past,
       receipts: this.checksReceipts ? this.receipts : new Map(),
       stuck: [],
-      run: (change, view) => {
+      run: (change, view, past) => {
         const refusal = this.objectTo(change);
-        return refusal ? { refusal } : runChange(change, { actor, view, now });
+        if (refusal) return { refusal };
+        const verdict = runChange(change, { actor, view, past, now });
+        if ("refusal" in verdict)
+          this.refusals.push({ change, reason: verdict.refusal });
+        return verdict;
       },
     });
     if (ran.edits.length > 0) this.db.commit(ran.edits);

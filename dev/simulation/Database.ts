@@ -1,8 +1,22 @@
-import { FORMAT, anyTable, lookupKeys, settle } from "@hailstep/domain";
-import type { Edit, TableName, View, Write } from "@hailstep/domain";
+import {
+  FORMAT,
+  anyTable,
+  lookupKeys,
+  names,
+  settle,
+  traceOf,
+} from "@hailstep/domain";
+import type {
+  AnyEdit,
+  Edit,
+  Past,
+  TableName,
+  Trace,
+  View,
+  Write,
+} from "@hailstep/domain";
 import { TOMBSTONES_BY_TABLE, TOMBSTONES_BY_TOKEN } from "@hailstep/sync";
 import type { Doc, PageQuery, Row } from "@hailstep/sync";
-import { difference } from "es-toolkit";
 
 type Stored = { row: Row; doc: Doc };
 
@@ -16,9 +30,11 @@ export class Database {
     find: (table: TableName, key: string) =>
       this.rows(table).filter((row) => lookupKeys(table, row).includes(key)),
   } as View;
+  readonly past: Past = (id) => this.traces.filter((one) => names(one, id));
   /** Called after each commit. */
   readonly watchers = new Set<() => void>();
   private readonly tables = new Map<string, Map<string, Stored>>();
+  private readonly traces: (Trace & { at: number })[] = [];
   private revision = 0;
 
   /** `stamp` gives a commit its time, which may lie before earlier commits'. */
@@ -41,13 +57,13 @@ export class Database {
 
   commit(edits: readonly Edit[]): void {
     const at = this.stamp();
-    for (const { table, id, after } of edits) {
+    for (const edit of edits) {
+      const { table, id, after } = edit;
       const scopes = after ? anyTable(table).scopes(after) : [];
-      const former = this.tableOf(table).get(id)?.doc.scopes ?? [];
-      const lost = difference(former, scopes);
-      if (lost.length > 0) {
+      const trace = this.remember(edit, at);
+      if (trace) {
         const tombstone = { id: String(this.revision), table, rowId: id };
-        this.put("tombstones", tombstone, lost, at);
+        this.put("tombstones", tombstone, trace.scopes, at);
         // A tombstone has the revision of the write that left it.
         if (after) this.revision--;
       }
@@ -57,8 +73,12 @@ export class Database {
     this.watchers.forEach((tell) => tell());
   }
 
-  /** Puts earlier rows back, and leaves no tombstone for the rest. */
+  /** Puts earlier rows back, and tells no device of the rest. */
   replace(table: TableName, rows: readonly Row[]): void {
+    for (const before of this.rows(table)) {
+      const after = rows.find(({ id }) => id === before.id) ?? null;
+      this.remember({ table, before, after }, this.stamp());
+    }
     this.tableOf(table).clear();
     rows.forEach((row) => this.put(table, row, anyTable(table).scopes(row)));
   }
@@ -78,6 +98,12 @@ export class Database {
       if (isWanted) docs.push(doc);
     }
     return docs.sort(compare).slice(0, limit);
+  }
+
+  private remember(edit: AnyEdit, at: number): Trace | null {
+    const trace = traceOf(edit);
+    if (trace) this.traces.push({ ...trace, at });
+    return trace;
   }
 
   private tableOf(name: string): Map<string, Stored> {

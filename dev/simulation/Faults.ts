@@ -1,4 +1,4 @@
-import { tableNames, tables } from "@hailstep/domain";
+import { tableNames, tables, withRole } from "@hailstep/domain";
 import type { Signal } from "./Link";
 import { TERRITORIES, USERS } from "./Scene";
 import type { Step } from "./Scene";
@@ -58,9 +58,13 @@ const redraw: Step = ({ world: { dice, backend } }) =>
 
 const changeMember: Step = ({ world: { dice, backend, time } }) => {
   const userId = dice.pick(USERS) ?? "";
-  if (dice.chance(0.5)) {
-    const role = backend.members.get(userId)?.role === "rep" ? "admin" : "rep";
-    return backend.amendMember(userId, { role });
+  const member = backend.members.get(userId);
+  if (member && dice.chance(0.5)) {
+    const role = member.role === "rep" ? "admin" : "rep";
+    return backend.amendMember(
+      userId,
+      withRole(member, role, new Date(time.now())),
+    );
   }
   backend.amendMember(userId, { active: false });
   const welcomeBack = (): void => backend.amendMember(userId, { active: true });

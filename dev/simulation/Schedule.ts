@@ -1,7 +1,13 @@
 import { LIMITS } from "@hailstep/sync";
 import { uniq } from "es-toolkit";
 import { times } from "es-toolkit/compat";
-import { CALM_MS, auditChanges, auditPhone, drain } from "./Audit";
+import {
+  CALM_MS,
+  auditChanges,
+  auditPhone,
+  auditRefusals,
+  drain,
+} from "./Audit";
 import { FAULTS } from "./Faults";
 import { Phone } from "./Phone";
 import { TERRITORIES, USERS } from "./Scene";
@@ -86,6 +92,7 @@ export async function runSchedule(
     }
   }
   auditChanges(scene);
+  auditRefusals(scene);
   for (const phone of phones) await auditPhone(scene, phone);
   return { saved: scene.saved.length };
 }

@@ -1,8 +1,9 @@
-import { outcomeSchema, stageSchema } from "@hailstep/domain";
+import { doorOf, outcomeSchema, stageSchema, stopsOf } from "@hailstep/domain";
 import type { ChangeName, Payload } from "@hailstep/domain";
 import { doorTables } from "@hailstep/mobile/src/lib/sync/Following";
 import type { AppView } from "@hailstep/mobile/src/lib/sync/Model";
 import type { Dice } from "./Dice";
+import { USERS } from "./Scene";
 import type { Step } from "./Scene";
 import { TOWN_TOKENS, anyRoof } from "./Town";
 
@@ -11,11 +12,11 @@ const NEXT_WEEK = "2026-05-11T15:00:00.000Z";
 /** Saves a change that is made from what the phone shows, as a person would. */
 function saving<N extends ChangeName>(
   name: N,
-  make: (view: AppView, dice: Dice) => Payload<N> | undefined,
+  make: (view: AppView, dice: Dice, userId: string) => Payload<N> | undefined,
 ): Step {
   return async ({ world: { dice }, saved }, phone) => {
     const { replica, userId = "" } = phone.run ?? {};
-    const payload = await replica?.read((view) => make(view, dice));
+    const payload = await replica?.read((view) => make(view, dice, userId));
     if (!replica || !payload) return;
     const storing = replica.save(name, payload);
     const id = dice.lastId();
@@ -30,13 +31,16 @@ const dropPin = saving("dropPin", (_, dice) => ({
 }));
 
 const logOutcome = saving("logOutcome", (view, dice) => {
-  const pin = dice.chance(0.7) ? dice.pick(view.all("pins")) : undefined;
+  const stops = view.all("routes").flatMap((route) => stopsOf(route));
+  const pin = dice.chance(0.7)
+    ? dice.pick([...view.all("pins"), ...stops])
+    : undefined;
   const { lat, lng } = pin ?? anyRoof(dice);
   const outcome = dice.pick(outcomeSchema.options) ?? "no_answer";
   return {
     pinId: pin?.id ?? dice.newId(),
     visitId: dice.newId(),
-    door: pin && dice.chance(0.3) ? null : { lat, lng, address: null },
+    door: { lat, lng, address: null },
     outcome,
     followUpAt: outcome === "come_back" ? NEXT_WEEK : null,
   };
@@ -61,6 +65,24 @@ const moveDeal = saving("moveDeal", (view, dice) => {
   const deal = dice.pick(view.all("deals"));
   const stage = dice.pick(stageSchema.options) ?? "won";
   return deal && { pinId: deal.pinId, dealId: deal.id, stage };
+});
+
+const createRoute = saving("createRoute", (view, dice, userId) => ({
+  routeId: dice.newId(),
+  name: "Sample route",
+  assigneeId: dice.pick([userId, dice.pick(USERS)]) ?? userId,
+  start: anyRoof(dice),
+  stops: view.all("pins").map((pin) => ({ ...doorOf(pin), id: pin.id })),
+}));
+
+const skipStops = saving("skipStops", (view, dice) => {
+  const route = dice.pick(view.all("routes"));
+  return route && { routeId: route.id, pinIds: route.stops.slice(1) };
+});
+
+const deleteRoute = saving("deleteRoute", (view, dice) => {
+  const route = dice.pick(view.all("routes"));
+  return route && { routeId: route.id };
 });
 
 const lookAtACell: Step = ({ world: { dice, time } }, phone) => {
@@ -91,6 +113,9 @@ export const WORK: [Step, number][] = [
   [movePin, 5],
   [deletePin, 3],
   [moveDeal, 5],
+  [createRoute, 4],
+  [skipStops, 3],
+  [deleteRoute, 2],
   [lookAtACell, 7],
   [tendTheQueue, 4],
 ];

@@ -11,7 +11,7 @@ function leavesOf(value, path = []) {
 const withValue = (input, path, value) => set(cloneDeep(input), path, value);
 const isId = (path) => /(\bid|Ids?)(\.\d+)?$/.test(path.join("."));
 
-const FORGED = {
+export const FORGED = {
   role: "owner",
   version: 99,
   scopes: ["w:all"],
@@ -37,7 +37,7 @@ export function malformed(input) {
     ]),
     ...each("slashes in", texts.filter(isId), (id) => `${id}/pins/${id}`),
     ...each("an oversized", texts, () => "x".repeat(5000)),
-    ...each("an object for", leaves.slice(0, 12), () => ({ odd: true })),
+    ...each("an object for", leaves, () => ({ odd: true })),
   ];
 }
 

@@ -5,52 +5,32 @@ import {
   sharedTables,
   tableNames,
 } from "@hailstep/domain";
-import { difference, mapValues, uniq } from "es-toolkit";
-import { startTestServer } from "../../apps/functions/test/TestServer";
-import { malformed, withForeignIds, withForgedAuthor } from "./BadInputs";
-import { clientOf, closeClients, loadRules } from "./Clients";
+import { difference, uniq } from "es-toolkit";
+import {
+  FORGED,
+  malformed,
+  withForeignIds,
+  withForgedAuthor,
+} from "./BadInputs";
+import { clientOf } from "./Clients";
 import { findCollections } from "./queries/Shapes";
-import { openSandbox } from "./Sandbox";
-import { HOMEOWNER, NEW_ID, buildScene } from "./Scene";
+import { DOOR, HOMEOWNER, NEW_ID } from "./Scene";
+import {
+  backend,
+  call,
+  change,
+  clients,
+  documentIn,
+  inSandbox,
+  other,
+  people,
+  scene,
+} from "./Stage";
 import { CALLS } from "./table/Calls";
 import { CHANGES } from "./table/Changes";
 import { COLLECTIONS } from "./table/Collections";
 import { ADMINS, EVERYONE, IN_SIGHT, NOBODY } from "./table/People";
-
-let backend, scene, other, people, clients, inSandbox;
-
-/** The scene's document in a collection, or a stand-in where it has none. */
-async function documentIn(name, { under, id }) {
-  const home = under?.(scene) ?? `workspaces/${scene.workspaceId}/`;
-  const collection = backend.db.collection(home + name);
-  const [first] = id
-    ? [collection.doc(id(scene))]
-    : await collection.listDocuments();
-  const standIn = { isStandIn: true, scopes: ["w:all"], read: false };
-  return (first ?? (await collection.add(standIn))).get();
-}
-
-beforeAll(async () => {
-  backend = await startTestServer();
-  await loadRules(backend.projectId);
-  other = await buildScene(backend);
-  scene = await buildScene(backend);
-  const visitors = {
-    signedOut: { id: "nobody", email: "nobody@example.com" },
-    stranger: await backend.addUser("Sample Stranger"),
-    otherOwner: other.owner,
-  };
-  people = Object.fromEntries(
-    EVERYONE.map((who) => [who, visitors[who] ?? scene[who]]),
-  );
-  clients = mapValues(people, (_, who) =>
-    clientOf(backend.projectId, userIdOf(who)),
-  );
-  inSandbox = await openSandbox(backend.db);
-});
-afterAll(() => Promise.all([closeClients(), backend.stop()]));
-
-const userIdOf = (who) => (who === "signedOut" ? null : people[who].id);
+import { INVALID, NOT_ALLOWED, UNKNOWN } from "./table/Reasons";
 
 test("the table has a row for every collection, callable and change", () => {
   const listed = [
@@ -176,29 +156,6 @@ describe("the rules", () => {
   );
 });
 
-/** An error that is no refusal is thrown, and fails the test. */
-async function call(name, who, input) {
-  try {
-    return { reply: await backend.call(userIdOf(who), name, input) };
-  } catch (error) {
-    if (!error.details?.reason) throw error;
-    return { reason: error.details.reason };
-  }
-}
-
-async function change(name, who, payload, more) {
-  const { workspaceId } = scene;
-  const sent = backend
-    .phoneOf(people[who], workspaceId)
-    .change(name, payload, more);
-  const { reply, reason } = await call("pushChanges", who, {
-    workspaceId,
-    authorId: people[who].id,
-    changes: [sent],
-  });
-  return { reply, reason: reason ?? reply.results[0].reason };
-}
-
 describe.each([
   ...Object.entries(CALLS).map(([name, row]) => ["call", name, row, call]),
   ...Object.entries(CHANGES).map(([name, row]) => [
@@ -208,24 +165,21 @@ describe.each([
     change,
   ]),
 ])("the %s %s", (kind, name, row, send) => {
-  const attempt = (who, input) => inSandbox(() => send(name, who, input));
+  const attempt = (...given) => inSandbox(() => send(name, ...given));
   const inputOf = (who, from = scene) => row.input(from, people[who]);
   const [least] = row.may;
-  const isRefusal = (reason) => Boolean(reason) && reason !== "server_error";
 
-  /** Those of these tries that were not refused by name, or that changed something. */
-  async function unrefused(tries, isSound = () => false) {
-    const passed = [];
-    for (const [label, who, input] of tries) {
-      const { reason, changed } = await attempt(who, input);
-      const wasRefused = isRefusal(reason) && changed.length === 0;
-      if (!wasRefused && (reason || !isSound(changed)))
-        passed.push({ label, reason, changed });
+  /** Each try gets one of these reasons, and changes nothing. */
+  async function expectRefused(reasons, who, tries) {
+    for (const [label, ...given] of tries) {
+      const { reason, changed } = await attempt(who, ...given);
+      expect({ label, reason, changed }).toEqual({
+        label,
+        reason: expect.stringMatching(`^(${reasons.join("|")})$`),
+        changed: [],
+      });
     }
-    return passed;
   }
-  const by = (who, inputs) =>
-    inputs.map(([label, input]) => [label, who, input]);
 
   test(`works for ${row.may.join(", ")}, and tells them no secret`, async () => {
     for (const who of row.may) {
@@ -242,53 +196,72 @@ describe.each([
     }
   });
 
-  test("changes nothing for anyone else, or with a malformed, forged or taken input", async () => {
-    const others = difference(EVERYONE, row.may).map((who) => [
-      who,
-      who,
-      inputOf(who),
-    ]);
-    expect(
-      await unrefused(
-        others,
-        (changed) => row.ignoresHidden && changed.length === 0,
-      ),
-    ).toEqual([]);
+  test("is refused to anyone else", async () => {
+    for (const who of difference(EVERYONE, row.may)) {
+      await expectRefused(NOT_ALLOWED, who, [[who, inputOf(who)]]);
+    }
+  });
 
+  test("is refused with a malformed, forged or taken input", async () => {
     const input = inputOf(least);
-    const taken = row.taken?.(scene, people[least]);
-    const forged = ADMINS.includes(least)
-      ? []
-      : withForgedAuthor(input, people[least].id, scene.admin.id);
-    const faulty = [
-      ...malformed(input),
-      ...forged,
-      ...(taken ? [["a taken id", { ...input, ...taken }]] : []),
-    ];
-    expect(await unrefused(by(least, faulty))).toEqual([]);
+    await expectRefused(INVALID, least, malformed(input));
+    if (!ADMINS.includes(least)) {
+      const forged = withForgedAuthor(input, people[least].id, scene.admin.id);
+      await expectRefused(NOT_ALLOWED, least, forged);
+    }
+    if (row.taken) {
+      const taken = { ...input, ...row.taken(scene, people[least]) };
+      await expectRefused(["id_taken"], least, [["a taken id", taken]]);
+    }
+    if (kind === "change") {
+      const version = ["a forged version", input, { baseVersion: 99 }];
+      await expectRefused(["version_unknown"], least, [version]);
+      await expectRefused(INVALID, least, [["forged fields", input, FORGED]]);
+    }
   });
 
   if (calls[name]?.access === "anyone") return;
-  test("reaches nothing by another workspace's ids", async () => {
+  test("is refused with any one id from another workspace", async () => {
     const who = row.may.at(-1);
     const foreign = withForeignIds(inputOf(who), row.input(other, other[who]));
-    const home = `workspaces/${scene.workspaceId}/`;
-    const isHarmless = (changed) =>
-      row.unknownId === "goes on"
-        ? changed.every((path) => path.startsWith(home))
-        : row.unknownId === "does nothing" && changed.length === 0;
-    expect(await unrefused(by(who, foreign), isHarmless)).toEqual([]);
+    await expectRefused(UNKNOWN, who, foreign);
+  });
+
+  if (row.may.includes("outside")) return;
+  test("answers alike for rows that are hidden, and rows that are not there", async () => {
+    const hidden = inputOf("outside");
+    const absent = inputOf("outside", {
+      ...other,
+      workspaceId: scene.workspaceId,
+    });
+    const { reason } = await attempt("outside", hidden);
+    await expectRefused([reason], "outside", [["not there", absent]]);
   });
 });
 
-test("a made-up base version wins no conflict", async () => {
-  const knock = {
-    pinId: scene.pinId,
-    visitId: NEW_ID,
-    outcome: "not_interested",
-  };
-  const { reply } = await inSandbox(() =>
-    change("logOutcome", "inside", knock, { baseVersion: 99 }),
-  );
-  expect(reply.results).toMatchObject([{ notices: ["status_conflict"] }]);
-});
+test.each([
+  ["dropPin", DOOR],
+  ["markDoNotKnock", { door: DOOR }],
+  ["logOutcome", { door: DOOR, visitId: NEW_ID, outcome: "no_answer" }],
+])(
+  "%s may give a new pin an id that another workspace uses, and gets nothing of theirs",
+  async (name, payload) => {
+    const path = `workspaces/${scene.workspaceId}/pins/${other.pinId}`;
+    const { pin, changed } = await inSandbox(async () => {
+      await change(name, "outside", { ...payload, pinId: other.pinId });
+      return { pin: (await backend.db.doc(path).get()).data() };
+    });
+    expect(pin).toMatchObject({ createdBy: scene.outside.id, contact: null });
+    expect(changed.filter((one) => !one.includes(scene.workspaceId))).toEqual(
+      [],
+    );
+
+    const hidden = await inSandbox(() =>
+      change(name, "outside", { ...payload, pinId: scene.pinId }),
+    );
+    expect(hidden).toMatchObject({
+      reason: expect.stringMatching(/not_found|id_taken/),
+      changed: [],
+    });
+  },
+);

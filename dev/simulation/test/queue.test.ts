@@ -74,6 +74,14 @@ test("only a refused change can be discarded, and that frees those behind it", a
   expect(idsOf(backend.applied)).toEqual([waiting]);
 });
 
+test("deleting a photo that never reached the server troubles nobody", async () => {
+  await rep.save("removePhoto", { pinId, photoId: dice.newId() });
+  await time.pass(MINUTE);
+  expect(backend.refusals).toMatchObject([{ reason: "not_found" }]);
+  expect(rep.replica.status).toMatchObject({ unsent: [], notices: [] });
+  expect(rep.queueKeys()).toEqual([]);
+});
+
 test("F3: three wake-ups at once send 1,000 changes once each, in order", async () => {
   const queued = await queuePins(1000);
   const { replica, link } = rep;

@@ -3,10 +3,13 @@ import { randomUUID } from "node:crypto";
 import {
   FORMAT,
   checkChange,
+  holding,
   lookupKeys,
+  names,
   outlineFields,
   runChange,
   territoryToken,
+  traceOf,
   userToken,
 } from "../src";
 
@@ -36,6 +39,15 @@ export function testWorkspace() {
   const now = () => new Date(time).toISOString();
   const put = (table, row) => view.put(table, row.id, row);
 
+  const traces = [];
+  const past = (id) => traces.filter((trace) => names(trace, id));
+
+  function commit(edit) {
+    const trace = traceOf(edit);
+    if (trace) traces.push({ ...trace, at: time });
+    view.put(edit.table, edit.id, edit.after);
+  }
+
   function addMember(role = "rep") {
     const id = randomUUID();
     const deviceId = randomUUID();
@@ -56,11 +68,9 @@ export function testWorkspace() {
       const seen = contested && view.get(contested.table, contested.id);
       const result = runChange(
         { ...change, baseVersion: seen?.version ?? 0, ...more },
-        { actor, view, now: time },
+        { actor, view, past, now: time },
       );
-      result.edits?.forEach(({ table, id, after }) =>
-        view.put(table, id, after),
-      );
+      result.edits?.forEach(commit);
       return result;
     }
 
@@ -95,7 +105,11 @@ export function testWorkspace() {
     addMember,
     addTerritory,
     /** Takes all of a rep's territories away, which leaves them late work. */
-    unassign: ({ actor }) => actor.formerScopes.push(...actor.scopes.splice(1)),
+    unassign: ({ actor }) =>
+      Object.assign(
+        actor,
+        holding(actor, actor.scopes.slice(0, 1), new Date(time)),
+      ),
     advance: (ms) => void (time += ms),
     row: (table, id) => view.get(table, id),
     rows: (table) =>

@@ -65,6 +65,15 @@ describe("a follow-up", () => {
     ]);
   });
 
+  test("that an admin asked for is rescheduled by its rep", () => {
+    const ids = { pinId: rep.dropPin(), followUpId: newId() };
+    admin.save("addFollowUp", { ...ids, ...form(rep), dueAt: work.now() });
+    rep.save("rescheduleFollowUp", { ...ids, ...form(rep) });
+    expect(work.rows("followUps")).toMatchObject([
+      { dueAt: DUE, requestedBy: admin.id },
+    ]);
+  });
+
   test("is added with no knock, given a date and a pin in sight", () => {
     const add = (pinId, more) =>
       rep.save("addFollowUp", {

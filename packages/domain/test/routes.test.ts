@@ -68,20 +68,20 @@ describe("making a route", () => {
     });
   });
 
-  test("a do-not-knock, deleted or hidden pin is left out alike", () => {
-    const [marked, ...others] = pinIds;
-    work.put("pins", { ...work.row("pins", marked), doNotKnock: true });
-    const ids = [...pinIds, newId(), admin.dropPin({ lat: 40 })];
-    expect(create(rep, { ids }).notices).toEqual(["stops_left_out"]);
+  test("a pin that was marked or deleted meanwhile is left out", () => {
+    const [marked, deleted, ...others] = pinIds;
+    admin.save("markDoNotKnock", { pinId: marked });
+    admin.save("deletePin", { pinId: deleted });
+    expect(create(rep).notices).toEqual(["stops_left_out"]);
     expect(route().stops).toEqual(others);
     expect(Object.keys(route().doors)).toEqual(others);
   });
 
-  test("with every pin left out there is no route, and no failure", () => {
-    expect(create(rep, { ids: [newId(), newId()] })).toEqual({
-      edits: [],
-      notices: ["stops_left_out"],
-    });
+  test("with every pin left out nobody is sent, and what is queued behind it lands", () => {
+    pinIds.forEach((pinId) => admin.save("deletePin", { pinId }));
+    expect(create(admin).edits.flatMap(announcementsOf)).toEqual([]);
+    expect(admin.save("skipStops", { routeId, pinIds }).notices).toEqual([]);
+    expect(route()).toMatchObject({ stops: [], status: "complete" });
   });
 
   test("a route in a lost territory shows only what its maker gave", () => {
@@ -149,7 +149,7 @@ describe("running a route", () => {
 
   test("a new order changes the miles, and adds and drops no stop", () => {
     const before = route().totalMiles;
-    const named = [admin.dropPin({ lat: 40 }), pinIds[9], pinIds[9]];
+    const named = [admin.dropPin(), pinIds[9], pinIds[9]];
     rep.save("reorderRoute", { routeId, pinIds: named });
     expect(route().stops).toEqual([pinIds[9], ...pinIds.slice(0, 9)]);
     expect(route().totalMiles).toBeCloseTo(before * 2.7, 6);
@@ -176,7 +176,7 @@ describe("running a route", () => {
       ["reorderRoute", { pinIds }],
       ["reassignRoute", { assigneeId: colleague.id }],
     ].map(([name, more]) => colleague.save(name, { routeId, ...more }));
-    expect(tries).toEqual(Array(6).fill({ refusal: "not_yours" }));
+    expect(tries).toEqual(Array(6).fill({ refusal: "not_found" }));
   });
 
   test("deleting it keeps its visits, and fails no queued skip", () => {

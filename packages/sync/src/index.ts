@@ -1,7 +1,12 @@
 export * from "./contract";
 export type { DeviceView } from "./copy/Copy";
 export type { Owner } from "./Keys";
-export { MAX_ATTEMPTS, UNREADABLE, hasFailed } from "./queue/PendingChange";
+export {
+  MAX_ATTEMPTS,
+  UNREADABLE,
+  hasFailed,
+  isNeedless,
+} from "./queue/PendingChange";
 export type { PendingChange } from "./queue/PendingChange";
 export * from "./Replica";
 export * from "./Setup";

@@ -10,21 +10,20 @@ const FILTER = {
   territoryId: null,
 };
 
-const here = (may, more = () => ({}), rest = {}) => ({
+const here = (may, more = () => ({}), taken) => ({
   may,
   input: (scene, me) => ({
     workspaceId: scene.workspaceId,
     ...more(scene, me),
   }),
-  ...rest,
+  taken,
 });
 const ofBackup = ({ backupId }) => ({ backupId });
 const ofImport = ({ importId }) => ({ importId });
 
 /**
  * Who may make each call, and a sound input for it. `taken` puts the id of an
- * existing row where a new one belongs. `unknownId` says what one does that
- * takes an unknown id for a deleted row's, where the others refuse it.
+ * existing row where a new one belongs.
  */
 export const CALLS = {
   requestCode: { may: EVERYONE, input: () => ({ email: "new@example.com" }) },
@@ -51,17 +50,12 @@ export const CALLS = {
   uploadPhoto: here(
     IN_SIGHT,
     ({ pinId }, me) => upload(me, pinId, { id: NEW_ID }),
-    {
-      taken: ({ pinId, photoId }, me) => upload(me, pinId, { id: photoId }),
-    },
+    ({ pinId, photoId }, me) => upload(me, pinId, { id: photoId }),
   ),
-  signPhotos: here(
-    IN_SIGHT,
-    ({ pinId, photoId }) => ({ pinId, photoIds: [photoId] }),
-    {
-      unknownId: "does nothing",
-    },
-  ),
+  signPhotos: here(IN_SIGHT, ({ pinId, photoId }) => ({
+    pinId,
+    photoIds: [photoId],
+  })),
 
   listTeam: here(ADMINS),
   sendInvites: here(ADMINS, () => ({
@@ -82,14 +76,18 @@ export const CALLS = {
   })),
   deleteTerritory: here(ADMINS, ({ territoryId }) => ({ territoryId })),
 
-  startImport: here(ADMINS, () => ({
-    importId: NEW_ID,
-    kind: "leads",
-    name: "leads.csv",
-    source: null,
-    rows: 1,
-    bounds: null,
-  })),
+  startImport: here(
+    ADMINS,
+    () => ({
+      importId: NEW_ID,
+      kind: "leads",
+      name: "leads.csv",
+      source: null,
+      rows: 1,
+      bounds: null,
+    }),
+    ofImport,
+  ),
   sendImportPart: here(ADMINS, (scene) => ({
     importId: scene.openImportId,
     part: 0,
@@ -110,11 +108,15 @@ export const CALLS = {
   })),
   takeImportBack: here(ADMINS, ofImport),
   countHouses: here(ADMINS, () => ({ area: AREA })),
-  pinHouses: here(ADMINS, () => ({
-    importId: NEW_ID,
-    area: AREA,
-    name: "Oak Hills",
-  })),
+  pinHouses: here(
+    ADMINS,
+    () => ({
+      importId: NEW_ID,
+      area: AREA,
+      name: "Oak Hills",
+    }),
+    ofImport,
+  ),
 
   getReport: here(ADMINS, () => ({ filter: FILTER })),
   noteReportExport: here(ADMINS),

@@ -3,13 +3,7 @@ import { ADMINS, AUTHOR, AUTHOR_AND_ADMINS, IN_SIGHT, MEMBERS } from "./People";
 
 const NEARBY = { lat: DOOR.lat + 0.001, lng: DOOR.lng };
 
-const by = (may, input, rest = {}) => ({ may, input, ...rest });
-/** A queued change may find its row deleted, which is not worth a refusal. */
-const IF_THERE = { unknownId: "does nothing" };
-/** These make an unknown pin, leave it out, or name it only for the Sync screen. */
-const GOES_ON = { unknownId: "goes on" };
-/** These pass over a pin that is hidden from their author, too. */
-const QUIET = { ...IF_THERE, ignoresHidden: true };
+const by = (may, input, taken) => ({ may, input, taken });
 const ofBarePin =
   (more) =>
   ({ barePinId: pinId }) => ({ pinId, ...more });
@@ -27,22 +21,20 @@ const scheduled = (assignee) => ({
   assigneeId: assignee.id,
 });
 
-/** Who may make each change to the scene. See `CALLS` for the other fields. */
+/** Who may make each change to the scene. The rest is as in `CALLS`. */
 export const CHANGES = {
-  dropPin: by(MEMBERS, () => ({ ...DOOR, pinId: NEW_ID }), {
-    taken: ({ pinId }) => ({ pinId }),
-  }),
-  undoDrop: by(AUTHOR, ofBarePin(), QUIET),
-  deletePin: by(AUTHOR_AND_ADMINS, ofBarePin(), IF_THERE),
+  dropPin: by(
+    MEMBERS,
+    () => ({ ...DOOR, pinId: NEW_ID }),
+    ({ pinId }) => ({ pinId }),
+  ),
+  undoDrop: by(AUTHOR, ofBarePin()),
+  deletePin: by(AUTHOR_AND_ADMINS, ofBarePin()),
   movePin: by(AUTHOR_AND_ADMINS, ofBarePin(NEARBY)),
   setAddress: by(IN_SIGHT, ofBarePin({ address: "2 Sample St" })),
-  fillAddress: by(IN_SIGHT, ofBarePin({ address: "2 Sample St" }), QUIET),
-  markDoNotKnock: by(IN_SIGHT, ofBarePin({ door: DOOR }), GOES_ON),
-  clearDoNotKnock: by(
-    ADMINS,
-    ({ markedPinId: pinId }) => ({ pinId }),
-    IF_THERE,
-  ),
+  fillAddress: by(IN_SIGHT, ofBarePin({ address: "2 Sample St" })),
+  markDoNotKnock: by(IN_SIGHT, ofBarePin()),
+  clearDoNotKnock: by(ADMINS, ({ markedPinId: pinId }) => ({ pinId })),
 
   logOutcome: by(
     IN_SIGHT,
@@ -52,22 +44,14 @@ export const CHANGES = {
       outcome: "appointment",
       note: "",
     }),
-    {
-      taken: ({ visitId }) => ({ visitId }),
-    },
+    ({ visitId }) => ({ visitId }),
   ),
-  undoOutcome: by(
-    AUTHOR,
-    ({ pinId, visitId }) => ({ pinId, visitId }),
-    IF_THERE,
-  ),
+  undoOutcome: by(AUTHOR, ({ pinId, visitId }) => ({ pinId, visitId })),
 
   addFollowUp: by(
     IN_SIGHT,
     ({ pinId }, me) => ({ pinId, followUpId: NEW_ID, ...scheduled(me) }),
-    {
-      taken: ofFollowUp,
-    },
+    ofFollowUp,
   ),
   rescheduleFollowUp: by(AUTHOR_AND_ADMINS, (scene, me) => ({
     ...ofFollowUp(scene),
@@ -76,31 +60,34 @@ export const CHANGES = {
   completeFollowUp: by(AUTHOR_AND_ADMINS, ofFollowUp),
   reopenFollowUp: by(AUTHOR_AND_ADMINS, ofFollowUp),
 
-  createRoute: by(IN_SIGHT, (scene, me) => routeThrough(scene, me, NEW_ID), {
-    taken: ofRoute,
-    ...QUIET,
-    ...GOES_ON,
-  }),
-  startRoute: by(AUTHOR_AND_ADMINS, ofRoute, IF_THERE),
-  reorderRoute: by(AUTHOR_AND_ADMINS, ofStops, GOES_ON),
-  skipStops: by(AUTHOR_AND_ADMINS, ofStops, GOES_ON),
-  reopenStops: by(AUTHOR_AND_ADMINS, ofStops, GOES_ON),
-  reassignRoute: by(
-    AUTHOR_AND_ADMINS,
-    ({ routeId }, me) => ({ routeId, assigneeId: me.id }),
-    IF_THERE,
+  createRoute: by(
+    IN_SIGHT,
+    (scene, me) => routeThrough(scene, me, NEW_ID),
+    ofRoute,
   ),
-  deleteRoute: by(AUTHOR_AND_ADMINS, ofRoute, IF_THERE),
+  startRoute: by(AUTHOR_AND_ADMINS, ofRoute),
+  reorderRoute: by(AUTHOR_AND_ADMINS, ofStops),
+  skipStops: by(AUTHOR_AND_ADMINS, ofStops),
+  reopenStops: by(AUTHOR_AND_ADMINS, ofStops),
+  reassignRoute: by(AUTHOR_AND_ADMINS, ({ routeId }, me) => ({
+    routeId,
+    assigneeId: me.id,
+  })),
+  deleteRoute: by(AUTHOR_AND_ADMINS, ofRoute),
 
   moveDeal: by(AUTHOR_AND_ADMINS, (scene) => ({
     ...ofDeal(scene),
     stage: "won",
   })),
-  editDeal: by(AUTHOR_AND_ADMINS, (scene) => ({
-    ...ofDeal(scene),
-    noteId: NEW_ID,
-    details: { insurer: "Sample Mutual" },
-  })),
+  editDeal: by(
+    AUTHOR_AND_ADMINS,
+    (scene) => ({
+      ...ofDeal(scene),
+      noteId: NEW_ID,
+      details: { insurer: "Sample Mutual" },
+    }),
+    ({ noteId }) => ({ noteId }),
+  ),
   reassignDeal: by(ADMINS, (scene, me) => ({
     ...ofDeal(scene),
     assigneeId: me.id,
@@ -108,29 +95,31 @@ export const CHANGES = {
   addDealNote: by(
     IN_SIGHT,
     (scene) => ({ ...ofDeal(scene), noteId: NEW_ID, text: "Has a dog" }),
-    {
-      taken: ({ noteId }) => ({ noteId }),
-    },
+    ({ noteId }) => ({ noteId }),
   ),
 
-  labelPhoto: by(
-    AUTHOR,
-    ({ pinId, photoId }) => ({ pinId, photoId, tag: "gutter", caption: "" }),
-    GOES_ON,
-  ),
-  removePhoto: by(
-    AUTHOR_AND_ADMINS,
-    ({ pinId, photoId }) => ({ pinId, photoId }),
-    GOES_ON,
-  ),
-  saveCase: by(ADMINS, ({ pinId }) => ({
+  labelPhoto: by(AUTHOR, ({ pinId, photoId }) => ({
     pinId,
-    caseId: NEW_ID,
-    title: "Claim",
-    signals: [],
-    photoIds: [],
+    photoId,
+    tag: "gutter",
+    caption: "",
   })),
-  deleteCase: by(ADMINS, ({ pinId, caseId }) => ({ pinId, caseId }), GOES_ON),
+  removePhoto: by(AUTHOR_AND_ADMINS, ({ pinId, photoId }) => ({
+    pinId,
+    photoId,
+  })),
+  saveCase: by(
+    ADMINS,
+    ({ pinId, photoId }) => ({
+      pinId,
+      caseId: NEW_ID,
+      title: "Claim",
+      signals: [],
+      photoIds: [photoId],
+    }),
+    ({ caseId, otherPinId }) => ({ caseId, pinId: otherPinId, photoIds: [] }),
+  ),
+  deleteCase: by(ADMINS, ({ pinId, caseId }) => ({ pinId, caseId })),
 
   saveWatchArea: by(ADMINS, () => ({
     id: NEW_ID,
@@ -138,5 +127,5 @@ export const CHANGES = {
     ...NEARBY,
     miles: 10,
   })),
-  removeWatchArea: by(ADMINS, ({ watchAreaId: id }) => ({ id }), IF_THERE),
+  removeWatchArea: by(ADMINS, ({ watchAreaId: id }) => ({ id })),
 };

@@ -37,6 +37,17 @@ export async function holdImport(
   };
 }
 
+/** The import that a repeated call began. The id of any other is refused. */
+export function repeated(
+  { userId }: MemberContext,
+  held: Import,
+  kind: Import["kind"],
+): Import {
+  if (held.createdBy !== userId || held.kind !== kind)
+    throw new Refusal("id_taken");
+  return held;
+}
+
 export function newImport(
   { userId, now }: MemberContext,
   start: Omit<Import, "parts" | "counts" | "createdBy" | "createdAt">,

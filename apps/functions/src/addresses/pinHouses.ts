@@ -5,7 +5,7 @@ import { refuseWhilePaused, untilUncontended } from "../core";
 import type { Handler } from "../core";
 import { stageJob } from "../jobs";
 import { surveyArea } from "./book/AreaHouses";
-import { importRef, newImport } from "./Imports";
+import { importRef, newImport, repeated } from "./Imports";
 import { pinArea } from "./jobs/pinArea";
 
 /** "Pin every house". It is listed with the imports, so it can be taken back. */
@@ -14,7 +14,7 @@ export const pinHouses: Handler<"pinHouses"> = (input, context) =>
     refuseWhilePaused(context.workspace);
     const { workspaceId, importId, name } = input;
     const held = await importRef(context, importId).get();
-    if (held.exists) return held.data() as Import;
+    if (held.exists) return repeated(context, held.data() as Import, "houses");
 
     // The job's document has to hold the outline.
     const area = simplifyArea(input.area, MAX_CORNERS);

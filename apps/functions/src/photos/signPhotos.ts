@@ -1,4 +1,4 @@
-import { maySee, photos, visiblePin } from "@hailstep/domain";
+import { isOrWasOnPin } from "@hailstep/domain";
 import { readAll } from "@hailstep/sync";
 import { Refusal } from "../core";
 import type { Handler } from "../core";
@@ -7,18 +7,21 @@ import { StoreView } from "../rows";
 
 export const signPhotos: Handler<"signPhotos"> = async (
   { workspaceId, pinId, photoIds },
-  { db, mediaStore, membership: actor },
+  { db, mediaStore, membership, now },
 ) => {
   const view = new StoreView(db, workspaceId);
-  const pin = await view.resolve(() => visiblePin({ view, actor }, pinId));
-  if (!pin) throw new Refusal("not_found");
-
-  const asked = await view.resolve(() =>
-    readAll(photoIds, (id) => view.get("photos", id) ?? []).flat(),
+  const sight = view.seenBy(membership, now());
+  const isSound = await view.resolve(
+    () =>
+      sight.get("pins", pinId) &&
+      !readAll(photoIds, (id) => isOrWasOnPin(sight, id, pinId)).includes(
+        false,
+      ),
   );
-  const signed = asked
-    .filter((photo) => photo.pinId === pinId)
-    .filter((photo) => maySee(actor, photos.scopes(photo)))
+  if (!isSound) throw new Refusal("not_found");
+
+  const signed = photoIds
+    .flatMap((id) => sight.get("photos", id) ?? [])
     .map(async ({ id, fileKey, thumbnailKey }) => {
       const full = await mediaStore.signedUrl(fileKey);
       const thumbnail = await mediaStore.signedUrl(thumbnailKey);

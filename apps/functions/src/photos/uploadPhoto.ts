@@ -29,8 +29,10 @@ async function pinFor(
   view: StoreView,
   context: MemberContext,
 ): Promise<Pin | null> {
+  const { membership: actor, now } = context;
+  const sight = view.seenBy(actor, now());
   const { reached, namesake } = await view.resolve(() => ({
-    reached: reachPin({ view, actor: context.membership }, photo.pinId),
+    reached: reachPin({ view, actor, sight }, photo.pinId),
     namesake: view.get("photos", photo.id),
   }));
   // Read last, so that a repeat is never refused for its own first effect.

@@ -1,7 +1,6 @@
-import { FORMAT, anyTable, totalsOf } from "@hailstep/domain";
+import { FORMAT, anyTable, totalsOf, traceOf } from "@hailstep/domain";
 import type { Count, Edit, TableName, Workspace } from "@hailstep/domain";
 import type { Tombstone } from "@hailstep/sync";
-import { difference } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 import type {
   DocumentData,
@@ -42,9 +41,10 @@ export type Originals = {
 export function stageEdit(
   writer: Writer,
   { db, workspace }: RowTarget,
-  { table, id, after }: Edit,
+  edit: Edit,
   stored: DocumentSnapshot | undefined,
 ): void {
+  const { table, id, after } = edit;
   const ref = tableRef(db, workspace.id, table).doc(id);
   const scopes = after ? anyTable(table).scopes(after) : [];
   const stamp = {
@@ -62,9 +62,9 @@ export function stageEdit(
   if (after) writer.update(ref, { ...after, ...stamp, scopes }, unchanged);
   else writer.delete(ref, unchanged);
 
-  const lost = difference(stored.get("scopes") as string[], scopes);
-  if (lost.length > 0) {
-    const tombstone: Tombstone = { ...stamp, table, rowId: id, scopes: lost };
+  const trace = traceOf(edit, stored.get("scopes"));
+  if (trace) {
+    const tombstone: Tombstone = { ...stamp, ...trace };
     writer.create(tableRef(db, workspace.id, "tombstones").doc(), tombstone);
   }
 }

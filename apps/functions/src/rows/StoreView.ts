@@ -1,10 +1,18 @@
-import { anyTable, lookupKeys } from "@hailstep/domain";
-import type { AnyRow, Rows, TableName, View } from "@hailstep/domain";
+import { anyTable, lookupKeys, sightOf } from "@hailstep/domain";
+import type {
+  Actor,
+  AnyRow,
+  Rows,
+  Sight,
+  TableName,
+  View,
+} from "@hailstep/domain";
 import { chunk } from "es-toolkit";
 import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 import { MAX_ALTERNATIVES } from "../core";
 import { tableRef, workspaceRef } from "../core/Paths";
 import { rowOf } from "./StoredRow";
+import { StorePast } from "./StorePast";
 
 /** Thrown by a view for a row that it has yet to load. */
 export class NotLoaded extends Error {}
@@ -14,6 +22,7 @@ export class NotLoaded extends Error {}
  * there yet, so that `resolve` can load all of that at once and ask again.
  */
 export class StoreView implements View {
+  readonly past: StorePast;
   private readonly snapshots = new Map<string, DocumentSnapshot>();
   private readonly rows = new Map<string, AnyRow | undefined>();
   private readonly found = new Map<string, AnyRow[]>();
@@ -24,7 +33,9 @@ export class StoreView implements View {
   constructor(
     private readonly db: Firestore,
     private readonly workspaceId: string,
-  ) {}
+  ) {
+    this.past = new StorePast(db, workspaceId);
+  }
 
   get<T extends TableName>(table: T, id: string): Rows[T] | undefined {
     const path = `${table}/${id}`;
@@ -39,6 +50,16 @@ export class StoreView implements View {
     const keys = this.wantedKeys.get(table) ?? new Set<string>();
     this.wantedKeys.set(table, keys.add(key));
     return [];
+  }
+
+  /** What a member sees of these rows. Use it within `resolve`. */
+  seenBy(actor: Actor, now: Date): Sight {
+    return sightOf({
+      actor,
+      view: this,
+      past: this.past.read,
+      now: now.getTime(),
+    });
   }
 
   snapshotOf(table: TableName, id: string): DocumentSnapshot | undefined {
@@ -60,7 +81,8 @@ export class StoreView implements View {
     for (;;) {
       try {
         const result = read();
-        if (this.wantedRows.size + this.wantedKeys.size === 0) return result;
+        const wants = [this.wantedRows, this.wantedKeys, this.past.wanted];
+        if (wants.every(({ size }) => size === 0)) return result;
       } catch (error) {
         if (error !== this.notLoaded) throw error;
       }
@@ -86,6 +108,8 @@ export class StoreView implements View {
         ),
       ),
     );
+    // Read last, so that a row which was found missing has its tombstone.
+    await this.past.loadWanted();
   }
 
   private async lookUp(table: TableName, keys: string[]): Promise<void> {

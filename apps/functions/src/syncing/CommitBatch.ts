@@ -29,9 +29,9 @@ async function readReceipts(
 /** A fault in one change's code refuses that change alone. */
 function runnerFor({ membership: actor, now }: MemberContext): Batch["run"] {
   const time = now().getTime();
-  return (change, view) => {
+  return (change, view, past) => {
     try {
-      return runChange(change, { actor, view, now: time });
+      return runChange(change, { actor, view, past, now: time });
     } catch (error) {
       // Going on past a row that is not loaded gathers the whole batch's wants.
       if (!(error instanceof NotLoaded)) {
@@ -53,7 +53,7 @@ export async function commitBatch(
   const view = new StoreView(context.db, context.workspace.id);
   const run = runnerFor(context);
   const ran = await view.resolve(() =>
-    runBatch({ arrivals, view, receipts, stuck, run }),
+    runBatch({ arrivals, view, past: view.past.read, receipts, stuck, run }),
   );
 
   // A change that was sent twice may have been refused for its own first effect.

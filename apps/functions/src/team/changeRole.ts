@@ -1,3 +1,4 @@
+import { withRole } from "@hailstep/domain";
 import { stageActivity } from "../company/Activity";
 import type { Handler } from "../core";
 import { refuseWhilePaused } from "../core";
@@ -14,7 +15,9 @@ export const changeRole: Handler<"changeRole"> = async (
     const member = alterable(held);
     if (member.role === role) return;
     const invites = await openInvitesFrom(transaction, context, userId);
-    await saveMemberships(transaction, context, [{ ...member, role }]);
+    await saveMemberships(transaction, context, [
+      withRole(member, role, context.now()),
+    ]);
     stageRevoked(transaction, invites);
     stageActivity(transaction, context, { kind: "role_changed", userId, role });
   });

@@ -23,7 +23,7 @@ export function stageScopes(
 ): void {
   for (const stored of members) {
     const membership = stored.data() as Membership;
-    const next = scopesAfter(membership, assignments);
+    const next = scopesAfter(membership, assignments, stored.readTime.toDate());
     if (isEqual(next.scopes, membership.scopes)) continue;
     writer.update(stored.ref, next, { lastUpdateTime: stored.updateTime });
   }

@@ -1,14 +1,7 @@
 import { cellCountsOf, cellToken, update } from "@hailstep/domain";
 import type { CellCount, Pin, Placement, Write } from "@hailstep/domain";
 import { CELL_LENGTH, enclosingCells } from "@hailstep/geo";
-import {
-  difference,
-  isEqual,
-  partition,
-  union,
-  uniq,
-  uniqBy,
-} from "es-toolkit";
+import { isEqual, partition, uniq, uniqBy } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
 import { isOverLimit, pageAfter, tableRef } from "../core";
 import { commitRows, rowOf } from "../rows";
@@ -44,11 +37,7 @@ export async function cellsWithPins(
 
 function placed(pin: Pin, placement: Placement): Write[] {
   if (isEqual(placement.territoryIds, pin.territoryIds)) return [];
-  const formerTerritoryIds = difference(
-    union(pin.formerTerritoryIds, pin.territoryIds),
-    placement.territoryIds,
-  );
-  return [update("pins", { ...pin, ...placement, formerTerritoryIds })];
+  return [update("pins", { ...pin, ...placement })];
 }
 
 type Page = {

@@ -19,8 +19,14 @@ export function assignmentFault(
   return view.get("teammates", assigneeId)?.active ? null : "assignee_unknown";
 }
 
-export function assignedTo(assigneeId: string, { userId }: Actor): Assigned {
-  return { assigneeId, requestedBy: assigneeId === userId ? null : userId };
+/** Work that its own assignee keeps also keeps who asked for it. */
+export function assignedTo(
+  assigneeId: string,
+  { userId }: Actor,
+  held?: Assigned,
+): Assigned {
+  const own = held?.assigneeId === userId ? held.requestedBy : null;
+  return { assigneeId, requestedBy: assigneeId === userId ? own : userId };
 }
 
 /**

@@ -23,6 +23,7 @@ export type CoreReason =
   | "not_yours"
   | "not_found"
   | "id_taken"
+  | "version_unknown"
   | "malformed"
   | "unknown_format"
   | "rate_limited"

@@ -2,6 +2,7 @@ import type { Dependencies, RowView } from "@hailstep/sync";
 import type { z } from "zod";
 import type { Notice, Reason, Rows, TableName } from "../registry";
 import type { Actor } from "./Membership";
+import type { Sight } from "./Sight";
 
 export type View = RowView<Rows>;
 
@@ -26,6 +27,8 @@ export const remove = writer("delete");
 export type Refused = { refusal: Reason };
 export type Verdict = { writes: Write[]; notices?: Notice[] } | Refused;
 
+export const NO_WRITES: Verdict = { writes: [] };
+
 export function refuse(refusal: Reason): Refused {
   return { refusal };
 }
@@ -33,8 +36,11 @@ export function refuse(refusal: Reason): Refused {
 export type ChangeContext = {
   view: View;
   actor: Actor;
+  sight: Sight;
   /** When the person did it, and never later than now. */
   at: string;
+  /** When it is recorded, in milliseconds. Unlike `at`, no phone can choose it. */
+  now: number;
   deviceId: string;
   baseVersion: number;
 };

@@ -5,6 +5,7 @@ export * from "./Fields";
 export * from "./Job";
 export * from "./Membership";
 export * from "./Scopes";
+export * from "./Sight";
 export * from "./Table";
 export * from "./Tally";
 export * from "./Versions";

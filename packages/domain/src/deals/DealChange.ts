@@ -1,10 +1,9 @@
 import type { Dependencies } from "@hailstep/sync";
 import { z } from "zod";
-import { idSchema, maySee } from "../core";
-import type { ChangeContext } from "../core";
+import { NO_WRITES, hasLost, idSchema, outOfSight } from "../core";
+import type { ChangeContext, Verdict } from "../core";
 import { reachPin } from "../pins/Reach";
 import { findDeal } from "./Booking";
-import { deals } from "./Deal";
 import type { Deal } from "./Deal";
 
 export const dealRefSchema = z.strictObject({
@@ -30,9 +29,18 @@ export function reachDeal(
 ): Deal | undefined {
   const deal = findDeal(context, pinId, dealId);
   const isInReach =
-    deal &&
-    (maySee(context.actor, deals.scopes(deal)) || reachPin(context, pinId));
+    deal && (context.sight.get("deals", deal.id) || reachPin(context, pinId));
   return isInReach ? deal : undefined;
+}
+
+/** For a change that holds nothing typed. An alias is the id of a note. */
+export function withoutDeal(
+  { sight }: ChangeContext,
+  { dealId }: DealRef,
+): Verdict {
+  return hasLost(sight, "dealNotes", dealId)
+    ? NO_WRITES
+    : outOfSight(sight, "deals", dealId);
 }
 
 /** The deal with when it was altered, and by which admin if not by its rep. */

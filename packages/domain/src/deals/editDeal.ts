@@ -17,6 +17,7 @@ export const editDeal: Change<typeof schema> = {
   apply({ details, noteId, ...ref }, context) {
     const deal = reachDeal(context, ref);
     if (!deal) return refuse("not_found");
+    if (context.view.get("dealNotes", noteId)) return refuse("id_taken");
     if (!mayManage(context.actor, deal)) {
       if (deal.id === ref.dealId) return refuse("not_yours");
       const writes = noteOn(deal, { id: noteId, details }, context);

@@ -4,7 +4,13 @@ import type { Change, ChangeContext } from "../core";
 import type { Pin } from "../pins";
 import { isClosedStage, stageSchema } from "./Deal";
 import type { Deal, Stage } from "./Deal";
-import { ON_DEAL, altered, dealRefSchema, reachDeal } from "./DealChange";
+import {
+  ON_DEAL,
+  altered,
+  dealRefSchema,
+  reachDeal,
+  withoutDeal,
+} from "./DealChange";
 import { rankOnTop } from "./NewDeal";
 
 const MAX_HISTORY = 100;
@@ -63,7 +69,7 @@ export const moveDeal: Change<typeof schema> = {
     const { view, actor, at, deviceId } = context;
     const { pinId, dealId, stage, rank } = payload;
     const deal = reachDeal(context, payload);
-    if (!deal) return refuse("not_found");
+    if (!deal) return withoutDeal(context, payload);
     if (!mayManage(actor, deal)) {
       if (deal.id === dealId) return refuse("not_yours");
       return { writes: [], notices: ["stage_not_yours"] };

@@ -1,7 +1,7 @@
 import { assignmentFault, idSchema, refuse, update } from "../core";
 import type { Change, View, Write } from "../core";
 import type { Deal } from "./Deal";
-import { ON_DEAL, dealRefSchema, reachDeal } from "./DealChange";
+import { ON_DEAL, dealRefSchema, reachDeal, withoutDeal } from "./DealChange";
 
 type HandOver = { assigneeId: string; requestedBy: string; at: string };
 
@@ -30,7 +30,7 @@ export const reassignDeal: Change<typeof schema> = {
     const fault = assignmentFault(context, assigneeId);
     if (fault) return refuse(fault);
     const deal = reachDeal(context, ref);
-    if (!deal) return refuse("not_found");
+    if (!deal) return withoutDeal(context, ref);
     const handOver = { assigneeId, requestedBy: actor.userId, at };
     return { writes: handOverDeal(view, deal, handOver) };
   },

@@ -1,6 +1,17 @@
+import { readAll } from "@hailstep/sync";
+import { difference } from "es-toolkit";
 import { z } from "zod";
-import { doorOf, idSchema, isAdmin, refuse, remove, update } from "../core";
+import {
+  doorOf,
+  idSchema,
+  isAdmin,
+  onPinRow,
+  refuse,
+  remove,
+  update,
+} from "../core";
 import type { Change } from "../core";
+import { isOrWasOnPin } from "../photos/Photo";
 import { evidenceCaseSchema } from "./EvidenceCase";
 
 /** At three bytes a character, this still fits in one document. */
@@ -8,7 +19,11 @@ const MAX_KEPT_CHARACTERS = 330_000;
 
 const saveSchema = evidenceCaseSchema
   .pick({ pinId: true, title: true, signals: true, photoIds: true })
-  .extend({ caseId: idSchema })
+  .extend({
+    caseId: idSchema,
+    /** Those of `photoIds` that the phone has yet to upload. */
+    unsentPhotoIds: evidenceCaseSchema.shape.photoIds.default([]),
+  })
   .strict();
 
 export const saveCase: Change<typeof saveSchema> = {
@@ -16,7 +31,8 @@ export const saveCase: Change<typeof saveSchema> = {
   table: "evidenceCases",
   op: "update",
   dependencies: ({ caseId, pinId }) => ({ alters: [caseId], needs: [pinId] }),
-  apply({ caseId: id, pinId, ...chosen }, { view, actor, at }) {
+  apply({ caseId: id, pinId, unsentPhotoIds, ...chosen }, context) {
+    const { view, sight, actor, at } = context;
     if (!isAdmin(actor)) return refuse("admins_only");
     if (JSON.stringify(chosen.signals).length > MAX_KEPT_CHARACTERS) {
       return refuse("case_too_large");
@@ -24,8 +40,19 @@ export const saveCase: Change<typeof saveSchema> = {
     const pin = view.get("pins", pinId);
     const start = { id, pinId, createdBy: actor.userId, createdAt: at };
     const held =
-      view.get("evidenceCases", id) ?? (pin && { ...start, door: doorOf(pin) });
-    if (held?.pinId !== pinId) return refuse("not_found");
+      view.get("evidenceCases", id) ??
+      (pin && { ...start, door: doorOf(pin), photoIds: [] });
+    if (!held) return refuse("not_found");
+    if (held.pinId !== pinId) return refuse("id_taken");
+    const added = difference(chosen.photoIds, [
+      ...held.photoIds,
+      ...unsentPhotoIds,
+    ]);
+    if (
+      readAll(added, (one) => isOrWasOnPin(sight, one, pinId)).includes(false)
+    ) {
+      return refuse("not_found");
+    }
 
     const signalIds = chosen.signals.map(({ signal }) => signal.id);
     const after = { ...held, ...chosen, signalIds };
@@ -40,9 +67,10 @@ export const deleteCase: Change<typeof deleteSchema> = {
   table: "evidenceCases",
   op: "delete",
   dependencies: ({ caseId }) => ({ alters: [caseId], needs: [] }),
-  apply({ caseId }, { view, actor }) {
+  apply({ caseId: id, pinId }, { sight, actor }) {
     if (!isAdmin(actor)) return refuse("admins_only");
-    const held = view.get("evidenceCases", caseId);
-    return { writes: held ? [remove("evidenceCases", held)] : [] };
+    return onPinRow(sight, "evidenceCases", { id, pinId }, (held) => ({
+      writes: [remove("evidenceCases", held)],
+    }));
   },
 };

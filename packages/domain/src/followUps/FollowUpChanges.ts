@@ -7,13 +7,14 @@ import {
   insert,
   mayManage,
   noteSchema,
+  onPinRow,
   refuse,
   siteOf,
   timeSchema,
   update,
 } from "../core";
 import type { Change, ChangeContext, Refused } from "../core";
-import { visiblePin } from "../pins/Reach";
+import { reachPin } from "../pins/Reach";
 import type { FollowUp } from "./FollowUp";
 
 export const followUpFormSchema = z.strictObject({
@@ -39,13 +40,14 @@ function followUpEdit<Schema extends z.ZodType<z.infer<typeof ofFollowUp>>>(
     op: "update",
     dependencies: ({ followUpId }) => ({ alters: [followUpId], needs: [] }),
     apply(payload, context) {
-      const row = context.view.get("followUps", payload.followUpId);
-      if (!row || row.pinId !== payload.pinId) return refuse("not_found");
-      if (!mayManage(context.actor, row)) return refuse("not_yours");
-      const fields = alter(row, payload, context);
-      if ("refusal" in fields) return fields;
-      const altered = { ...row, ...fields, updatedAt: context.at };
-      return { writes: [update("followUps", altered)] };
+      const { followUpId: id, pinId } = payload;
+      return onPinRow(context.sight, "followUps", { id, pinId }, (row) => {
+        if (!mayManage(context.actor, row)) return refuse("not_yours");
+        const fields = alter(row, payload, context);
+        if ("refusal" in fields) return fields;
+        const altered = { ...row, ...fields, updatedAt: context.at };
+        return { writes: [update("followUps", altered)] };
+      });
     },
   };
 }
@@ -60,7 +62,7 @@ export const addFollowUp: Change<typeof scheduled> = {
     needs: [pinId],
   }),
   apply({ followUpId: id, assigneeId, ...given }, context) {
-    const pin = visiblePin(context, given.pinId);
+    const { pin, isVisible } = reachPin(context, given.pinId) ?? {};
     if (!pin) return refuse("not_found");
     const fault = assignmentFault(context, assigneeId);
     if (fault) return refuse(fault);
@@ -71,7 +73,7 @@ export const addFollowUp: Change<typeof scheduled> = {
       status: "open",
       closedAt: null,
       updatedAt: context.at,
-      contact: pin.contact,
+      contact: isVisible ? pin.contact : null,
       door: doorOf(pin),
       site: siteOf(pin),
     };
@@ -82,10 +84,10 @@ export const addFollowUp: Change<typeof scheduled> = {
 /** A new date opens it again, so one that was closed meanwhile is not missed. */
 export const rescheduleFollowUp = followUpEdit(
   scheduled,
-  (_, { dueAt, note, assigneeId }, context) => {
+  (row, { dueAt, note, assigneeId }, context) => {
     const fault = assignmentFault(context, assigneeId);
     if (fault) return refuse(fault);
-    const assigned = assignedTo(assigneeId, context.actor);
+    const assigned = assignedTo(assigneeId, context.actor, row);
     return { ...assigned, dueAt, note, status: "open", closedAt: null };
   },
 );

@@ -6,7 +6,9 @@ import type { MessageContent } from "./Message";
 export type Announcement = { userId: string; content: MessageContent };
 
 function walkerOf(route: Route | null): string | null {
-  return route && route.status !== "draft" ? route.assigneeId : null;
+  return route?.stops.length && route.status !== "draft"
+    ? route.assigneeId
+    : null;
 }
 
 /** Who has been handed work by an edit. */

@@ -24,7 +24,7 @@ export const photoCalls = {
       pinId: idSchema,
       photoIds: z.array(idSchema).max(MAX_PHOTOS_PER_PIN),
     }),
-    /** `urls` is keyed by id, and leaves out any photo that is not on the pin. */
+    /** `urls` is keyed by id, and leaves out any photo that has been deleted. */
     output: z.object({
       urls: z.record(z.string(), bySize),
       goodForSeconds: z.number(),

@@ -1,13 +1,14 @@
 import { latLngSchema } from "@hailstep/geo";
 import { z } from "zod";
 import {
+  hasLost,
   idSchema,
   siteSchema,
   siteScopes,
   textSchema,
   timeSchema,
 } from "../core";
-import type { Table } from "../core";
+import type { Sight, Table } from "../core";
 import { withSite } from "../pins/Pin";
 
 export const MAX_PHOTO_BYTES = 20_000_000;
@@ -70,3 +71,15 @@ export const photos: Table<Photo> = {
   backup: "restore",
   erased: () => null,
 };
+
+/** A phone may still name a photo that has been deleted. */
+export function isOrWasOnPin(
+  sight: Sight,
+  photoId: string,
+  pinId: string,
+): boolean {
+  return (
+    sight.get("photos", photoId)?.pinId === pinId ||
+    hasLost(sight, "photos", photoId)
+  );
+}

@@ -1,5 +1,6 @@
 import type { LatLng } from "@hailstep/geo";
 import { v5 as uuidFromName } from "uuid";
+import type { Door } from "../core";
 import type { Placement } from "../territories";
 import type { Pin } from "./Pin";
 
@@ -12,6 +13,13 @@ export function housePinId(house: LatLng & { address: string }): string {
     `${place},${house.address.toLowerCase().replace(/[^a-z0-9]/g, "")}`,
     HOUSE_NAMESPACE,
   );
+}
+
+export function isHousePin(
+  pinId: string,
+  { address, ...place }: Door,
+): boolean {
+  return address !== null && housePinId({ ...place, address }) === pinId;
 }
 
 type PinStart = Placement &
@@ -30,7 +38,6 @@ export function newPin(start: PinStart & Partial<Pin>): Pin {
     contact: null,
     lead: null,
     knocks: [],
-    formerTerritoryIds: [],
     joinedBy: [],
     openFollowUps: 0,
     photoCount: 0,

@@ -41,8 +41,8 @@ const pinSchema = z.object({
   /** The smallest of `territoryIds`. */
   territoryId: idSchema.nullable(),
   territoryIds: z.array(idSchema),
-  /** Territories that once held it, whose reps may still send late work. */
-  formerTerritoryIds: z.array(idSchema),
+  /** Only on older pins, where it is kept as stored. Tombstones now tell this. */
+  formerTerritoryIds: z.array(idSchema).optional(),
   createdBy: idSchema,
   createdAt: timeSchema,
   updatedAt: timeSchema,

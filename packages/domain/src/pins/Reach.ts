@@ -1,80 +1,81 @@
 import type { Dependencies } from "@hailstep/sync";
-import { doorOf, isAdmin, isSentTo, maySee, territoryToken } from "../core";
-import type { Actor, ChangeContext } from "../core";
+import { NO_WRITES, doorOf, isAdmin, isSentTo, onRow } from "../core";
+import type { Actor, ChangeContext, Verdict } from "../core";
 import { placementAt } from "../territories";
-import { housePinId, newPin } from "./NewPin";
-import { pins } from "./Pin";
+import { isHousePin, newPin } from "./NewPin";
 import type { KnockedDoor, Pin } from "./Pin";
+
+/** For how long after losing a pin someone's work there is still taken whole. */
+export const LATE_WORK_DAYS = 30;
 
 export type Reached = {
   pin: Pin;
   /**
-   * False in a territory that the actor has lost, at a house that someone else
+   * False at a pin that the actor has lately lost, at a house that someone else
    * pinned first, or at a hidden door that they were sent to. They may then add
-   * rows of their own, and nothing more.
+   * to it, and read nothing of it.
    */
   isVisible: boolean;
 };
 
-type Reacher = Pick<ChangeContext, "view" | "actor">;
-
-function reach({ view, actor }: Reacher, pin: Pin): Reached | undefined {
-  const scopes = pins.scopes(pin);
-  if (maySee(actor, scopes)) return { pin, isVisible: true };
-  const everHeld = [...actor.scopes, ...actor.formerScopes];
-  const isLateWork =
-    pin.joinedBy.includes(actor.userId) ||
-    [...scopes, ...pin.formerTerritoryIds.map(territoryToken)].some((token) =>
-      everHeld.includes(token),
-    ) ||
-    isSentTo({ view, actor }, pin.id);
-  return isLateWork ? { pin, isVisible: false } : undefined;
-}
-
 /** The pin, if the actor may add rows to it. Any other seems not to exist. */
-export function reachPin(context: Reacher, pinId: string): Reached | undefined {
-  const pin = context.view.get("pins", pinId);
-  return pin && reach(context, pin);
+export function reachPin(
+  context: Pick<ChangeContext, "view" | "actor" | "sight">,
+  pinId: string,
+): Reached | undefined {
+  const { view, actor, sight } = context;
+  const pin = view.get("pins", pinId);
+  if (!pin) return undefined;
+  if (sight.get("pins", pinId)) return { pin, isVisible: true };
+  const mayAdd =
+    pin.joinedBy.includes(actor.userId) ||
+    isSentTo(context, pinId) ||
+    sight.daysSince("pins", pinId) <= LATE_WORK_DAYS;
+  return mayAdd ? { pin, isVisible: false } : undefined;
 }
 
-/** The pin, if the actor may read it. */
-export function visiblePin(context: Reacher, pinId: string): Pin | undefined {
-  const reached = reachPin(context, pinId);
-  return reached?.isVisible ? reached.pin : undefined;
+/** Alters a pin in sight. One that the actor may only add to stays as it is. */
+export function onPin(
+  context: ChangeContext,
+  pinId: string,
+  act: (pin: Pin) => Verdict,
+): Verdict {
+  if (reachPin(context, pinId)?.isVisible === false) return NO_WRITES;
+  return onRow(context.sight, "pins", pinId, act);
 }
 
 /**
- * The pin for work done at a door: the one in reach, a new one where none has
- * this id, or another member's pin of the same house, joined. So work outlives
- * a pin that was deleted while it waited in a queue. The caller writes the pin.
+ * The pin for work done at a door: the one in reach, or given the door, a new
+ * one where none has this id, or another member's pin of the same house, joined.
+ * So work outlives a pin that was deleted while it waited in a queue. The caller
+ * writes the pin.
  */
 export function pinAtDoor(
-  { view, actor, at, baseVersion }: ChangeContext,
+  context: ChangeContext,
   pinId: string,
-  door: KnockedDoor,
+  door: KnockedDoor | null | undefined,
 ): Reached | undefined {
-  const pin = view.get("pins", pinId);
-  if (!pin) {
-    const made = newPin({
-      ...doorOf(door),
-      ...placementAt(view, door),
-      accuracy: door.accuracy ?? null,
-      id: pinId,
-      workspaceId: actor.workspaceId,
-      createdBy: actor.userId,
-      createdAt: at,
-      version: baseVersion,
-    });
-    return { pin: made, isVisible: true };
-  }
+  const reached = reachPin(context, pinId);
+  if (reached || !door) return reached;
 
-  const reached = reach({ view, actor }, pin);
-  const { address } = door;
-  if (reached || !address || housePinId({ ...door, address }) !== pinId) {
-    return reached;
+  const { view, actor, at, baseVersion } = context;
+  const pin = view.get("pins", pinId);
+  if (pin) {
+    if (!isHousePin(pinId, door)) return undefined;
+    const joinedBy = [...pin.joinedBy, actor.userId];
+    return { pin: { ...pin, joinedBy }, isVisible: false };
   }
-  const joinedBy = [...pin.joinedBy, actor.userId];
-  return { pin: { ...pin, joinedBy }, isVisible: false };
+  const made = newPin({
+    ...doorOf(door),
+    ...placementAt(view, door),
+    accuracy: door.accuracy ?? null,
+    id: pinId,
+    workspaceId: actor.workspaceId,
+    createdBy: actor.userId,
+    createdAt: at,
+    version: baseVersion,
+  });
+  return { pin: made, isVisible: true };
 }
 
 /** Whether someone may move, readdress or delete a pin. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, isAdmin, refuse, remove } from "../core";
+import { idSchema, isAdmin, onRow, refuse, remove } from "../core";
 import type { Change } from "../core";
 import { altersPin } from "./Reach";
 
@@ -10,9 +10,10 @@ export const clearDoNotKnock: Change<typeof schema> = {
   table: "doNotKnockMarks",
   op: "delete",
   dependencies: altersPin,
-  apply({ pinId }, { view, actor }) {
+  apply({ pinId }, { sight, actor }) {
     if (!isAdmin(actor)) return refuse("admins_only");
-    const mark = view.get("doNotKnockMarks", pinId);
-    return { writes: mark ? [remove("doNotKnockMarks", mark)] : [] };
+    return onRow(sight, "doNotKnockMarks", pinId, (mark) => ({
+      writes: [remove("doNotKnockMarks", mark)],
+    }));
   },
 };

@@ -1,6 +1,6 @@
 import { doorSchema, idSchema, insert, refuse, update } from "../core";
 import type { Change } from "../core";
-import { housePinId } from "./NewPin";
+import { isHousePin } from "./NewPin";
 import { accuracySchema } from "./Pin";
 import { altersPin, pinAtDoor } from "./Reach";
 
@@ -17,10 +17,9 @@ export const dropPin: Change<typeof schema> = {
   dependencies: altersPin,
   apply({ pinId, ...door }, context) {
     const existing = context.view.get("pins", pinId);
-    const { address } = door;
-    const isHouse = address && housePinId({ ...door, address }) === pinId;
     const pin = pinAtDoor(context, pinId, door)?.pin;
-    if (!pin || (existing && !isHouse)) return refuse("id_taken");
+    if (!pin || (existing && !isHousePin(pinId, door)))
+      return refuse("id_taken");
     return { writes: [(existing ? update : insert)("pins", pin)] };
   },
 };

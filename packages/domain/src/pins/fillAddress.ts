@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { addressSchema, idSchema, update } from "../core";
+import { NO_WRITES, addressSchema, idSchema, update } from "../core";
 import type { Actor, Change } from "../core";
 import type { Pin } from "./Pin";
-import { mayCorrect, visiblePin } from "./Reach";
+import { mayCorrect, onPin } from "./Reach";
 
 const schema = z.strictObject({ pinId: idSchema, address: addressSchema });
 
@@ -22,13 +22,11 @@ export const fillAddress: Change<typeof schema> = {
   op: "update",
   // Nobody asked for it, so it never holds up their work.
   dependencies: ({ pinId }) => ({ alters: [], needs: [pinId] }),
-  apply({ pinId, address }, context) {
-    const pin = visiblePin(context, pinId);
-    const agrees = !pin?.address || address.startsWith(`${pin.address} `);
-    if (!pin || !agrees || !wantsAddress(context.actor, pin)) {
-      return { writes: [] };
-    }
-    const filled = { ...pin, address, updatedAt: context.at };
-    return { writes: [update("pins", filled)] };
-  },
+  apply: ({ pinId, address }, context) =>
+    onPin(context, pinId, (pin) => {
+      const agrees = !pin.address || address.startsWith(`${pin.address} `);
+      if (!agrees || !wantsAddress(context.actor, pin)) return NO_WRITES;
+      const filled = { ...pin, address, updatedAt: context.at };
+      return { writes: [update("pins", filled)] };
+    }),
 };

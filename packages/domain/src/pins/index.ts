@@ -25,7 +25,7 @@ export type PinRows = {
   doNotKnockMarks: DoNotKnockMark;
   cellTotals: CellTotal;
 };
-export type PinReason = "pin_marked";
+export type PinReason = "pin_marked" | "pin_on_record";
 export type PinNotice = "pin_kept" | "address_kept";
 export const pinTables = { pins, doNotKnockMarks, cellTotals };
 export const pinChanges = {

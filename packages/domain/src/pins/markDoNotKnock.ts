@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { idSchema, insert, noteSchema, refuse, siteOf, update } from "../core";
+import {
+  NO_WRITES,
+  idSchema,
+  insert,
+  noteSchema,
+  refuse,
+  siteOf,
+  update,
+} from "../core";
 import type { Change } from "../core";
 import { withoutStop } from "../routes/Route";
 import { knockedDoorSchema } from "./Pin";
@@ -9,7 +17,7 @@ const schema = z.strictObject({
   pinId: idSchema,
   note: noteSchema.default(""),
   /** Makes the pin where there is none, or where it has been deleted since. */
-  door: knockedDoorSchema,
+  door: knockedDoorSchema.nullish(),
 });
 
 /** It contests no version, so no conflict undoes it. The pin leaves every route. */
@@ -22,7 +30,7 @@ export const markDoNotKnock: Change<typeof schema> = {
     const { view, actor, at } = context;
     const pin = pinAtDoor(context, pinId, door)?.pin;
     if (!pin) return refuse("not_found");
-    if (view.get("doNotKnockMarks", pinId)) return { writes: [] };
+    if (view.get("doNotKnockMarks", pinId)) return NO_WRITES;
 
     const mark = { id: pinId, pinId, authorId: actor.userId, note, at };
     const routes = view

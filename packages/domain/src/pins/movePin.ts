@@ -1,8 +1,8 @@
 import { latLngSchema } from "@hailstep/geo";
-import { idSchema, refuse, update } from "../core";
+import { idSchema, update } from "../core";
 import type { Change } from "../core";
 import { placementAt } from "../territories";
-import { altersPin, visiblePin } from "./Reach";
+import { altersPin, onPin } from "./Reach";
 
 const schema = latLngSchema.extend({ pinId: idSchema });
 
@@ -12,16 +12,15 @@ export const movePin: Change<typeof schema> = {
   table: "pins",
   op: "update",
   dependencies: altersPin,
-  apply({ pinId, ...place }, context) {
-    const pin = visiblePin(context, pinId);
-    if (!pin) return refuse("not_found");
-    const moved = {
-      ...pin,
-      ...place,
-      ...placementAt(context.view, place),
-      accuracy: null,
-      updatedAt: context.at,
-    };
-    return { writes: [update("pins", moved)] };
-  },
+  apply: ({ pinId, ...place }, context) =>
+    onPin(context, pinId, (pin) => {
+      const moved = {
+        ...pin,
+        ...place,
+        ...placementAt(context.view, place),
+        accuracy: null,
+        updatedAt: context.at,
+      };
+      return { writes: [update("pins", moved)] };
+    }),
 };

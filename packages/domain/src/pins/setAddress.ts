@@ -1,7 +1,13 @@
 import { z } from "zod";
-import { addressSchema, idSchema, refuse, update } from "../core";
+import {
+  NO_WRITES,
+  addressSchema,
+  idSchema,
+  outOfSight,
+  update,
+} from "../core";
 import type { Change } from "../core";
-import { altersPin, mayCorrect, visiblePin } from "./Reach";
+import { altersPin, mayCorrect, reachPin } from "./Reach";
 
 const schema = z.strictObject({ pinId: idSchema, address: addressSchema });
 
@@ -12,9 +18,9 @@ export const setAddress: Change<typeof schema> = {
   op: "update",
   dependencies: altersPin,
   apply({ pinId, address }, context) {
-    const pin = visiblePin(context, pinId);
-    if (!pin) return refuse("not_found");
-    if (pin.address === address) return { writes: [] };
+    const pin = reachPin(context, pinId)?.pin;
+    if (!pin) return outOfSight(context.sight, "pins", pinId);
+    if (pin.address === address) return NO_WRITES;
     if (pin.address !== null && !mayCorrect(context.actor, pin)) {
       return { writes: [], notices: ["address_kept"] };
     }

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { idSchema, remove } from "../core";
+import { idSchema, refuse, remove } from "../core";
 import type { Change } from "../core";
-import { altersPin, visiblePin } from "./Reach";
+import { isBare } from "./Bare";
+import { altersPin, onPin } from "./Reach";
 
 const schema = z.strictObject({ pinId: idSchema });
 
@@ -11,18 +12,11 @@ export const undoDrop: Change<typeof schema> = {
   table: "pins",
   op: "delete",
   dependencies: altersPin,
-  apply({ pinId }, context) {
-    const pin = visiblePin(context, pinId);
-    if (!pin) return { writes: [] };
-    const isBuiltOn =
-      pin.createdBy !== context.actor.userId ||
-      pin.doNotKnock ||
-      pin.knocks.length + pin.joinedBy.length + pin.photoCount > 0 ||
-      (["followUps", "deals", "routes"] as const).some(
-        (table) => context.view.find(table, pinId).length > 0,
-      );
-    return isBuiltOn
-      ? { writes: [], notices: ["pin_kept"] }
-      : { writes: [remove("pins", pin)] };
-  },
+  apply: ({ pinId }, context) =>
+    onPin(context, pinId, (pin) => {
+      if (pin.createdBy !== context.actor.userId) return refuse("not_yours");
+      return isBare(pin, context.view)
+        ? { writes: [remove("pins", pin)] }
+        : { writes: [], notices: ["pin_kept"] };
+    }),
 };

@@ -69,6 +69,12 @@ export const tallies: Tally[] = [cellTally, reportTally];
 /** A row of any table, for code that treats them all alike. */
 export type AnyRow = Row & Record<string, unknown>;
 
+export type AnyEdit = {
+  table: TableName;
+  before: AnyRow | null;
+  after: AnyRow | null;
+};
+
 export function anyTable(name: TableName): Table<AnyRow> {
   return tables[name] as unknown as Table<AnyRow>;
 }

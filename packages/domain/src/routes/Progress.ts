@@ -1,7 +1,6 @@
 import { readAll } from "@hailstep/sync";
 import { compact, difference } from "es-toolkit";
 import type { ChangeContext } from "../core";
-import { visiblePin } from "../pins/Reach";
 import type { Route, Stop } from "./Route";
 
 /** These stops of a route, each with its door. */
@@ -27,9 +26,9 @@ export function stopsAhead(route: Route): Stop[] {
 export function knockedSince(
   time: string,
   pinIds: readonly string[],
-  context: ChangeContext,
+  { sight }: ChangeContext,
 ): string[] {
-  return compact(readAll(pinIds, (id) => visiblePin(context, id)))
+  return compact(readAll(pinIds, (id) => sight.get("pins", id)))
     .filter(({ knocks }) => knocks.some(({ at }) => at > time))
     .map(({ id }) => id);
 }

@@ -1,10 +1,11 @@
+import { readAll } from "@hailstep/sync";
 import { difference, intersection, union } from "es-toolkit";
 import { z } from "zod";
 import {
   assignedTo,
   assignmentFault,
   idSchema,
-  mayManage,
+  onRow,
   refuse,
   remove,
   update,
@@ -25,8 +26,8 @@ type Act<Schema extends RouteSchema, Result> = (
 ) => Result;
 
 /**
- * The gate lets anyone's knock alter a route's progress, so it is here that a
- * change to a route is kept to its assignee and the admins.
+ * The gate lets anyone's knock alter a route's progress. What keeps a change to
+ * a route to its assignee and the admins is that only they see it.
  */
 function routeChange<Schema extends RouteSchema>(
   op: "update" | "delete",
@@ -38,13 +39,10 @@ function routeChange<Schema extends RouteSchema>(
     table: "routes",
     op,
     dependencies: ({ routeId }) => ({ alters: [routeId], needs: [] }),
-    apply(payload, context) {
-      const route = context.view.get("routes", payload.routeId);
-      // Nothing that was queued for a deleted route is worth a retry.
-      if (!route) return { writes: [] };
-      if (!mayManage(context.actor, route)) return refuse("not_yours");
-      return act(route, payload, context);
-    },
+    apply: (payload, context) =>
+      onRow(context.sight, "routes", payload.routeId, (route) =>
+        act(route, payload, context),
+      ),
   };
 }
 
@@ -60,6 +58,18 @@ function routeEdit<Schema extends RouteSchema>(
   });
 }
 
+/** A stop may have left the route since, but its pin is one that the actor had. */
+function stopsEdit(
+  alter: (route: Route, pinIds: string[]) => Partial<Route>,
+): Change<typeof ofStops> {
+  return routeEdit(ofStops, (route, { pinIds }, { sight }) => {
+    const ages = readAll(difference(pinIds, route.stops), (id) =>
+      sight.daysSince("pins", id),
+    );
+    return ages.includes(Infinity) ? refuse("not_found") : alter(route, pinIds);
+  });
+}
+
 export const startRoute = routeEdit(
   ofRoute,
   ({ status, createdAt, stops }, _, context) =>
@@ -69,23 +79,23 @@ export const startRoute = routeEdit(
 );
 
 /** It adds and removes no stop. Any that are not named follow the others. */
-export const reorderRoute = routeEdit(ofStops, ({ stops }, { pinIds }) => ({
+export const reorderRoute = stopsEdit(({ stops }, pinIds) => ({
   stops: union(intersection(pinIds, stops), stops),
 }));
 
-export const skipStops = routeEdit(ofStops, ({ skippedStops }, { pinIds }) => ({
+export const skipStops = stopsEdit(({ skippedStops }, pinIds) => ({
   skippedStops: union(skippedStops, pinIds),
 }));
 
-export const reopenStops = routeEdit(ofStops, (route, { pinIds }) => ({
+export const reopenStops = stopsEdit((route, pinIds) => ({
   skippedStops: difference(route.skippedStops, pinIds),
 }));
 
 export const reassignRoute = routeEdit(
   ofRoute.extend({ assigneeId: idSchema }),
-  (_, { assigneeId }, context) => {
+  (route, { assigneeId }, context) => {
     const fault = assignmentFault(context, assigneeId);
-    return fault ? refuse(fault) : assignedTo(assigneeId, context.actor);
+    return fault ? refuse(fault) : assignedTo(assigneeId, context.actor, route);
   },
 );
 

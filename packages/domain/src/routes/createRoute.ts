@@ -7,6 +7,7 @@ import {
   assignmentFault,
   doorOf,
   doorSchema,
+  hasLost,
   idSchema,
   insert,
   isSentTo,
@@ -40,7 +41,11 @@ function admitted(stop: Stop, context: ChangeContext): Stop | undefined {
   return reached || isSentTo(context, stop.id) ? stop : undefined;
 }
 
-/** A pin that is deleted, out of reach or marked do-not-knock is left out. */
+function isUnknown({ id }: Stop, context: ChangeContext): boolean {
+  return !reachPin(context, id) && !hasLost(context.sight, "pins", id);
+}
+
+/** A pin that has been deleted, lost long ago or marked do-not-knock is left out. */
 export const createRoute: Change<typeof schema> = {
   schema,
   table: "routes",
@@ -53,6 +58,9 @@ export const createRoute: Change<typeof schema> = {
     const { actor, at } = context;
     const fault = assignmentFault(context, assigneeId);
     if (fault) return refuse(fault);
+    if (readAll(given.stops, (s) => isUnknown(s, context)).includes(true)) {
+      return refuse("not_found");
+    }
 
     const kept = compact(readAll(given.stops, (s) => admitted(s, context)));
     const stops = kept.map(({ id }) => id);
@@ -72,7 +80,8 @@ export const createRoute: Change<typeof schema> = {
       updatedAt: at,
     });
     return {
-      writes: stops.length > 0 ? [insert("routes", route)] : [],
+      // Even with no stop left it is made, for the changes queued behind it.
+      writes: [insert("routes", route)],
       notices: stops.length < given.stops.length ? ["stops_left_out"] : [],
     };
   },

@@ -2,13 +2,7 @@ import { intersection, isEqual } from "es-toolkit";
 import { isAdmin } from "../core";
 import type { Actor } from "../core";
 import { anyTable } from "../registry";
-import type { AnyRow, TableName } from "../registry";
-
-type AnyEdit = {
-  table: TableName;
-  before: AnyRow | null;
-  after: AnyRow | null;
-};
+import type { AnyEdit } from "../registry";
 
 function hasOnlyShrunk(before: string[], after: string[]): boolean {
   return isEqual(intersection(before, after), after);

@@ -6,6 +6,8 @@ import { lookupKeys } from "../registry";
 import type { Edit, Rows } from "../registry";
 import { checkChange } from "./RunChange";
 import type { Applied, CheckedChange } from "./RunChange";
+import { names, traceOf } from "./Traces";
+import type { Past } from "./Traces";
 
 /** A pushed change once it has been checked: fit to run, or refused. */
 export type Arrival = CheckedChange | (Refused & { id: string });
@@ -23,11 +25,12 @@ export function checkArrival(raw: { id: string; format?: unknown }): Arrival {
 export type Batch = {
   arrivals: readonly Arrival[];
   view: View;
+  past: Past;
   /** The notices of the changes that have landed before, by change id. */
   receipts: ReadonlyMap<string, string[]>;
   /** Earlier changes of this push that did not land. */
   stuck: readonly Dependencies[];
-  run(change: CheckedChange, view: View): Applied | Refused;
+  run(change: CheckedChange, view: View, past: Past): Applied | Refused;
 };
 
 export type BatchResult = {
@@ -38,9 +41,21 @@ export type BatchResult = {
   stuck: Dependencies[];
 };
 
+/** The past, with what edits that have yet to be committed will add to it. */
+function pastAfter(past: Past, edits: readonly Edit[]): Past {
+  return (id) => [
+    ...past(id),
+    ...edits.flatMap((edit) => {
+      const trace = traceOf(edit);
+      return trace && names(trace, id) ? { ...trace, at: Infinity } : [];
+    }),
+  ];
+}
+
 /** Runs changes in order, each on the rows that those before it left. */
 export function runBatch({ arrivals, run, ...given }: Batch): BatchResult {
   const draft = new Overlay<Rows>(given.view, lookupKeys);
+  const made: Edit[] = [];
   const receipts = new Map<string, string[]>();
   const stuck = [...given.stuck];
   const holdups = new Holdups();
@@ -58,13 +73,14 @@ export function runBatch({ arrivals, run, ...given }: Batch): BatchResult {
       return { id, status: "held" };
     }
 
-    const verdict = run(arrival, draft);
+    const verdict = run(arrival, draft, pastAfter(given.past, made));
     if ("refusal" in verdict) {
       holdups.add(arrival.dependencies);
       stuck.push(arrival.dependencies);
       return { id, status: "refused", reason: verdict.refusal };
     }
     verdict.edits.forEach((edit) => draft.put(edit.table, edit.id, edit.after));
+    made.push(...verdict.edits);
     receipts.set(id, verdict.notices);
     return { id, status: "applied", notices: verdict.notices };
   });

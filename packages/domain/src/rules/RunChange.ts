@@ -1,11 +1,14 @@
 import { readAll } from "@hailstep/sync";
 import type { Dependencies, SentChange } from "@hailstep/sync";
 import { FORMAT, refuse } from "../core";
-import type { Actor, Change, Refused, View } from "../core";
+import type { Change, Refused } from "../core";
 import { anyTable, changesByName } from "../registry";
 import type { Edit, Notice } from "../registry";
 import { mayWrite } from "./Gate";
 import { settle } from "./Settle";
+import { sightOf } from "./SightOf";
+import type { Viewpoint } from "./SightOf";
+import { tracesOfRow } from "./Traces";
 
 /** A change whose format, name and payload have been checked. */
 export type CheckedChange = SentChange & {
@@ -22,15 +25,44 @@ export function checkChange(sent: SentChange): CheckedChange | Refused {
   return { ...sent, payload, rule, dependencies: rule.dependencies(payload) };
 }
 
+/**
+ * Whether no phone can have seen this version. One above the row's may be true
+ * where the row was deleted, and then made anew or restored.
+ */
+function hasMadeUpVersion(
+  { rule, payload, baseVersion }: CheckedChange,
+  { view, past }: Viewpoint,
+): boolean {
+  if (!past || baseVersion === 0) return false;
+  const contested = rule.contests?.(payload);
+  if (!contested) return true;
+  const { table, id } = contested;
+  return (
+    baseVersion > (view.get(table, id)?.version ?? 0) &&
+    tracesOfRow(past, table, id).every(
+      ({ version = Infinity }) => baseVersion > version,
+    )
+  );
+}
+
 /** All that a change does to the rows in view, or why it may not. */
 export function runChange(
-  { rule, payload, deviceId, baseVersion, madeAt }: CheckedChange,
-  { actor, view, now }: { actor: Actor; view: View; now: number },
+  change: CheckedChange,
+  from: Viewpoint,
 ): Applied | Refused {
-  const at = new Date(Math.min(Date.parse(madeAt), now)).toISOString();
-  const context = { view, actor, at, deviceId, baseVersion };
-  const verdict = rule.apply(payload, context);
+  const { rule, payload, deviceId, baseVersion, madeAt } = change;
+  const { actor, view, now } = from;
+  const verdict = rule.apply(payload, {
+    view,
+    actor,
+    sight: sightOf(from),
+    at: new Date(Math.min(Date.parse(madeAt), now)).toISOString(),
+    now,
+    deviceId,
+    baseVersion,
+  });
   if ("refusal" in verdict) return verdict;
+  if (hasMadeUpVersion(change, from)) return refuse("version_unknown");
 
   const overwrites = readAll(
     verdict.writes,

@@ -1,6 +1,6 @@
 import { MAX_PUSH, pushReplySchema } from "@hailstep/sync";
 import { z } from "zod";
-import { inWorkspace } from "../core";
+import { idSchema, inWorkspace } from "../core";
 
 export const syncServerTables = {
   receipts: { backup: "skip" },
@@ -12,7 +12,7 @@ export const syncCalls = {
     access: "member",
     input: inWorkspace.extend({
       /** Whose queue this is. It is never taken from anyone else. */
-      authorId: z.string().max(128),
+      authorId: idSchema,
       /** Each is checked apart, so that one bad change never fails its batch. */
       changes: z.array(z.looseObject({ id: z.string().max(64) })).max(MAX_PUSH),
     }),

@@ -1,11 +1,11 @@
-import { isInConflict, nextVersion } from "../core";
-import type { ChangeContext, Contact } from "../core";
+import { isInConflict, nextVersion, siteOf } from "../core";
+import type { ChangeContext } from "../core";
 import type { Pin, Reached } from "../pins";
 import type { Notice } from "../registry";
 import { statusAfter } from "./Visit";
-import type { Outcome, Visit } from "./Visit";
+import type { Visit } from "./Visit";
 
-type Knock = { visitId: string; outcome: Outcome; contact: Contact | null };
+type Knock = Pick<Visit, "outcome" | "note" | "contact"> & { visitId: string };
 type Knocked = {
   pin: Pin;
   effects: Pick<Visit["effects"], "formerStatus" | "contact">;
@@ -23,17 +23,51 @@ function objection(
   return isInConflict(pin, context) ? "status_conflict" : null;
 }
 
+export function newVisit(
+  { visitId: id, outcome, note, contact }: Knock,
+  pin: Pin,
+  { actor, at, now }: ChangeContext,
+  effects: Partial<Visit["effects"]> = {},
+): Visit {
+  return {
+    id,
+    pinId: pin.id,
+    repId: actor.userId,
+    outcome,
+    note,
+    contact,
+    at,
+    recordedAt: new Date(now).toISOString(),
+    site: siteOf(pin),
+    effects: {
+      madePin: false,
+      formerStatus: null,
+      contact: null,
+      closedFollowUpIds: [],
+      tickedRouteIds: [],
+      ...effects,
+    },
+  };
+}
+
+export function withKnock(
+  pin: Pin,
+  visitId: string,
+  { actor, at }: ChangeContext,
+): Pin {
+  const knocks = [...pin.knocks, { visitId, repId: actor.userId, at }];
+  return { ...pin, knocks, updatedAt: at };
+}
+
 /** What a visit does to its pin. */
 export function knock(
   { visitId, outcome, contact }: Knock,
   reached: Reached,
   context: ChangeContext,
 ): Knocked {
-  const { actor, at, deviceId } = context;
   const before = reached.pin;
-  const knocks = [...before.knocks, { visitId, repId: actor.userId, at }];
   const result: Knocked = {
-    pin: { ...before, knocks, updatedAt: at },
+    pin: withKnock(before, visitId, context),
     effects: { formerStatus: null, contact: null },
     notices: [],
   };
@@ -44,7 +78,9 @@ export function knock(
     if (notice) {
       result.notices.push(notice);
     } else {
-      Object.assign(result.pin, nextVersion(before, deviceId), { status });
+      Object.assign(result.pin, nextVersion(before, context.deviceId), {
+        status,
+      });
       result.effects.formerStatus = before.status;
     }
   }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 import {
   contactSchema,
@@ -10,6 +11,9 @@ import {
 import type { Table } from "../core";
 import { pinStatusSchema, withSite } from "../pins/Pin";
 import type { PinStatus } from "../pins/Pin";
+
+/** Long enough for an undo to wait out a weekend with no signal. */
+const UNDO_DAYS = 3;
 
 export const outcomeSchema = z.enum([
   "no_answer",
@@ -32,6 +36,8 @@ const visitSchema = z.object({
   outcome: outcomeSchema,
   note: noteSchema,
   at: timeSchema,
+  /** When it reached the server. For an older visit, `at` stands in. */
+  recordedAt: timeSchema.optional(),
   contact: contactSchema.nullable(),
   /** What the visit altered, so that it can be undone. */
   effects: z.object({
@@ -48,6 +54,14 @@ const visitSchema = z.object({
   site: siteSchema,
 });
 export type Visit = z.infer<typeof visitSchema>;
+
+/** Whether a visit is the company's to keep, so that its rep cannot remove it. */
+export function isOnRecord(
+  { at, recordedAt = at }: Visit,
+  now: number,
+): boolean {
+  return now - Date.parse(recordedAt) > UNDO_DAYS * millisecondsInDay;
+}
 
 export const visits: Table<Visit> = {
   schema: visitSchema,

@@ -7,6 +7,7 @@ export { outcomeFormSchema } from "./logOutcome";
 export * from "./Visit";
 
 export type VisitRows = { visits: Visit };
-export type VisitNotice = "status_conflict" | "late_work";
+export type VisitNotice =
+  "status_conflict" | "late_work" | "visit_only" | "visit_on_record";
 export const visitTables = { visits };
 export const visitChanges = { logOutcome, undoOutcome };

@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   contactSchema,
   doorOf,
+  hasLost,
   idSchema,
   insert,
   noteSchema,
@@ -10,15 +11,15 @@ import {
   timeSchema,
   update,
 } from "../core";
-import type { Change, ChangeContext } from "../core";
+import type { Change, ChangeContext, Verdict } from "../core";
 import { book } from "../deals/Booking";
 import type { FollowUp } from "../followUps";
 import { knockedDoorSchema } from "../pins/Pin";
 import type { Pin } from "../pins/Pin";
-import { pinAtDoor, reachPin } from "../pins/Reach";
+import { pinAtDoor } from "../pins/Reach";
 import { tidyRoute } from "../routes/Route";
 import type { Route } from "../routes/Route";
-import { knock } from "./Knock";
+import { knock, newVisit, withKnock } from "./Knock";
 import { outcomeSchema } from "./Visit";
 
 /** What a rep fills in at a door. */
@@ -69,6 +70,20 @@ function metFollowUps(
     .map((row) => ({ ...row, status: "done", closedAt: at }));
 }
 
+/** However long ago its pin was lost, a knock is kept. It just alters nothing. */
+function visitOnly(payload: Payload, context: ChangeContext): Verdict {
+  const pin = context.view.get("pins", payload.pinId);
+  if (!pin || !hasLost(context.sight, "pins", pin.id))
+    return refuse("not_found");
+  return {
+    writes: [
+      insert("visits", newVisit(payload, pin, context)),
+      update("pins", withKnock(pin, payload.visitId, context)),
+    ],
+    notices: ["visit_only"],
+  };
+}
+
 /** Makes a Visit with its status, FollowUp, Deal and route progress. */
 export const logOutcome: Change<typeof schema> = {
   schema,
@@ -82,28 +97,20 @@ export const logOutcome: Change<typeof schema> = {
   apply(payload, context) {
     const { pinId, visitId: id, door, outcome, note, contact } = payload;
     const { view, actor, at } = context;
-    const reached = door
-      ? pinAtDoor(context, pinId, door)
-      : reachPin(context, pinId);
-    if (!reached) return refuse("not_found");
+    const reached = pinAtDoor(context, pinId, door);
+    if (!reached) return visitOnly(payload, context);
 
     const { pin, effects, notices } = knock(payload, reached, context);
     const routes = tickedRoutes(pinId, context);
     const met = metFollowUps(payload, pin, context);
-    const shared = { id, pinId, note, contact, site: siteOf(pin) };
+    const visit = newVisit(payload, pin, context, {
+      ...effects,
+      madePin: !view.get("pins", pinId),
+      closedFollowUpIds: met.map((row) => row.id),
+      tickedRouteIds: routes.map((route) => route.id),
+    });
     const writes = [
-      insert("visits", {
-        ...shared,
-        repId: actor.userId,
-        outcome,
-        at,
-        effects: {
-          ...effects,
-          madePin: !view.get("pins", pinId),
-          closedFollowUpIds: met.map((row) => row.id),
-          tickedRouteIds: routes.map((route) => route.id),
-        },
-      }),
+      insert("visits", visit),
       update("pins", pin),
       ...routes.map((route) => update("routes", route)),
       ...met.map((row) => update("followUps", row)),
@@ -112,7 +119,10 @@ export const logOutcome: Change<typeof schema> = {
     if (payload.followUpAt) {
       writes.push(
         insert("followUps", {
-          ...shared,
+          id,
+          pinId,
+          note,
+          site: siteOf(pin),
           contact: reached.isVisible ? pin.contact : contact,
           assigneeId: actor.userId,
           requestedBy: null,

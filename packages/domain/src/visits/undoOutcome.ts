@@ -1,12 +1,19 @@
 import { isEqual } from "es-toolkit";
 import { z } from "zod";
-import { idSchema, nextVersion, refuse, remove, update } from "../core";
-import type { Change, ChangeContext, Write } from "../core";
+import {
+  idSchema,
+  nextVersion,
+  onPinRow,
+  refuse,
+  remove,
+  update,
+} from "../core";
+import type { Change, ChangeContext, Verdict, Write } from "../core";
 import { unbook } from "../deals/Booking";
 import type { Pin } from "../pins";
-import type { TableName } from "../registry";
+import { isBare } from "../pins/Bare";
 import { tidyRoute } from "../routes/Route";
-import { statusAfter } from "./Visit";
+import { isOnRecord, statusAfter } from "./Visit";
 import type { Visit } from "./Visit";
 
 const schema = z.strictObject({ pinId: idSchema, visitId: idSchema });
@@ -53,19 +60,24 @@ function isLatest(pin: Pin, visit: Visit): boolean {
   return pin.knocks.at(-1)?.visitId === visit.id;
 }
 
-/** Whether nothing would be left on the pin but for these writes. */
-function isBare(pin: Pin, writes: Write[], { view }: ChangeContext): boolean {
-  const isLeftEmpty = (table: TableName): boolean =>
-    view.find(table, pin.id).length ===
-    writes.filter((w) => w.op === "delete" && w.table === table).length;
-  return (
-    pin.knocks.length + pin.joinedBy.length + pin.photoCount === 0 &&
-    !pin.doNotKnock &&
-    !pin.lead &&
-    (["deals", "followUps", "routes", "evidenceCases"] as const).every(
-      isLeftEmpty,
-    )
-  );
+function undo(visit: Visit, context: ChangeContext): Verdict {
+  const { view, actor, now } = context;
+  if (visit.repId !== actor.userId) return refuse("not_yours");
+  // A refusal would hold up the knocks that are queued behind it.
+  if (isOnRecord(visit, now))
+    return { writes: [], notices: ["visit_on_record"] };
+
+  const pin = view.get("pins", visit.pinId);
+  const writes = [
+    remove("visits", visit),
+    ...followUpWrites(visit, context),
+    ...(!pin || isLatest(pin, visit) ? reopenedStops(visit, context) : []),
+    ...(visit.outcome === "appointment" ? unbook(visit, context) : []),
+  ];
+  if (!pin) return { writes };
+  const after = unknocked(pin, visit, context);
+  const goes = visit.effects.madePin && isBare(after, view, writes);
+  return { writes: [...writes, (goes ? remove : update)("pins", after)] };
 }
 
 /** Removes what a visit made, and reverts what nobody has altered since. */
@@ -77,22 +89,8 @@ export const undoOutcome: Change<typeof schema> = {
     alters: [pinId, visitId],
     needs: [],
   }),
-  apply({ pinId, visitId }, context) {
-    const visit = context.view.get("visits", visitId);
-    const pin = context.view.get("pins", pinId);
-    // It has been undone already, or has gone with its pin.
-    if (visit?.pinId !== pinId) return { writes: [] };
-    if (visit.repId !== context.actor.userId) return refuse("not_yours");
-
-    const writes = [
-      remove("visits", visit),
-      ...followUpWrites(visit, context),
-      ...(!pin || isLatest(pin, visit) ? reopenedStops(visit, context) : []),
-      ...(visit.outcome === "appointment" ? unbook(visit, context) : []),
-    ];
-    if (!pin) return { writes };
-    const after = unknocked(pin, visit, context);
-    const goes = visit.effects.madePin && isBare(after, writes, context);
-    return { writes: [...writes, (goes ? remove : update)("pins", after)] };
-  },
+  apply: ({ pinId, visitId: id }, context) =>
+    onPinRow(context.sight, "visits", { id, pinId }, (visit) =>
+      undo(visit, context),
+    ),
 };

@@ -6,6 +6,7 @@ import {
   insert,
   isAdmin,
   nameSchema,
+  onRow,
   refuse,
   remove,
   update,
@@ -68,9 +69,10 @@ export const removeWatchArea: Change<typeof removalSchema> = {
   table: "watchAreas",
   op: "delete",
   dependencies: ({ id }) => ({ alters: [id], needs: [] }),
-  apply({ id }, { view, actor }) {
+  apply({ id }, { sight, actor }) {
     if (!isAdmin(actor)) return refuse("admins_only");
-    const area = view.get("watchAreas", id);
-    return { writes: area ? [remove("watchAreas", area)] : [] };
+    return onRow(sight, "watchAreas", id, (area) => ({
+      writes: [remove("watchAreas", area)],
+    }));
   },
 };

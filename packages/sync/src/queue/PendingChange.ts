@@ -26,6 +26,14 @@ export function hasFailed({ attempts, receipt }: PendingChange): boolean {
   return !receipt && attempts >= MAX_ATTEMPTS;
 }
 
+/** Deleting what the server does not have leaves nothing to retry or to tell. */
+export function isNeedless(
+  { op }: Pick<PendingChange, "op">,
+  reason: string,
+): boolean {
+  return op === "delete" && reason === "not_found";
+}
+
 /** A text that makes no sense is listed as failed, and left as it is stored. */
 export function readChange(key: string, text: string): PendingChange {
   const [, read] = attempt(() => pendingChangeSchema.parse(JSON.parse(text)));

@@ -9,7 +9,7 @@ import {
   within,
 } from "../contract";
 import type { Clock, PushResult, Remote } from "../contract";
-import { hasFailed } from "./PendingChange";
+import { hasFailed, isNeedless } from "./PendingChange";
 import type { PendingChange } from "./PendingChange";
 import type { Queue } from "./Queue";
 
@@ -142,9 +142,11 @@ export class Sender {
     result: PushResult | undefined,
     { serverTime: at }: { serverTime: number },
   ): Promise<void> {
-    if (result?.status === "refused") await this.refuse(change, result.reason);
-    if (result?.status !== "applied") return;
-    const receipt = { at, notices: result.notices };
+    if (!result || result.status === "held") return;
+    if (result.status === "refused" && !isNeedless(change, result.reason)) {
+      return this.refuse(change, result.reason);
+    }
+    const receipt = { at, notices: "notices" in result ? result.notices : [] };
     await this.setup.queue.amend(change.id, { receipt, reason: null });
   }
 

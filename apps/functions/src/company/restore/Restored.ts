@@ -6,8 +6,8 @@ import {
   territoryFinder,
   withoutStop,
 } from "@hailstep/domain";
-import type { AnyRow, Pin, Rows, Site, TableName } from "@hailstep/domain";
-import { difference, pick, union } from "es-toolkit";
+import type { AnyRow, Rows, Site, TableName } from "@hailstep/domain";
+import { pick } from "es-toolkit";
 import { idsWhere, pairsOf } from "./Pairs";
 import type { Files, Pair, Position } from "./Pairs";
 
@@ -36,14 +36,6 @@ export async function restoredPlacer(
   return territoryFinder(territories);
 }
 
-/** Work that is queued in a territory newer than the backup still lands. */
-function withFormerTerritories(pin: Pin, live: Pin | null): Pin {
-  if (!live) return pin;
-  const since = union(live.formerTerritoryIds, live.territoryIds);
-  const lost = difference(since, pin.territoryIds);
-  return { ...pin, formerTerritoryIds: union(pin.formerTerritoryIds, lost) };
-}
-
 /** Where a table is not simply the backup's: members and marks never roll back. */
 const RULES: { [T in TableName]?: Rule<Rows[T]> } = {
   async territories(files) {
@@ -60,16 +52,15 @@ const RULES: { [T in TableName]?: Rule<Rows[T]> } = {
     const place = await restoredPlacer(files);
     return ({ id, saved, live }) => {
       const doNotKnock = marked.has(id);
-      if (saved) return withFormerTerritories({ ...saved, doNotKnock }, live);
+      if (saved) return { ...saved, doNotKnock };
       if (!live || !doNotKnock) return null;
       // The pin is newer than the backup, and stays only to carry its mark.
-      const bare = newPin({
+      return newPin({
         ...pick(live, ["id", "workspaceId", "createdBy", "createdAt"]),
         ...doorOf(live),
         ...place(live),
         doNotKnock,
       });
-      return withFormerTerritories(bare, live);
     };
   },
 

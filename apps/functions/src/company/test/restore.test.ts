@@ -30,9 +30,7 @@ beforeEach(async () => void (office = await openOffice(server)));
 /** Without the fields that a restore keeps for the sake of queued changes. */
 const content = (tables) =>
   mapValues(tables, (rows) =>
-    rows.map((row) =>
-      omit(row, ["version", "changedOn", "formerTerritoryIds"]),
-    ),
+    rows.map((row) => omit(row, ["version", "changedOn"])),
   );
 
 /** Makes the server's rows those of a workspace in memory. */

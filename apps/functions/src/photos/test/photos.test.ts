@@ -104,7 +104,9 @@ test("one call signs a grid, only for members who may see the pin", async () => 
     stranger.call("signPhotos", { pinId, photoIds }),
   ).rejects.toMatchObject(refusal("not_found"));
   const onOwnPin = { pinId: await dropPin(stranger), photoIds };
-  expect((await stranger.call("signPhotos", onOwnPin)).urls).toEqual({});
+  await expect(stranger.call("signPhotos", onOwnPin)).rejects.toMatchObject(
+    refusal("not_found"),
+  );
   const outsider = backend.phoneOf(await backend.addUser("Sample"), company.id);
   await expect(
     outsider.call("signPhotos", { pinId, photoIds }),

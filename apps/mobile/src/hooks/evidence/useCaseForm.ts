@@ -47,17 +47,27 @@ export function useCaseForm(start: CaseStart): CaseForm {
     const entries = signals.candidates.filter(({ signal }) =>
       signalIds.includes(signal.id),
     );
+    const photos = album.photos.filter(({ id }) => photoIds.includes(id));
     if (!saved || hasUnsaved) {
       const caseId = saved?.id ?? newId();
       const kept = entries.map((entry) => entry.keep());
-      await save("saveCase", { caseId, pinId, title, photoIds, signals: kept });
+      const unsentPhotoIds = photos
+        .filter(({ uploadState }) => uploadState !== "uploaded")
+        .map(({ id }) => id);
+      await save("saveCase", {
+        caseId,
+        pinId,
+        title,
+        photoIds,
+        unsentPhotoIds,
+        signals: kept,
+      });
       form.reset(chosen);
       setRenewedIds([]);
       onSaved(caseId);
     }
     if (!wantsPdf.current) return toast(t("common.saved"));
 
-    const photos = album.photos.filter(({ id }) => photoIds.includes(id));
     // Only a device that has the pin's rows knows that the others were deleted.
     if (photos.length < photoIds.length && (!pin || album.isLoading)) {
       throw new Failure("case_photo_missing");

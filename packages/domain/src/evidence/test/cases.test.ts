@@ -83,3 +83,21 @@ test("only an admin saves or deletes a case, which follows its pin", () => {
   admin.save("deleteCase", ref);
   expect(work.row("evidenceCases", "case")).toBeUndefined();
 });
+
+test("a case takes a photo that its phone has yet to upload, and no other unknown one", () => {
+  const admin = testWorkspace().addMember("admin");
+  const photoIds = ["queued"];
+  const chosen = {
+    pinId: admin.dropPin(),
+    caseId: "case",
+    title: "Hail",
+    signals: [],
+    photoIds,
+  };
+  const refusals = [
+    chosen,
+    { ...chosen, unsentPhotoIds: photoIds },
+    chosen,
+  ].map((payload) => admin.save("saveCase", payload).refusal);
+  expect(refusals).toEqual(["not_found", undefined, undefined]);
+});

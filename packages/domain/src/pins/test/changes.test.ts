@@ -39,6 +39,16 @@ test("an undo that arrives after a teammate's knock keeps the pin and the visit"
   expect(work.rows("visits")).toHaveLength(1);
 });
 
+test("an undo that arrives after a teammate's evidence case keeps both", () => {
+  const pinId = admin.dropPin();
+  const chosen = { title: "Hail", signals: [], photoIds: [] };
+  work
+    .addMember("admin")
+    .save("saveCase", { pinId, caseId: newId(), ...chosen });
+  expect(admin.save("undoDrop", { pinId }).notices).toEqual(["pin_kept"]);
+  expect(work.rows("evidenceCases")).toHaveLength(1);
+});
+
 test("F15: a moved pin takes its route's door, miles and follow-up along", () => {
   const { stops, start, route } = addRoute(colleague);
   const pinId = stops[2].id;

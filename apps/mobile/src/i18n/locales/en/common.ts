@@ -97,6 +97,7 @@ export const common = {
     not_yours: "That would alter someone else's work. Ask an admin.",
     not_found: "It was deleted, or is no longer shared with you.",
     id_taken: "That has been saved already.",
+    version_unknown: "It is based on a version that our server never had.",
     malformed: "Something in it is not valid.",
     unknown_format: "Update Hailstep to send this. It is kept until then.",
     rate_limited: "Too many tries. Wait a while and try again.",
@@ -107,6 +108,10 @@ export const common = {
       "The status had been changed on another phone first, so it stays. Your visit and note are kept.",
     late_work:
       "This door is no longer yours, so its status stays. Your visit and note are kept.",
+    visit_only:
+      "This door has not been yours for over 30 days. Your visit and note are kept, but no status, follow-up or appointment was set. Tell an admin if one is needed.",
+    visit_on_record:
+      "The visit had been on record for over 3 days, so it was not undone.",
     deal_joined:
       "A teammate already has an open deal here. Your appointment was added to it as a note.",
     invalid: "Check this entry",

@@ -69,6 +69,8 @@ export const pins = {
   },
   codes: {
     pin_kept: "Someone had already worked on this pin, so it stays.",
+    pin_on_record:
+      "This pin has a visit from over 3 days ago, so only an admin can delete it.",
     pin_marked: "Clear “Do not knock” before deleting this pin.",
     address_kept: "Someone had already given this pin an address, so it stays.",
   },

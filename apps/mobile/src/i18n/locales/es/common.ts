@@ -99,6 +99,7 @@ export const common: typeof english = {
     not_yours: "Eso cambiaría el trabajo de otra persona. Pídelo a un admin.",
     not_found: "Se eliminó o ya no se comparte contigo.",
     id_taken: "Eso ya estaba guardado.",
+    version_unknown: "Se basa en una versión que nuestro servidor nunca tuvo.",
     malformed: "Contiene algo que no es válido.",
     unknown_format: "Actualiza Hailstep para enviarlo. Mientras, se conserva.",
     rate_limited: "Demasiados intentos. Espera un rato y reintenta.",
@@ -109,6 +110,10 @@ export const common: typeof english = {
       "El estado se cambió antes en otro teléfono y se mantiene. Tu visita y tu nota se conservan.",
     late_work:
       "Esta puerta ya no es tuya y su estado se mantiene. Tu visita y tu nota se conservan.",
+    visit_only:
+      "Esta puerta dejó de ser tuya hace más de 30 días. Tu visita y tu nota se conservan, pero no se fijó estado, seguimiento ni cita. Avisa a un admin si hace falta.",
+    visit_on_record:
+      "La visita llevaba más de 3 días registrada, así que no se deshizo.",
     deal_joined:
       "Alguien del equipo ya tiene un trato abierto aquí. Tu cita se le agregó como nota.",
     invalid: "Revisa este dato",

@@ -70,6 +70,8 @@ export const pins: typeof english = {
   },
   codes: {
     pin_kept: "Alguien ya había trabajado en este pin, así que se queda.",
+    pin_on_record:
+      "Este pin tiene una visita de hace más de 3 días, así que solo un admin puede eliminarlo.",
     pin_marked: "Quita la marca “No tocar” antes de eliminar este pin.",
     address_kept:
       "Alguien ya le había puesto dirección a este pin, y se queda.",
