@@ -3,7 +3,7 @@ import { once } from "es-toolkit";
 import { onDocumentWritten } from "firebase-functions/v2/firestore";
 import { onCall } from "firebase-functions/v2/https";
 import { onSchedule } from "firebase-functions/v2/scheduler";
-import { answerCall, callerOf, createServer } from "./core";
+import { answerCall, callerOf, createServer, rethrowUnquoted } from "./core";
 import type { Services } from "./core";
 import { JOB_TIMEOUT_SECONDS, runJob } from "./jobs";
 import { handlers, jobKinds, subjects } from "./Subjects";
@@ -20,7 +20,13 @@ export function createFunctions(services: Services): Record<string, unknown> {
       functions[name] = onCall(
         { ...common, ...subject.callOptions?.[name] },
         (request) =>
-          answerCall(server(), handlers, name, request.data, callerOf(request)),
+          answerCall(
+            server(),
+            handlers,
+            name,
+            request.data,
+            callerOf(request),
+          ).catch((error: unknown) => rethrowUnquoted(name, error)),
       );
     }
     for (const { name, schedule, run } of subject.schedules ?? []) {

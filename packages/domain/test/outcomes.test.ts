@@ -200,6 +200,13 @@ describe("undoing an outcome", () => {
     expect(work.rows("followUps")).toEqual([]);
   });
 
+  test("two appointments undone in turn leave no deal", () => {
+    const first = log(rep, "appointment");
+    log(rep, "appointment", { appointmentAt: LATER }).undo();
+    first.undo();
+    expect(work.rows("deals")).toEqual([]);
+  });
+
   test("a colleague's later outcome stands, and so does the ticked stop", () => {
     const route = giveRoute(rep);
     const wrong = log(rep, "no_answer");

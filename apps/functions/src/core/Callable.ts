@@ -13,16 +13,17 @@ import { membershipRef, userRef, workspaceRef } from "./Paths";
 import { Refusal } from "./Refusal";
 import type { Server } from "./Server";
 
-export type Caller = { userId: string | null; address: string };
+type Caller = { userId: string | null; address: string };
 
 type AnyoneContext = Server & Caller;
 export type UserContext = AnyoneContext & { userId: string };
-export type MemberContext = UserContext & {
+type Standing = {
   membership: Membership;
   workspace: Workspace;
   /** The database's clock when those two were read, in milliseconds. */
   admittedAt: number;
 };
+export type MemberContext = UserContext & Standing;
 
 type Contexts = {
   anyone: AnyoneContext;
@@ -51,8 +52,26 @@ export function callerOf({ auth, rawRequest }: CallableRequest): Caller {
   };
 }
 
-async function admit(
+/** The caller's standing as it is now, or a refusal where they have none. */
+export async function admitMember(
   { db }: Server,
+  workspaceId: string,
+  userId: string,
+): Promise<Standing> {
+  const held = await db.getAll(
+    membershipRef(db, workspaceId, userId),
+    workspaceRef(db, workspaceId),
+  );
+  const membership = held[0]?.data() as Membership | undefined;
+  const workspace = held[1]?.data() as Workspace | undefined;
+  if (!held[0] || !membership?.active || !workspace || workspace.deletedAt) {
+    throw new Refusal("not_member");
+  }
+  return { membership, workspace, admittedAt: held[0].readTime.toMillis() };
+}
+
+async function admit(
+  server: Server,
   { access }: Call,
   input: unknown,
   { userId }: Caller,
@@ -61,28 +80,21 @@ async function admit(
   if (!userId) throw new Refusal("signed_out");
   if (access === "user") {
     // A deleted user's token stays good for up to an hour.
-    const user = await userRef(db, userId).get();
+    const user = await userRef(server.db, userId).get();
     if (!user.exists) throw new Refusal("signed_out");
     return {};
   }
 
   const { workspaceId } = input as { workspaceId: string };
-  const held = await db.getAll(
-    membershipRef(db, workspaceId, userId),
-    workspaceRef(db, workspaceId),
-  );
-  const membership = held[0]?.data() as Membership | undefined;
-  const workspace = held[1]?.data() as Workspace | undefined;
-  if (!membership?.active || !workspace || workspace.deletedAt) {
-    throw new Refusal("not_member");
-  }
+  const standing = await admitMember(server, workspaceId, userId);
+  const { membership } = standing;
   if (access === "owner" && membership.role !== "owner") {
     throw new Refusal("owner_only");
   }
   if (access === "admin" && !isAdmin(membership)) {
     throw new Refusal("admins_only");
   }
-  return { membership, workspace, admittedAt: held[0]?.readTime.toMillis() };
+  return standing;
 }
 
 /** The one way into a handler: parsing, identity, Membership and role. */

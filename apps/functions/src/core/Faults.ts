@@ -1,5 +1,6 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
+import { HttpsError } from "firebase-functions/v2/https";
 
 export function codeOf(error: unknown): unknown {
   return (error as { code?: unknown } | null)?.code;
@@ -19,4 +20,11 @@ export function logFault(
   const lines = (error as Error | null)?.stack?.split("\n");
   const at = lines?.filter((line) => /^\s+at /.test(line));
   logger.error(what, { ...ids, code: codeOf(error), at });
+}
+
+/** Left to itself, the runtime would log a crash whole. It answers just the same. */
+export function rethrowUnquoted(name: string, error: unknown): never {
+  if (error instanceof HttpsError) throw error;
+  logFault("A call threw", error, { name });
+  throw new HttpsError("internal", "INTERNAL");
 }

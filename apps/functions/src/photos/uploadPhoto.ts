@@ -8,7 +8,7 @@ import {
 import type { NewPhoto, Pin } from "@hailstep/domain";
 import { mapValues } from "es-toolkit";
 import type { DocumentReference } from "firebase-admin/firestore";
-import { Refusal, refuseWhilePaused, tableRef } from "../core";
+import { Refusal, admitMember, refuseWhilePaused, tableRef } from "../core";
 import type { Handler, MemberContext } from "../core";
 import { StoreView, commitRows } from "../rows";
 import { checkedJpeg } from "./Jpeg";
@@ -79,6 +79,13 @@ export const uploadPhoto: Handler<"uploadPhoto"> = async (input, context) => {
   const files = mapValues(input.files, checkedJpeg);
   const stored = await storeFiles(context, workspaceId, photo, files);
   try {
+    // Storing the files can outlast a removal, or the wait before a restore.
+    const { workspace } = await admitMember(
+      context,
+      workspaceId,
+      context.userId,
+    );
+    refuseWhilePaused(workspace);
     if (await commitPhoto(photo, stored, context)) return {};
   } catch (error) {
     // After any other error the commit may have landed, so the sweep decides.

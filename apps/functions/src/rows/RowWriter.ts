@@ -33,7 +33,7 @@ export type RowTarget = {
 };
 
 /** The document that an edit's `before` was read from. */
-export type Originals = {
+type Originals = {
   snapshotOf(table: TableName, id: string): DocumentSnapshot | undefined;
 };
 

@@ -72,9 +72,11 @@ export const pushChanges: Handler<"pushChanges"> = async (input, context) => {
     }
   } catch (error) {
     if (!isContention(error)) throw error;
+  } finally {
+    // A repeat is answered from receipts, and would announce nothing.
+    await announce(context, edits);
   }
 
-  await announce(context, edits);
   for (const { id } of arrivals.slice(results.length)) {
     results.push({ id, status: "held" });
   }

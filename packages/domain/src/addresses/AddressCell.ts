@@ -2,7 +2,7 @@ import { cellBounds, cellOf, cellsIn } from "@hailstep/geo";
 import type { Bounds, LatLng } from "@hailstep/geo";
 import { uniq } from "es-toolkit";
 import { z } from "zod";
-import { cellToken, idSchema } from "../core";
+import { cellToken, idSchema, onceEach } from "../core";
 import type { Table } from "../core";
 import { splitAddress } from "./AddressParts";
 import { streetName } from "./Words";
@@ -98,20 +98,15 @@ export function packHouses(
 }
 
 type PackedRow = Pick<AddressCell, "block" | "houses">;
-const unpacked = new WeakMap<PackedRow, House[]>();
 
 /** A row's houses. The same row gives the same list. */
-export function housesOf(row: PackedRow): readonly House[] {
-  const known = unpacked.get(row);
-  if (known) return known;
+export const housesOf = onceEach((row: PackedRow): readonly House[] => {
   const { south, west } = cornerOf(row.block);
-  const houses = (JSON.parse(row.houses) as Packed).flatMap(([rest, entries]) =>
+  return (JSON.parse(row.houses) as Packed).flatMap(([rest, entries]) =>
     entries.map((entry) => ({
       lat: (south + entry[1]) / MICRO,
       lng: (west + entry[2]) / MICRO,
       address: entry[0] + rest,
     })),
   );
-  unpacked.set(row, houses);
-  return houses;
-}
+});

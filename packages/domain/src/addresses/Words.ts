@@ -31,10 +31,14 @@ const SPELLINGS = new Map(
 const SHORT_DIRECTIONS = new Set(DIRECTIONS.map(([short]) => short));
 const SHORT_TYPES = new Set(TYPES.map(([short]) => short));
 
+/** A text without case or accents. Most have none, and skip the slow part. */
+export function plainText(text: string): string {
+  return (/[^ -~]/.test(text) ? deburr(text) : text).toLowerCase();
+}
+
 /** A text's words, without case, accents or punctuation. */
 export function plainWords(text: string): string[] {
-  return (/[^ -~]/.test(text) ? deburr(text) : text)
-    .toLowerCase()
+  return plainText(text)
     .replace(/['’]|\.(?=[a-z]\b)/g, "")
     .split(/[^a-z0-9\u00c0-\u1fff\u3040-\uffff]+/)
     .filter(Boolean);

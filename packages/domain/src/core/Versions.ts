@@ -9,7 +9,7 @@ export const versionedShape = {
     .strictObject({ deviceId: z.string(), since: z.int() })
     .nullable(),
 };
-export type Versioned = z.infer<z.ZodObject<typeof versionedShape>>;
+type Versioned = z.infer<z.ZodObject<typeof versionedShape>>;
 
 type Claim = { deviceId: string; baseVersion: number };
 
@@ -21,7 +21,7 @@ function lastVersionFromElsewhere(row: Versioned, deviceId: string): number {
 
 /**
  * Whether another device has changed the row since this one last saw it. A
- * base that the row never reached counts too, so a made-up one wins nothing.
+ * base above the row's is from before it was deleted, and counts too.
  */
 export function isInConflict(row: Versioned, claim: Claim): boolean {
   return (

@@ -4,6 +4,7 @@ export * from "./Change";
 export * from "./Fields";
 export * from "./Job";
 export * from "./Membership";
+export * from "./OnceEach";
 export * from "./Scopes";
 export * from "./Sight";
 export * from "./Table";

@@ -1,4 +1,6 @@
-import { deburr, groupBy, sumBy } from "es-toolkit";
+import { groupBy, sumBy } from "es-toolkit";
+import { plainText } from "../addresses/Words";
+import { onceEach } from "../core";
 import { stageSchema } from "./Deal";
 import type { Deal, Stage } from "./Deal";
 
@@ -15,24 +17,16 @@ export type BoardFilter = {
   closedSince: string;
 };
 
-function plain(text: string): string {
-  return (/[^ -~]/.test(text) ? deburr(text) : text).toLowerCase();
-}
-
 /** Kept for each row, since a search goes through them all at every keystroke. */
-const texts = new WeakMap<Deal, string>();
-
-function textOf(deal: Deal): string {
+const textOf = onceEach((deal: Deal): string => {
   const { contactName, contactEmail, contactPhone, insurer, door } = deal;
   const digits = contactPhone.replace(/\D/g, "");
   const fields = [contactName, contactEmail, digits, insurer, door.address];
-  const text = plain([...fields, deal.claimNumber].join(" "));
-  texts.set(deal, text);
-  return text;
-}
+  return plainText([...fields, deal.claimNumber].join(" "));
+});
 
 function matches(deal: Deal, words: string[]): boolean {
-  const text = texts.get(deal) ?? textOf(deal);
+  const text = textOf(deal);
   return words.every((word) => text.includes(word));
 }
 
@@ -40,7 +34,7 @@ export function boardOf(
   deals: readonly Deal[],
   { repId, search, closedSince }: BoardFilter,
 ): BoardColumn[] {
-  const words = plain(search).match(/[\p{L}\p{N}]+/gu);
+  const words = plainText(search).match(/[\p{L}\p{N}]+/gu);
   const shown = deals.filter(
     (deal) =>
       (repId === null || deal.assigneeId === repId) &&

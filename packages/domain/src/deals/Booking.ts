@@ -61,7 +61,11 @@ export function book(
   const aliases = [...deal.aliases, id];
   const writes = noteOn(
     { ...deal, ...(isAnothers ? {} : newer), aliases },
-    { id, details: given, replaced: isAnothers ? null : held },
+    {
+      id,
+      details: given,
+      ...(isAnothers ? {} : { replaced: held, replacedAt: deal.updatedAt }),
+    },
     context,
   );
   return { writes, isAnothers };
@@ -86,7 +90,8 @@ export function unbook(
 
   const note = notes.find(({ id }) => id === visit.id);
   const aliases = deal.aliases.filter((id) => id !== visit.id);
-  const earlier = isUnaltered ? note?.replaced : null;
+  const updatedAt = note?.replacedAt ?? deal.updatedAt;
+  const earlier = isUnaltered ? { ...note?.replaced, updatedAt } : null;
   return [
     update("deals", { ...deal, ...earlier, aliases }),
     ...(note ? [remove("dealNotes", note)] : []),

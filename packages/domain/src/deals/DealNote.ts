@@ -31,6 +31,8 @@ const dealNoteSchema = z.object({
   details: someDetails,
   /** What those details replaced, where the deal's own rep gave them. */
   replaced: someDetails,
+  /** The deal's `updatedAt` before that. */
+  replacedAt: timeSchema.optional(),
   site: siteSchema,
 });
 export type DealNote = z.infer<typeof dealNoteSchema>;

@@ -46,7 +46,7 @@ const TESTS = {
     signal.retired !== now.retired && now.retired === "replaced",
 } satisfies Record<string, (kept: KeptSignal, now: Signal) => boolean>;
 
-export type SourceChange = keyof typeof TESTS;
+type SourceChange = keyof typeof TESTS;
 
 /** What its source has done to a signal since a case kept it. */
 export function changesSince(kept: KeptSignal, now: Signal): SourceChange[] {

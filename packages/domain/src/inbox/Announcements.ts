@@ -3,7 +3,7 @@ import type { Edit } from "../registry";
 import type { Route } from "../routes";
 import type { MessageContent } from "./Message";
 
-export type Announcement = { userId: string; content: MessageContent };
+type Announcement = { userId: string; content: MessageContent };
 
 function walkerOf(route: Route | null): string | null {
   return route?.stops.length && route.status !== "draft"

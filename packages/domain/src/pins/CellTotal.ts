@@ -1,7 +1,7 @@
 import { cellOf } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
 import { z } from "zod";
-import { WHOLE_TOKEN } from "../core";
+import { WHOLE_TOKEN, onceEach } from "../core";
 import type { Table, Tally } from "../core";
 
 /** Coordinates are summed as whole numbers, so that taking one away is exact. */
@@ -62,7 +62,7 @@ export type CellCount = LatLng & {
   customers: number;
 };
 
-function readCounts({ id, counts }: CellTotal): CellCount[] {
+function readCounts({ id, counts }: CellTotal): readonly CellCount[] {
   return Object.entries(counts)
     .filter(([key, pins]) => key.endsWith("_pins") && pins > 0)
     .map(([key, pins]) => {
@@ -80,10 +80,4 @@ function readCounts({ id, counts }: CellTotal): CellCount[] {
 }
 
 /** Kept for each row, since many screens go through them all at every knock. */
-const known = new WeakMap<CellTotal, readonly CellCount[]>();
-
-export function cellCountsOf(total: CellTotal): readonly CellCount[] {
-  const counts = known.get(total) ?? readCounts(total);
-  known.set(total, counts);
-  return counts;
-}
+export const cellCountsOf = onceEach(readCounts);

@@ -6,7 +6,7 @@ import { isHousePin, newPin } from "./NewPin";
 import type { KnockedDoor, Pin } from "./Pin";
 
 /** For how long after losing a pin someone's work there is still taken whole. */
-export const LATE_WORK_DAYS = 30;
+const LATE_WORK_DAYS = 30;
 
 export type Reached = {
   pin: Pin;

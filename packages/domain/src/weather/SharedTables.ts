@@ -3,6 +3,7 @@ import { boundsSchema } from "@hailstep/geo";
 import { feedSchema, signalFieldsSchema, stormSchema } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { z } from "zod";
+import { onceEach } from "../core";
 
 const storedSignalSchema = signalFieldsSchema.extend({
   /** GeoJSON as text: Firestore nests no arrays. */
@@ -12,7 +13,7 @@ const storedSignalSchema = signalFieldsSchema.extend({
   timeZone: z.string(),
   stormId: z.string().nullable(),
 });
-export type StoredSignal = z.infer<typeof storedSignalSchema>;
+type StoredSignal = z.infer<typeof storedSignalSchema>;
 
 const sourceHealthSchema = z.object({
   id: feedSchema,
@@ -22,7 +23,7 @@ const sourceHealthSchema = z.object({
   staleAt: z.string(),
   isFailing: z.boolean(),
 });
-export type SourceHealth = z.infer<typeof sourceHealthSchema>;
+type SourceHealth = z.infer<typeof sourceHealthSchema>;
 
 export function isStale(health: SourceHealth, now: Date): boolean {
   return health.isFailing || health.staleAt < now.toISOString();
@@ -48,17 +49,11 @@ export const sharedTables: {
   sourceHealth: { schema: sourceHealthSchema },
 };
 
-const parsed = new WeakMap<StoredSignal, Signal>();
-
 /** A stored signal with its geometry parsed: the same object for the same row. */
-export function signalOf(row: StoredSignal): Signal {
-  const signal = parsed.get(row) ?? {
-    ...row,
-    geometry: JSON.parse(row.geometry) as Geometry,
-  };
-  parsed.set(row, signal);
-  return signal;
-}
+export const signalOf = onceEach((row: StoredSignal): Signal => ({
+  ...row,
+  geometry: JSON.parse(row.geometry) as Geometry,
+}));
 
 export function storedSignal(signal: Signal): StoredSignal {
   return { ...signal, geometry: JSON.stringify(signal.geometry) };

@@ -1,4 +1,5 @@
-import { removeWatchArea, saveWatchArea, watchAreas } from "./WatchArea";
+import { removeWatchArea, saveWatchArea } from "./Changes";
+import { watchAreas } from "./WatchArea";
 import type { WatchArea } from "./WatchArea";
 
 export * from "./Calls";

@@ -1,7 +1,8 @@
 import { GrpcStatus } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import { untilUncontended } from "../Contention";
-import { logFault } from "../Faults";
+import { logFault, rethrowUnquoted } from "../Faults";
+import { Refusal } from "../Refusal";
 
 jest.mock("firebase-functions/logger", () => ({ error: jest.fn() }));
 
@@ -22,4 +23,11 @@ test("a fault is logged with its code and place, and without what it quotes", ()
   const logged = JSON.stringify(logger.error.mock.calls);
   expect(logged).toMatch(/"code":9.*Faults\.test/);
   expect(logged).not.toContain("Sample");
+});
+
+test("a call's crash reaches the runtime without what it quotes, and a refusal as it is", () => {
+  expect(() => rethrowUnquoted("call", unmet("Sam Sample"))).toThrow(
+    /^INTERNAL$/,
+  );
+  expect(() => rethrowUnquoted("call", new Refusal("paused"))).toThrow(Refusal);
 });

@@ -92,6 +92,27 @@ test("what is no whole picture, names a key or is someone else's stores nothing"
   expect(await files()).toEqual([]);
 });
 
+test.each([
+  [
+    "paused",
+    () => workspaceRef(backend.db, company.id).update({ pausedBy: "restore" }),
+  ],
+  [
+    "not_member",
+    () => table("memberships").doc(rep.id).update({ active: false }),
+  ],
+])(
+  "an upload is refused as %s if that came about while its files were stored",
+  async (reason, meanwhile) => {
+    jest
+      .spyOn(backend.server.mediaStore, "put")
+      .mockImplementationOnce(meanwhile);
+    await expect(addPhoto()).rejects.toMatchObject(refusal(reason));
+    jest.restoreAllMocks();
+    expect([await company.rows("photos"), await files()]).toEqual([[], []]);
+  },
+);
+
 test("one call signs a grid, only for members who may see the pin", async () => {
   const photoIds = [(await addPhoto()).photo.id, (await addPhoto()).photo.id];
   const { urls } = await company.owner.call("signPhotos", { pinId, photoIds });

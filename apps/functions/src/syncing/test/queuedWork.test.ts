@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { FieldValue } from "firebase-admin/firestore";
+import { FieldValue, WriteBatch } from "firebase-admin/firestore";
 import { randomUUID as newId } from "node:crypto";
 import { DOOR, openOffice } from "../../../test/TestOffice";
 import { box, startTestServer } from "../../../test/TestServer";
@@ -116,4 +116,25 @@ test("the 30 days for late work run from when the territory was taken", async ()
     notices: ["visit_only"],
   });
   expect(await office.rows("visits")).toHaveLength(2);
+});
+
+test("an admin's queued knock is recorded after they are made a rep", async () => {
+  const admin = await office.addMember("admin");
+  await owner.call("changeRole", { userId: admin.id, role: "rep" });
+  expect(await admin.save(...knock("appointment"))).toMatchObject(QUIET);
+  expect((await office.row("memberships", admin.id)).scopes).toEqual([
+    `u:${admin.id}`,
+  ]);
+});
+
+test("a rep hears of a route that landed before the rest of its push failed", async () => {
+  const { commit } = WriteBatch.prototype;
+  const failing = jest
+    .spyOn(WriteBatch.prototype, "commit")
+    .mockImplementationOnce(commit)
+    .mockRejectedValueOnce(new Error("The database is down"));
+  const drops = Array.from({ length: 25 }, () => drop(newId()));
+  await expect(push(owner, routeFor(rep), ...drops)).rejects.toThrow("down");
+  failing.mockRestore();
+  expect(backend.pushes.at(-1)).toMatchObject({ userId: rep.id });
 });

@@ -1,7 +1,7 @@
 import { codeInLink } from "@hailstep/domain";
 import { randomUUID as newId } from "node:crypto";
 import { refusal, startTestServer } from "../../../test/TestServer";
-import { Refusal, workspaceRef } from "../../core";
+import { Refusal, spend, workspaceRef } from "../../core";
 
 const DAY_MS = 86_400_000;
 const INVALID = refusal("invite_invalid");
@@ -108,6 +108,20 @@ test("one address gets at most five invites an hour", async () => {
   const outcomes = [];
   while (outcomes.length < 6) outcomes.push((await send([email]))[0].outcome);
   expect(outcomes).toEqual([...Array(5).fill("sent"), "rate_limited"]);
+});
+
+test.each([
+  ["invites by user", 200, () => company.owner.id],
+  ["invites by team", 1000, () => company.id],
+])("%s stop at %i a day", async (name, most, subject) => {
+  await spend(
+    backend.server,
+    { name, most, minutes: 24 * 60 },
+    subject(),
+    most - 1,
+  );
+  expect(await send([email])).toMatchObject([{ outcome: "sent" }]);
+  await expect(send([email])).rejects.toMatchObject(refusal("rate_limited"));
 });
 
 test.each([

@@ -25,7 +25,14 @@ const book = () =>
 test("a removed rep is cut off at once, the heir gets their work, and their visits keep their name", async () => {
   const heir = await company.addMember();
   const { id } = await company.addTerritory(box(35, -98, 36, -97), [rep.id]);
-  await book();
+  await Promise.all([book(), rep.save("dropPin", { ...DOOR, pinId: newId() })]);
+  await rep.save("createRoute", {
+    routeId: newId(),
+    name: "Sample route",
+    assigneeId: rep.id,
+    start: { lat: DOOR.lat, lng: DOOR.lng },
+    stops: (await company.rows("pins")).map((pin) => ({ ...DOOR, id: pin.id })),
+  });
   await owner.call("removeMember", {
     userId: rep.id,
     heirId: heir.id,
@@ -35,6 +42,7 @@ test("a removed rep is cut off at once, the heir gets their work, and their visi
 
   await backend.runJobs();
   const handed = [{ assigneeId: heir.id, requestedBy: owner.id }];
+  expect(await company.rows("routes")).toMatchObject(handed);
   expect(await company.rows("deals")).toMatchObject(handed);
   expect(await company.rows("followUps")).toMatchObject(handed);
   expect(await company.rows("territories")).toMatchObject([
