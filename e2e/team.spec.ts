@@ -16,9 +16,9 @@ import {
 
 const { account, codes, common, team } = en;
 
-async function codeFor(email) {
-  await expect.poll(() => mailTo(email)).toHaveLength(1);
-  return codeInLink((await mailTo(email))[0].text);
+async function codeFor(email, mails = 1) {
+  await expect.poll(() => mailTo(email)).toHaveLength(mails);
+  return codeInLink((await mailTo(email)).at(-1).text);
 }
 const row = (page, name) => page.getByRole("button", { name });
 
@@ -55,7 +55,16 @@ test("Acceptance 8: a revoked invite is no longer valid, and a pending one opens
   await emails.fill(`Sam <${revoked}>; ${typed}\n${linked.toUpperCase()}`);
   await button(admin, "Send 3 invites").click();
   await row(admin, revoked).click();
+  const { id } = (await company.rows("invites")).find(
+    (i) => i.email === linked,
+  );
+  await backend.db
+    .doc(`workspaces/${company.id}/invites/${id}`)
+    .update({ expiresAt: "2020-01-01T00:00:00.000Z" });
   await button(admin, team.invite.revoke).click();
+  await expect(row(admin, linked)).toContainText(team.invite.expired);
+  await row(admin, linked).click();
+  await button(admin, team.invite.resend).click();
   await expect(shown(admin, team.invite.pending)).toHaveCount(2);
 
   const invitee = await openApp();
@@ -74,7 +83,7 @@ test("Acceptance 8: a revoked invite is no longer valid, and a pending one opens
   ).toBeVisible();
   await expect(row(admin, "Sample Invitee")).toContainText(typed);
 
-  await openLink(admin, await codeFor(linked));
+  await openLink(admin, await codeFor(linked, 2));
   await button(admin, team.accept.action).click();
   await expect(shown(admin, team.accept.switchTitle)).toBeVisible();
   expect(await company.rows("memberships")).toHaveLength(2);
