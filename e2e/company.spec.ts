@@ -105,6 +105,14 @@ test("an owner reads and exports a report, restores a backup, and a rep's phone 
 
   await button(office, common.back).click();
   await row(office, account.menu.WorkspaceSettings).click();
+  await row(office, texts.deleted.title).click();
+  await office.getByLabel(texts.deleted.field).fill(DOOR.address);
+  await button(office, texts.deleted.search).click();
+  await button(office, texts.erase.confirmAction).click();
+  await agree(office, texts.erase.confirmAction);
+  await expect(shown(office, texts.erase.done)).toBeVisible();
+
+  await button(office, common.back).click();
   await row(office, texts.activity.title).click();
   await expect(shown(office, "Sample Owner restored the backup")).toBeVisible();
   await expect(shown(office, "Sample Owner exported")).toHaveCount(2);

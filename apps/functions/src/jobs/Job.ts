@@ -4,6 +4,7 @@ import type {
   DocumentReference,
   Firestore,
   Query,
+  Timestamp,
 } from "firebase-admin/firestore";
 import { v4 as uuid } from "uuid";
 import { amend } from "../core";
@@ -48,6 +49,8 @@ export type StoredJob = JobStatus & {
   /** In ms. Past it, an unfinished job counts as dead. Null once it has ended. */
   leaseUntil: number | null;
   createdAt: string;
+  /** When Firestore deletes it. Null until it has ended. */
+  expiresAt: Timestamp | null;
 };
 
 export const JOB_TIMEOUT_SECONDS = 540;
@@ -82,9 +85,11 @@ function queuedJob(
     state: "queued",
     progress: { done: 0, total: null },
     reason: null,
+    result: null,
     tries: 0,
     leaseUntil: now.getTime() + LEASE_MS,
     createdAt: now.toISOString(),
+    expiresAt: null,
   };
 }
 

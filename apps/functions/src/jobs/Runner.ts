@@ -1,4 +1,6 @@
 import type { Reason } from "@hailstep/domain";
+import { addDays } from "date-fns/addDays";
+import { Timestamp } from "firebase-admin/firestore";
 import { Refusal, isContention, logFault } from "../core";
 import type { Server } from "../core";
 import { LEASE_MS, jobRef } from "./Job";
@@ -9,8 +11,13 @@ const RUN_MS = 240_000;
 /** With the waits between them, about an hour and about two minutes. */
 const TRIES = { usual: 8, few: 3 };
 const FIRST_RETRY_MS = 30_000;
-/** What a job was given may name a person, so it is not kept. */
-const ENDED = { params: "null", cursor: "null", leaseUntil: null };
+const KEPT_DAYS = 7;
+
+/** What a job was given may name a person, so that is not kept at all. */
+function ended({ now }: Server): Partial<StoredJob> {
+  const expiresAt = Timestamp.fromDate(addDays(now(), KEPT_DAYS));
+  return { params: "null", cursor: "null", leaseUntil: null, expiresAt };
+}
 
 /** Takes one step, and gives what to store of it. */
 async function advance(
@@ -24,7 +31,7 @@ async function advance(
   const most = job.givesUpSoon?.(from) ? TRIES.few : TRIES.usual;
   async function fail(reason: Reason): Promise<Partial<StoredJob>> {
     await job.abandon?.(params, from, context);
-    return { ...ENDED, state: "failed", reason };
+    return { ...ended(context), state: "failed", reason };
   }
 
   if (tries > most) return fail("server_error");
@@ -32,7 +39,7 @@ async function advance(
     const stepped = await job.step(params, from, context);
     const { cursor, progress = stored.progress, result = null } = stepped;
     return cursor === null
-      ? { ...ENDED, state: "done", progress, result }
+      ? { ...ended(context), state: "done", progress, result }
       : { cursor: JSON.stringify(cursor), progress, tries: 0 };
   } catch (error) {
     if (error instanceof Refusal) return fail(error.reason);

@@ -69,6 +69,21 @@ export function stageEdit(
   }
 }
 
+export function storedTotal({
+  id,
+  labels,
+  counts,
+}: Omit<Count, "collection">): DocumentData {
+  return {
+    ...labels,
+    id,
+    format: FORMAT,
+    counts,
+    revision: FieldValue.increment(1),
+    syncedAt: FieldValue.serverTimestamp(),
+  };
+}
+
 /** Adds to totals without reading them, so that writers never race for one. */
 export function stageTotals(
   writer: Writer,
@@ -82,14 +97,7 @@ export function stageTotals(
     ]);
     writer.set(
       tableRef(db, workspace.id, collection).doc(id),
-      {
-        ...labels,
-        id,
-        format: FORMAT,
-        counts: Object.fromEntries(increments),
-        revision: FieldValue.increment(1),
-        syncedAt: FieldValue.serverTimestamp(),
-      },
+      storedTotal({ id, labels, counts: Object.fromEntries(increments) }),
       { merge: true },
     );
   }

@@ -58,12 +58,13 @@ test("a second file adds only its new houses, and taking it back leaves the firs
 test("a packing step that runs twice adds its houses once", async () => {
   const importId = await importAs(scene.admin, memoryFile("county", BOOK));
   const [stored] = await scene.company.rows("imports");
+  const queued = await jobRef(scene.server.db, stored.jobId).get();
   await scene.server.runJobs();
   await workspaceRef(scene.server.db, scene.company.id)
     .collection("imports")
     .doc(importId)
     .update({ state: "working" });
-  await jobRef(scene.server.db, stored.jobId).update({ state: "queued" });
+  await queued.ref.set(queued.data());
   await scene.server.runJobs();
   expect(await scene.record(importId)).toMatchObject({
     state: "done",

@@ -1,8 +1,8 @@
-import { FORMAT, tableNames, tallies, totalsOf } from "@hailstep/domain";
+import { addCount, tableNames, tallies, totalsOf } from "@hailstep/domain";
 import type { Count, Edit } from "@hailstep/domain";
 import { chunk } from "es-toolkit";
-import { FieldValue } from "firebase-admin/firestore";
 import { tableRef } from "../../core";
+import { storedTotal } from "../../rows";
 import type { RowTarget } from "../../rows";
 import { collectionsThat } from "../backups/Backups";
 import type { Files } from "./Pairs";
@@ -11,7 +11,6 @@ import { restoredRows } from "./Restored";
 const BATCH_SIZE = 50;
 const countedTables = tableNames.filter((name) => tallies.some((t) => t[name]));
 
-/** By `<collection>/<id>`. */
 async function recount(
   files: Files,
   timeZone: string,
@@ -20,14 +19,7 @@ async function recount(
   for (const table of countedTables) {
     for await (const { id, row } of restoredRows(files, table)) {
       const edit = { table, id, before: null, after: row } as Edit;
-      for (const { counts, ...total } of totalsOf([edit], timeZone)) {
-        const path = `${total.collection}/${total.id}`;
-        const sum = sums.get(path) ?? { ...total, counts: {} };
-        sums.set(path, sum);
-        for (const [key, count] of Object.entries(counts)) {
-          sum.counts[key] = (sum.counts[key] ?? 0) + count;
-        }
-      }
+      totalsOf([edit], timeZone).forEach((count) => addCount(sums, count));
     }
   }
   return sums;
@@ -46,23 +38,15 @@ export async function replaceTotals(
     const held = await tableRef(db, workspace.id, collection).select().get();
     for (const { id } of held.docs) {
       // Emptied and not deleted, so that a device which follows it hears.
-      const [path, empty] = [`${collection}/${id}`, { labels: {}, counts: {} }];
-      if (!sums.has(path)) sums.set(path, { collection, id, ...empty });
+      addCount(sums, { collection, id, labels: {}, counts: {} });
     }
   }
 
   for (const some of chunk([...sums.values()], BATCH_SIZE)) {
     const batch = db.batch();
-    for (const { collection, id, labels, counts } of some) {
-      const fields = {
-        ...labels,
-        id,
-        format: FORMAT,
-        counts,
-        revision: FieldValue.increment(1),
-        syncedAt: FieldValue.serverTimestamp(),
-      };
-      const ref = tableRef(db, workspace.id, collection).doc(id);
+    for (const total of some) {
+      const fields = storedTotal(total);
+      const ref = tableRef(db, workspace.id, total.collection).doc(total.id);
       batch.set(ref, fields, { mergeFields: Object.keys(fields) });
     }
     await batch.commit();

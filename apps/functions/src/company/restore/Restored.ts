@@ -107,6 +107,6 @@ export async function* restoredRows<T extends TableName>(
       rule ? rule({ ...found, saved, live }) : saved,
       live,
     );
-    yield { ...found, row } as Restored<Rows[T]>;
+    yield { ...found, live: live ?? found.live, row } as Restored<Rows[T]>;
   }
 }

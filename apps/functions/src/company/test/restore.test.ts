@@ -120,6 +120,17 @@ test("a restore mends a row that was damaged outside the server", async () => {
   expect(await office.tables()).toEqual(saved);
 });
 
+test("a restore leaves a row alone that differs only by an older release's field", async () => {
+  const { pinId } = await office.knock(office.owner);
+  await tableRef(server.db, office.id, "pins")
+    .doc(pinId)
+    .update({ retired: [] });
+  const stored = await office.row("pins", pinId);
+
+  await office.restore(await office.backUp());
+  expect(await office.row("pins", pinId)).toEqual(stored);
+});
+
 test("a restore says what will change, and its safety backup takes it back", async () => {
   const { pinId } = await office.knock(office.owner);
   const backup = await office.backUp();

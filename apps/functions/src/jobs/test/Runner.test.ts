@@ -54,6 +54,14 @@ test("a run that is out of time hands over, and a second start changes nothing",
   expect(await stored()).toMatchObject({ state: "queued", cursor: "1" });
 });
 
+test("an ended job's record expires, unless the job is started again", async () => {
+  const { run, stored } = await counter(undefined, "repeated");
+  await run();
+  expect((await stored()).expiresAt.toDate() > backend.server.now()).toBe(true);
+  await counter(undefined, "repeated");
+  expect((await stored()).expiresAt).toBeNull();
+});
+
 test("a dead run is picked up at its cursor, and cannot write once it wakes", async () => {
   let wake, hung;
   const hasHung = new Promise((resolve) => (hung = resolve));

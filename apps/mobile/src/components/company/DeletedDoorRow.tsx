@@ -18,7 +18,7 @@ export function DeletedDoorRow({ door }: DeletedDoorRowProps): ReactNode {
           <Tag tone="good" icon="check" label={t("company.deleted.erased")} />
         ) : (
           <Button
-            kind="destructive"
+            kind="plain"
             label={t("company.erase.confirmAction")}
             busy={isPending}
             onPress={erase}

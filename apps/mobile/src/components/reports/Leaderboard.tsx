@@ -7,7 +7,7 @@ import { useTeam } from "../../hooks";
 import { t } from "../../i18n";
 import { formatCount, formatDollars } from "../../lib/Format";
 import { summaryOf } from "../../lib/reports/Wording";
-import { Chart } from "./Chart";
+import { ListChart } from "./Chart";
 import { Meter } from "./Meter";
 
 type LeaderboardProps = { report: Report };
@@ -23,7 +23,8 @@ export function Leaderboard({ report }: LeaderboardProps): ReactNode {
     label: t(`reports.leaderboard.${value}`),
   }));
   return (
-    <Chart
+    <ListChart
+      lines={reps}
       title={t("reports.leaderboard.title")}
       controls={
         <Choice
@@ -34,7 +35,7 @@ export function Leaderboard({ report }: LeaderboardProps): ReactNode {
         />
       }
     >
-      {reps.map((rep, place) => (
+      {(rep, place) => (
         <Meter
           key={rep.repId}
           label={`${place + 1}. ${nameOf(rep.repId)}`}
@@ -42,7 +43,7 @@ export function Leaderboard({ report }: LeaderboardProps): ReactNode {
           share={scoreOf(rep) / scoreOf(reps[0] ?? rep)}
           details={[summaryOf(rep)]}
         />
-      ))}
-    </Chart>
+      )}
+    </ListChart>
   );
 }

@@ -9,10 +9,11 @@ import { useToday } from "../../hooks/reports/useToday";
 import { t } from "../../i18n";
 import { rangeOf } from "../../lib/reports/Spans";
 import type { Span } from "../../lib/reports/Spans";
-import { OneOrAllChip, SpanChip } from "./FilterChips";
 import { Headline } from "./Headline";
 import { Leaderboard } from "./Leaderboard";
+import { OneOrAllChip } from "./OneOrAllChip";
 import { Funnel, Outcomes } from "./Outcomes";
+import { SpanChip } from "./SpanChip";
 import { TerritoryCoverage } from "./TerritoryCoverage";
 import { DoorsByDay, OpeningHours } from "./TimeCharts";
 

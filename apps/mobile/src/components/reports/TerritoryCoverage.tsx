@@ -7,7 +7,7 @@ import { useRows } from "../../hooks";
 import { t } from "../../i18n";
 import { formatCount } from "../../lib/Format";
 import { formatShare, summaryOf } from "../../lib/reports/Wording";
-import { Chart } from "./Chart";
+import { ListChart } from "./Chart";
 import { Meter } from "./Meter";
 
 type TerritoryCoverageProps = { report: Report; territoryId: string | null };
@@ -26,8 +26,8 @@ export function TerritoryCoverage({
   if (territories.length === 0) return null;
 
   return (
-    <Chart title={t("reports.coverage.title")}>
-      {territories.map(({ id, name, colour }) => {
+    <ListChart lines={territories} title={t("reports.coverage.title")}>
+      {({ id, name, colour }) => {
         const { pins = 0, unknocked = 0 } = coverage.get(id) ?? {};
         const share = percentKnocked({ pins, unknocked }) / 100;
         const figures = report.territories[id];
@@ -45,7 +45,7 @@ export function TerritoryCoverage({
             details={compact([worked, figures && summaryOf(figures)])}
           />
         );
-      })}
-    </Chart>
+      }}
+    </ListChart>
   );
 }

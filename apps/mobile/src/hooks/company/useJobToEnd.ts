@@ -1,3 +1,4 @@
+import { isOver } from "@hailstep/domain";
 import type { JobStatus } from "@hailstep/domain";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useJob } from "..";
@@ -19,5 +20,5 @@ export function useJobToEnd(
     if (doneId) tell();
   }, [doneId]);
 
-  return { job, isUnderWay: Boolean(followedId) && !doneId && !job?.reason };
+  return { job, isUnderWay: Boolean(followedId) && !isOver(job) };
 }
