@@ -20,12 +20,25 @@ const ES_MODULES = [
   "parsedbf",
 ].join("|");
 
+const swc = (parser) => [
+  "@swc/jest",
+  {
+    jsc: {
+      parser,
+      target: "es2022",
+      transform: { react: { runtime: "automatic" } },
+    },
+  },
+];
+const WITH_SWC = {
+  "\\.tsx?$": swc(),
+  "\\.m?js$": swc({ syntax: "ecmascript", jsx: true }),
+};
+
 const onNode = (displayName, ...testMatch) => ({
   displayName,
   testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
-  transform: {
-    "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
-  },
+  transform: WITH_SWC,
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
   // Jest's sandbox makes each look-up of a global slow, which numeric loops feel.
   sandboxInjectedGlobals: ["Math"],
@@ -33,6 +46,10 @@ const onNode = (displayName, ...testMatch) => ({
 });
 
 const expo = require("jest-expo/jest-preset");
+
+// Babel takes many times as long as SWC, so it gets only what needs it: React
+// Native's Flow types, and Expo's modules, which have the platform filled in.
+const FOR_BABEL = "/node_modules/(@?react-native|@?expo[^/]*)/.*\\.[jt]sx?$";
 
 function onPhone(displayName, platform, ...testMatch) {
   // Only the plain preset names Expo's Babel preset, so each platform borrows it.
@@ -49,7 +66,7 @@ function onPhone(displayName, platform, ...testMatch) {
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
     resolver: "<rootDir>/test/jest.resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/jest.setup.js"],
-    transform: { "\\.[jt]sx?$": compile, "\\.mjs$": compile },
+    transform: { [FOR_BABEL]: compile, ...WITH_SWC },
     transformIgnorePatterns: [
       expoModules.replace("(?!(", `(?!(${ES_MODULES}|`),
       ...otherIgnored,
