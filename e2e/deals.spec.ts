@@ -1,4 +1,3 @@
-import { ingestWeather } from "../dev/weather/Ingestion";
 import {
   button,
   choice,
@@ -31,7 +30,6 @@ test("Acceptance 7: an appointment becomes a deal, gets photos offline, is won a
 }) => {
   const company = await backend.addCompany();
   await company.owner.save("dropPin", { ...ROOF, pinId: "roof" });
-  await ingestWeather(backend.server, { days: 4, feeds: ["spc"] });
   const page = await openApp({ as: company.owner, company });
   const map = mapOn(page);
   await map.show(ROOF);
@@ -119,6 +117,21 @@ test("cards are reordered, moved, edited and found, on two phones", async ({
   for (const text of ["18 years", "Has a dog", "Call first"]) {
     await expect(shown(page, text)).toBeVisible();
   }
+
+  await test.step("Call dials the number without its punctuation", async () => {
+    await page.evaluate(() =>
+      navigation.addEventListener(
+        "navigate",
+        (leaving) => {
+          leaving.preventDefault();
+          window.handedOver = leaving.destination.url;
+        },
+        { once: true },
+      ),
+    );
+    await button(page, common.call).click();
+    expect(await page.evaluate("handedOver")).toBe("tel:4055550100");
+  });
 
   await button(page, common.back).click();
   await expect(column(page, "appointment")).toContainText(/2\s*\$12,500/);

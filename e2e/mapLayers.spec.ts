@@ -1,7 +1,6 @@
 import { randomUUID as newId } from "node:crypto";
 import { SAMPLE_CENTRE, SAMPLE_HOUSES } from "../dev/sample/Houses";
-import { ingestWeather } from "../dev/weather/Ingestion";
-import { button, choice, en, expect, shown, test } from "./support";
+import { button, choice, en, expect, field, shown, test } from "./support";
 import { mapOn } from "./support/map";
 
 test("an admin sees totals from afar, filters the weather, and books a door", async ({
@@ -15,7 +14,6 @@ test("an admin sees totals from afar, filters the weather, and books a door", as
   await push(
     doors.map((door) => change("dropPin", { ...door, pinId: newId() })),
   );
-  await ingestWeather(backend.server, { feeds: ["spc"] });
 
   const page = await openApp({ as: company.owner });
   const queries = [];
@@ -58,6 +56,28 @@ test("an admin sees totals from afar, filters the weather, and books a door", as
   await expect
     .poll(() => company.rows("deals"))
     .toMatchObject([{ stage: "appointment" }]);
+
+  await test.step("a follow-up is added without a knock", async () => {
+    await button(page, en.followUps.add).click();
+    await choice(page, en.followUps.quick.tomorrow).click();
+    await field(page, en.visits.fields.note).fill("Bring the ladder");
+    await button(page, en.common.save).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(shown(page, "Bring the ladder")).toBeVisible();
+    await expect
+      .poll(() => company.rows("followUps"))
+      .toMatchObject([{ note: "Bring the ladder", status: "open" }]);
+  });
+
+  await test.step("the outcome sheet marks the door Do not knock", async () => {
+    await button(page, en.visits.log).click();
+    await button(page.getByRole("dialog"), en.pins.doNotKnock).click();
+    await button(page.getByRole("alertdialog"), en.pins.mark.confirm).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(shown(page, en.pins.mark.warning)).toBeVisible();
+    await expect.poll(() => company.rows("doNotKnockMarks")).toHaveLength(1);
+    expect(await company.rows("visits")).toHaveLength(1);
+  });
 
   await button(page, en.pins.showOnMap).click();
   await map.show({ lat: 33.05, lng: -96.73 }, 7.5);

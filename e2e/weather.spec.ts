@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { alertStorms } from "../apps/functions/src/weather/alerts/alertStorms";
 import { createPhoneNotifier } from "../apps/functions/src/inbox/PhoneNotifier";
+import { pushAll } from "../dev/sample/Crew";
 import {
   button,
   choice,
@@ -20,12 +21,13 @@ const { weather, inbox } = en;
 const ROOF = { lat: 35.46756, lng: -97.516428 };
 
 const row = (page, name) => page.getByRole("button", { name });
-const dropPins = (phone, lats) =>
-  phone.push(
+const dropPins = (phone, lats, lng = ROOF.lng) =>
+  pushAll(
+    phone,
     lats.map((lat) =>
       phone.change("dropPin", {
-        ...ROOF,
         lat,
+        lng,
         pinId: randomUUID(),
         address: null,
       }),
@@ -38,6 +40,9 @@ test("Acceptance 3 and 4: a roof shows hail 2.00 mi away, whose signal shows its
 }) => {
   const company = await backend.addCompany();
   await dropPins(company.owner, [ROOF.lat, 35.49, 35.5, 35.6]);
+  // With a crowd just out of range, the nearest route's worth is fetched first.
+  await dropPins(company.owner, Array(60).fill(35.475));
+  await dropPins(company.owner, Array(940).fill(35.563), -97.434);
   const page = await openApp({ as: company.owner, company });
   await mapOn(page).show(ROOF);
   await mapOn(page)
@@ -60,7 +65,9 @@ test("Acceptance 3 and 4: a roof shows hail 2.00 mi away, whose signal shows its
   await expect(button(page, weather.lineage.open)).toHaveCount(0);
 
   await button(page, "Find pins within 5 miles").click();
-  await expect(shown(page, "3 pins to knock")).toBeVisible();
+  await expect(shown(page, "62+ pins to knock")).toBeVisible();
+  await button(page, weather.find.more).click();
+  await expect(shown(page, "63 pins to knock")).toBeVisible();
   await choice(page, "1 mi").click();
   await expect(shown(page, "2 pins to knock")).toBeVisible();
   await button(page, weather.find.route).click();
