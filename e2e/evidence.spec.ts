@@ -1,6 +1,5 @@
 import { keepSignal, signalOf } from "@hailstep/domain";
 import { roofPicture, uploadRoofPhoto } from "../dev/sample/RoofPhotos";
-import { ingestWeather } from "../dev/weather/Ingestion";
 import {
   button,
   en,
@@ -34,7 +33,6 @@ test("a case's PDF shows markup as typed, numbers its pages and tells of a chang
   }
 
   // The case holds the report as it read before its source revised it.
-  await ingestWeather(backend.server, { days: 4, feeds: ["spc"] });
   const { docs } = await backend.db
     .collection("stormSignals")
     .where("isSample", "==", true)

@@ -1,5 +1,4 @@
 import { contains, squareMilesOf } from "@hailstep/geo";
-import { ingestWeather } from "../dev/weather/Ingestion";
 import {
   button,
   choice,
@@ -8,14 +7,14 @@ import {
   needsShared,
   openFromMenu,
   openTab,
-  sharedPath,
   shown,
   test,
 } from "./support";
 import { mapOn } from "./support/map";
+import { DALLAS_RADAR } from "./support/realWeather";
 
 const { weather } = en;
-const MORNING_AFTER = "2024-05-28T14:00:00Z";
+const { folder, today } = DALLAS_RADAR;
 /** Radar put 64.1 mm here. */
 const PEAK = { lat: 32.765, lng: -96.355 };
 
@@ -23,16 +22,7 @@ test("the storm of 2024-05-27 east of Dallas is split between two reps of an emp
   backend,
   openApp,
 }) => {
-  needsShared("radar");
-  const now = new Date(MORNING_AFTER);
-  await ingestWeather(backend.server, {
-    folder: sharedPath("radar"),
-    now,
-    days: 1,
-    feeds: ["radar"],
-  });
-  // Other journeys share the radar's health, which that run left in 2024.
-  await ingestWeather(backend.server, { days: 1, feeds: ["radar"] });
+  needsShared(folder);
   const company = await backend.addCompany();
   const reps = [];
   for (const name of ["Ann Sample", "Bo Sample"]) {
@@ -45,7 +35,7 @@ test("the storm of 2024-05-27 east of Dallas is split between two reps of an emp
   const page = await openApp({
     as: company.owner,
     company,
-    today: MORNING_AFTER,
+    today,
   });
   await expect(shown(page, en.map.empty)).toBeVisible();
   await openTab(page, en.common.tabs.Storms);
@@ -63,7 +53,7 @@ test("the storm of 2024-05-27 east of Dallas is split between two reps of an emp
 
   const shares = [];
   for (const [index, rep] of reps.entries()) {
-    const phone = await openApp({ as: rep, company, today: MORNING_AFTER });
+    const phone = await openApp({ as: rep, company, today });
     await openFromMenu(phone, en.account.menu.Inbox);
     await phone
       .getByRole("button", {
