@@ -6,7 +6,8 @@ export default defineConfig({
   outputDir: "../.local/journeys",
   timeout: 240_000,
   expect: { timeout: 30_000 },
-  workers: 2,
+  // A journey often waits, so it takes three to fill two cores.
+  workers: 3,
   forbidOnly: true,
   // A journey that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -12,6 +12,8 @@ import type { Keep } from "./Tool";
 
 export const PROJECT_ID = "demo-hailstep";
 
+const BRIEF_JAVA = "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xms1g";
+
 export type EmulatorOptions = {
   /** Holds the run's configuration, logs and saved data. */
   folder: string;
@@ -19,6 +21,10 @@ export type EmulatorOptions = {
   host?: string;
   /** Also runs the functions that are in `<folder>/functions`. */
   withFunctions?: boolean;
+  /** Runs them in turn in one process, which spares each its own cold start. */
+  inOneProcess?: boolean;
+  /** Tunes Java for a run of minutes, in which its best compiler never pays off. */
+  isBrief?: boolean;
   keepsData?: boolean;
   onLine?(line: string): void;
 };
@@ -68,6 +74,8 @@ export async function startEmulators(
 
   const only = `auth,firestore${options.withFunctions ? ",functions" : ""}`;
   const args = ["emulators:start", "--project", PROJECT_ID, "--only", only];
+  if (options.inOneProcess)
+    args.push("--inspect-functions", `${ports.inspector}`);
   if (keepsData) args.push("--export-on-exit", "data");
   if (existsSync(path.join(folder, "data"))) args.push("--import", "data");
   const emulators = keep(
@@ -78,6 +86,7 @@ export async function startEmulators(
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         // Lists the functions through a file, and not a port open to the network.
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+        ...(options.isBrief && { JDK_JAVA_OPTIONS: BRIEF_JAVA }),
       },
       stdio: ["ignore", "pipe", "pipe"],
     }),

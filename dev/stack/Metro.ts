@@ -1,3 +1,4 @@
+import { build } from "esbuild";
 import { openSync } from "node:fs";
 import path from "node:path";
 import type { PreviewSettings } from "../PreviewSettings";
@@ -43,11 +44,21 @@ export async function startMetro(
 /** Builds the browser preview into a folder of static files. */
 export async function exportPreview(keep: Keep, folder: string): Promise<void> {
   const args = ["export", "-p", "web", "--no-minify", "--output-dir", folder];
-  const build = startProgram(installed("expo"), args, {
+  const metro = startProgram(installed("expo"), args, {
     cwd: fromRoot("dev"),
     stdio: ["ignore", "ignore", "inherit"],
   });
-  if ((await keep(build).ended) !== 0) {
+  if ((await keep(metro).ended) !== 0) {
     throw new Error("The browser preview did not build.");
   }
+  // Every page reads the script afresh, and a third of it is blanks and comments.
+  await build({
+    entryPoints: [`${folder}/**/*.js`],
+    outbase: folder,
+    outdir: folder,
+    allowOverwrite: true,
+    minifyWhitespace: true,
+    lineLimit: 200,
+    logLevel: "error",
+  });
 }

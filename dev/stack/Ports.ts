@@ -11,6 +11,7 @@ export const DEV_PORTS = {
   logging: 4500,
   eventarc: 9299,
   tasks: 9499,
+  inspector: 9329,
   smtp: 1025,
   inbox: 1080,
   media: 8091,

@@ -11,6 +11,8 @@ import { fromRoot } from "./Tool";
 const STOP_MS = 60_000;
 
 const CHROMIUM_NAMES = [
+  // It draws no window around a page, and so opens one in two thirds of the time.
+  "chromium-headless-shell",
   "chromium",
   "chromium-browser",
   "google-chrome",

@@ -38,7 +38,7 @@ async function checkServer(keep: Keep): Promise<void> {
   // The emulator asks Secret Manager for any secret that this file lacks.
   await writeEnvFile(`${functions}/.secret.local`, pick(settings, SECRETS));
   await writeEnvFile(`${functions}/.env.local`, omit(settings, SECRETS));
-  await startEmulators(keep, run);
+  await startEmulators(keep, { ...run, isBrief: true });
   await checkSettings(functions, settings);
 
   const client = connectEmulators(preview, (options) =>

@@ -75,14 +75,18 @@ runTool(async (keep) => {
   if (withFunctions) requireChromium();
   const stack = await startNeighbours(keep, run);
   if (withFunctions) await prepareDevFunctions(folder, stack.env);
-  await Promise.all([
-    parts.some((part) => ["rules", "server", "e2e"].includes(part)) &&
-      startEmulators(keep, run),
-    withFunctions && exportPreview(keep, site),
-  ]);
+  const built = withFunctions && exportPreview(keep, site);
+  if (parts.some((part) => ["rules", "server", "e2e"].includes(part))) {
+    await startEmulators(keep, {
+      ...run,
+      isBrief: true,
+      inOneProcess: withFunctions,
+    });
+  }
 
   const results: Counts[] = [];
   if (projects.length > 0) results.push(await runJest(keep, projects));
+  await built;
   if (withFunctions) results.push(await runJourneys(keep, stack));
 
   const sum = (kind: keyof Counts): number =>
