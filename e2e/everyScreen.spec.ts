@@ -14,6 +14,8 @@ import {
   test,
 } from "./support";
 import { doubleText, faultsOn } from "./support/access";
+import { firstDay } from "./support/firstDay";
+import { expectRoomToType } from "./support/keyboard";
 
 const SMALL = { width: 360, height: 640 };
 const LOOKS = {
@@ -21,12 +23,36 @@ const LOOKS = {
   large: { viewport: { width: 430, height: 932 } },
   tablet: { viewport: { width: 820, height: 1180 } },
   "big-text": { viewport: SMALL },
+  "big-text-es": { viewport: SMALL, locale: "es-US" },
 };
 
-// LOOKS=large,tablet takes those looks, and saves a picture of every stop.
+// LOOKS=large,tablet takes those looks, and saves a picture of every stop. It
+// also walks a new company's first day, and tries the keyboard everywhere.
 const asked = process.env.LOOKS?.split(",");
+/** A screen, a sheet and a list, each with a field low down. */
+const ALWAYS_TYPED_IN = ["Deal", "Pin: appointment", "RouteBuilder"];
 
-async function tourAsNewcomer(page, texts, visit) {
+/** A phone in this look, with the visitor that inspects each of its stops. */
+async function inspected(openApp, look, options = {}, seen = []) {
+  const page = await openApp({
+    ...LOOKS[look],
+    ...options,
+    reducedMotion: "reduce",
+  });
+  if (look.startsWith("big-text")) await doubleText(page);
+  async function visit({ name }, arrive) {
+    await test.step(name, arrive);
+    seen.push(name);
+    if (asked) await picture(page, `${look}/${name.replace(/\W+/g, "-")}`);
+    expect.soft(await faultsOn(page), name).toEqual([]);
+    if (asked || ALWAYS_TYPED_IN.includes(name)) {
+      await expectRoomToType(page, name);
+    }
+  }
+  return { page, texts: LOOKS[look].locale ? es : en, visit };
+}
+
+async function tourAsNewcomer({ page, texts, visit }) {
   const { account, common, team } = texts;
   await visit({ name: "SignIn" }, () =>
     field(page, account.signIn.email).waitFor(),
@@ -48,36 +74,31 @@ for (const look of asked ?? ["small-dark-es"]) {
     openApp,
   }) => {
     test.slow();
-    const texts = LOOKS[look].locale ? es : en;
     const seen = [];
+    await tourAsNewcomer(await inspected(openApp, look, {}, seen));
 
-    async function inspect(walk, options?) {
-      const page = await openApp({
-        ...LOOKS[look],
-        ...options,
-        reducedMotion: "reduce",
-      });
-      if (look === "big-text") await doubleText(page);
-      await walk(page, texts, async ({ name }, arrive) => {
-        await test.step(name, arrive);
-        seen.push(name);
-        if (asked) await picture(page, `${look}/${name.replace(/\W+/g, "-")}`);
-        expect.soft(await faultsOn(page), name).toEqual([]);
-      });
-    }
-
-    await inspect(tourAsNewcomer);
     await seedSampleOnce(backend);
     const { lat: latitude, lng: longitude } = SAMPLE_HOUSES[50];
-    await inspect(tour, {
+    const owner = {
       as: LOGINS[0],
       company: { name: "Sample Roofing" },
       geolocation: { latitude, longitude },
-    });
+    };
+    const { page, texts, visit } = await inspected(openApp, look, owner, seen);
+    await tour(page, texts, visit);
 
     const screens = readdirSync("apps/mobile/src/screens").flatMap(
       (file) => /^(\w+)Screen\.tsx$/.exec(file)?.[1] ?? [],
     );
     expect(screens.filter((screen) => !seen.includes(screen))).toEqual([]);
+  });
+}
+
+for (const look of asked ?? []) {
+  test(`a new owner hands a new rep a first route, past empty and offline screens: ${look}`, async ({
+    openApp,
+  }) => {
+    test.slow();
+    await firstDay(() => inspected(openApp, look));
   });
 }

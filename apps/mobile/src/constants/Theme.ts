@@ -60,7 +60,9 @@ export const Space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 52;
 /** Bars, and whatever lies over a map, must leave room for the content. */
-export const BAR_TEXT_GROWTH = 1.4;
+export const BAR_TEXT_GROWTH = 2;
+/** A mark on a photo, or one of a row of tools, has no more room than this. */
+export const MARK_TEXT_GROWTH = 1.4;
 export const PRESSED_OPACITY = 0.65;
 
 export const Fonts = {
@@ -85,12 +87,6 @@ export const TabLabel = {
   fontFamily: Fonts.semibold,
   fontSize: 11.5,
   lineHeight: 14,
-};
-
-/** Type that starts large grows less, so that a word still fits on a line. */
-export const TextGrowth: { [Name in keyof typeof TextStyles]?: number } = {
-  display: 1.3,
-  title: 1.7,
 };
 
 /** The shingle tab: square above, round below, with a thicker bottom edge. */

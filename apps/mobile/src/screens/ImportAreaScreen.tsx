@@ -3,7 +3,7 @@ import type { Area } from "@hailstep/geo";
 import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, ListGroup, ListRow, Row, Screen, Sheet } from "../components";
+import { Button, ButtonRow, ListGroup, ListRow, Screen, Sheet } from "../components";
 import { OutlineEditor } from "../components/territories";
 import { useRows } from "../hooks";
 import { useSurvey } from "../hooks/addresses/useSurvey";
@@ -25,22 +25,22 @@ function AreaChoice({ draft, onChoose }: AreaChoiceProps): ReactNode {
     <Screen
       scrolls={false}
       footer={
-        <Row>
+        <ButtonRow>
           {territories.length > 0 && (
             <Button
-              fill
+             
               kind="secondary"
               label={t("addresses.area.territory")}
               onPress={() => setIsListing(true)}
             />
           )}
           <Button
-            fill
+           
             label={t("addresses.area.cut")}
             disabled={!area}
             onPress={() => onChoose(area)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <OutlineEditor
@@ -55,7 +55,7 @@ function AreaChoice({ draft, onChoose }: AreaChoiceProps): ReactNode {
         >
           <ListGroup>
             {sortBy(territories, ["name"]).map((territory) => (
-              <ListRow
+              <ListRow acts
                 key={territory.id}
                 title={territory.name}
                 onPress={() => onChoose(outlineOf(territory))}

@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import {
-  Button,
+  Button, ButtonRow,
   EmptyState,
   List,
   ListRow,
@@ -60,21 +60,21 @@ export function InboxScreen(): ReactNode {
   const { messages, unread, markRead } = useInbox();
   const [isSetting, setIsSetting] = useState(false);
   const footer = (
-    <Row>
+    <ButtonRow>
       <Button
-        fill
+       
         kind="secondary"
         label={t("inbox.alerts.title")}
         onPress={() => setIsSetting(true)}
       />
       {unread.length > 0 && (
         <Button
-          fill
+         
           label={t("inbox.markAll")}
           onPress={() => markRead(unread)}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen scrolls={messages.length === 0} footer={footer}>

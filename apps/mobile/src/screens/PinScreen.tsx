@@ -2,7 +2,7 @@ import { doorOf } from "@hailstep/domain";
 import type { Outcome } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, IconButton, Row, Screen } from "../components";
+import { Button, ButtonRow, IconButton, Row, Screen } from "../components";
 import { AddressSuggestion } from "../components/addresses";
 import { EraseHomeowner } from "../components/company";
 import { PinDeals } from "../components/deals";
@@ -35,7 +35,7 @@ export function PinScreen({
   return (
     <Screen
       footer={
-        <Row>
+        <ButtonRow>
           <Button
             kind="secondary"
             icon="navigation-variant-outline"
@@ -43,8 +43,8 @@ export function PinScreen({
             onPress={() => navigateTo(pin)}
           />
 
-          <Button fill label={t("visits.log")} onPress={() => setLogging({})} />
-        </Row>
+          <Button label={t("visits.log")} onPress={() => setLogging({})} />
+        </ButtonRow>
       }
     >
       <DoNotKnockNotice pin={pin} />

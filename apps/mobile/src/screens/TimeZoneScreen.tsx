@@ -35,7 +35,7 @@ export function TimeZoneScreen(): ReactNode {
       <Text colour="muted">{t("company.timeZone.hint")}</Text>
       <ListGroup>
         {zones.map((zone) => (
-          <ListRow
+          <ListRow acts
             key={zone}
             title={formatTimeZone(zone)}
             detail={formatTime(now, zone)}

@@ -58,7 +58,7 @@ export function TransferScreen({
       ) : (
         <ListGroup>
           {admins.map((admin) => (
-            <ListRow
+            <ListRow acts
               key={admin.id}
               icon="account-outline"
               title={admin.name}

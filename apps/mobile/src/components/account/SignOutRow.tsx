@@ -24,7 +24,7 @@ export function SignOutRow(): ReactNode {
   }
 
   return (
-    <ListRow
+    <ListRow acts
       icon="logout"
       title={t("account.signOut")}
       detail={email}

@@ -83,7 +83,7 @@ export function DealColumn(props: DealColumnProps): ReactNode {
         >
           {name} · {formatCount(deals.length)}
         </Text>
-        <Text variant="title" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+        <Text variant="title">
           {formatDollars(Math.round(total))}
         </Text>
       </Row>

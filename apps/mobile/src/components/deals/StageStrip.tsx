@@ -1,7 +1,7 @@
 import type { BoardColumn } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BAR_TEXT_GROWTH, TabLabel } from "../../constants";
+import { MARK_TEXT_GROWTH, TabLabel } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
 import { STRIP_HEIGHT } from "../../lib/deals/BoardLayout";
@@ -53,7 +53,7 @@ export function StageStrip(props: StageStripProps): ReactNode {
               <Text
                 variant="strong"
                 colour={isAimed ? "onChalk" : "ink"}
-                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+                maxFontSizeMultiplier={MARK_TEXT_GROWTH}
               >
                 {count}
               </Text>

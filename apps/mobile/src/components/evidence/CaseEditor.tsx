@@ -8,7 +8,7 @@ import type { CaseForm, CaseStart } from "../../hooks/evidence";
 import { t, tCode } from "../../i18n";
 import { formatDoor } from "../../lib/Format";
 import { Callout, Disclaimer, ProgressBar } from "../feedback";
-import { Button, TextField } from "../forms";
+import { Button, ButtonRow, TextField } from "../forms";
 import { Row, Screen, Section, Stack, Text } from "../layout";
 import { PhotoGrid, PhotoTrouble } from "../photos";
 import { CaseSignals } from "./CaseSignals";
@@ -25,20 +25,20 @@ function Actions({ form }: ActionsProps): ReactNode {
       {isBusy && (
         <ProgressBar label={t("evidence.case.preparing")} share={progress} />
       )}
-      <Row>
+      <ButtonRow>
         <Button
           kind="secondary"
           label={t("common.save")}
           onPress={form.submit}
         />
         <Button
-          fill
+         
           icon="file-pdf-box"
           label={t("evidence.case.share")}
           busy={isBusy || form.isSaving}
           onPress={form.saveAndShare}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

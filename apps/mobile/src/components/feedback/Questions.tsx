@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { Space } from "../../constants";
 import { t } from "../../i18n";
@@ -10,6 +11,8 @@ import { Panel, Text } from "../layout";
 /** The dialog that `confirm` asks in. */
 export function Questions(): ReactNode {
   const question = useFeedback((feedback) => feedback.question);
+  // The keyboard would lie over the answers.
+  useEffect(() => void (question && Keyboard.dismiss()), [question]);
   if (!question) return null;
   const { title, message, action, destructive, answer } = question;
   return (

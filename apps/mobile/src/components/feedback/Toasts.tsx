@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { BAR_TEXT_GROWTH, Shingle, TOUCH_SIZE } from "../../constants";
 import { usePalette } from "../../hooks";
@@ -7,7 +8,7 @@ import { useFeedback } from "../../stores";
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
 
-export function Toasts(): ReactNode {
+function Toast(): ReactNode {
   const palette = usePalette();
   const { toast, clearance } = useFeedback();
   if (!toast) return null;
@@ -39,3 +40,21 @@ export function Toasts(): ReactNode {
     </Snackbar>
   );
 }
+
+/** Where toasts show: over every screen, and above the keyboard. */
+export function Toasts(): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
+      <View style={styles.layer}>
+        <Toast />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: "box-none" },
+});

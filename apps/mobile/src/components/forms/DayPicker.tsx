@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar } from "react-native-calendars";
 import type { DateData } from "react-native-calendars";
-import { Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette, useServices } from "../../hooks";
 import { t } from "../../i18n";
 import { formatAs, localDay } from "../../lib/Format";
@@ -32,6 +32,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactNode {
   return (
     <Touchable
       aria-label={formatAs(parseISO(date.dateString), "EEEE, PP")}
+      accessibilityState={{ selected: marking?.selected }}
       disabled={isOff}
       onPress={() => onPress?.(date)}
       style={[
@@ -39,7 +40,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactNode {
         marking?.selected && { backgroundColor: palette.chalk },
       ]}
     >
-      <Text variant="strong" colour={marking?.selected ? "onChalk" : colour}>
+      <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} variant="strong" colour={marking?.selected ? "onChalk" : colour}>
         {date.day}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useContext } from "react";
-import type { ReactNode } from "react";
+import type { ReactNode, RefCallback } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import type { TextInputProps } from "react-native";
 import { Fonts, Shingle, Space } from "../../constants";
@@ -8,7 +8,9 @@ import { usePalette } from "../../hooks";
 import { InSheetContext } from "../layout/Sheet";
 import { TextGrowthContext } from "../layout/Text";
 
-type InputProps = TextInputProps & { invalid?: boolean };
+type InputProps = TextInputProps & {
+ invalid?: boolean;
+ ref?: RefCallback<Pick<TextInput, "focus"> | undefined> };
 
 /** The bare text box. A form uses `TextField`, which brings the label. */
 export function Input({ invalid, style, ...props }: InputProps): ReactNode {
@@ -42,5 +44,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     padding: Space.m,
   },
-  lines: { minHeight: 88, textAlignVertical: "top" },
+  // A longer text scrolls within the box, and does not grow under the keyboard.
+  lines: { minHeight: 88, maxHeight: 144, textAlignVertical: "top" },
 });

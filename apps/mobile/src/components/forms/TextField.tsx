@@ -32,6 +32,8 @@ export function TextField<Values extends FieldValues, Parsed>({
       <Input
         {...KEYPADS[keypad]}
         {...props}
+        // The form takes a person to the first field that has an error.
+        ref={field.ref}
         aria-label={label}
         invalid={fieldState.invalid}
         value={field.value ?? ""}

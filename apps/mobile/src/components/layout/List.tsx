@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import type { FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { Column } from "../../constants";
+import { useFieldInView } from "../../hooks/useFieldInView";
 
 /** A long list that fills a screen which does not scroll by itself. */
 export function List<Item>({
@@ -12,10 +13,11 @@ export function List<Item>({
 }: FlashListProps<Item>): ReactNode {
   // In a browser a covered screen has no height, and would draw every row.
   const isDrawn = useIsFocused() || Platform.OS !== "web";
+  const scroller = useFieldInView<FlashListRef<Item>>();
   return (
     <View style={[Column, { flex: 1 }]}>
       <FlashList
-        keyboardShouldPersistTaps="handled"
+        {...scroller}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={isDrawn ? data : []}

@@ -20,12 +20,14 @@ type ListRowProps = {
   /** More lines under the detail. */
   children?: ReactNode;
   destructive?: boolean;
+  /** It does something here and leads nowhere, so it has no arrow. */
+  acts?: boolean;
   onPress?(): void;
 };
 
 /** One course of a list. It spans the screen: see `ListGroup` and `List`. */
 export function ListRow(props: ListRowProps): ReactNode {
-  const { icon, detail, destructive, actions, onPress } = props;
+  const { icon, detail, destructive, acts, actions, onPress } = props;
   const { surface: backgroundColor, edge: borderColor } = usePalette();
   const content = (
     <>
@@ -53,7 +55,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {onPress ? (
         <Touchable style={styles.main} onPress={() => onPress()}>
           {content}
-          {!actions && <Icon name="chevron-right" colour="muted" />}
+          {!acts && !actions && <Icon name="chevron-right" colour="muted" />}
         </Touchable>
       ) : (
         <View style={styles.main}>{content}</View>

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BAR_TEXT_GROWTH, Column, Space } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useFieldInView } from "../../hooks/useFieldInView";
 import { useToastClearance } from "../../hooks/useToastClearance";
 import { TextGrowthContext } from "./Text";
 
@@ -31,6 +32,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const homeBar = tabBarHeight === undefined ? insets.bottom : 0;
   const frame = useRef<View>(null);
+  const scroller = useFieldInView<ScrollView>();
   const [top, setTop] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   useToastClearance((tabBarHeight ?? 0) + (footer ? footerHeight : homeBar));
@@ -44,12 +46,13 @@ export function Screen({
       <KeyboardAvoidingView
         style={styles.fill}
         behavior="padding"
-        keyboardVerticalOffset={top}
+        // The keyboard covers the home bar, and the room that was left for it.
+        keyboardVerticalOffset={top - homeBar}
       >
         {scrolls ? (
           <ScrollView
+            {...scroller}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
               !footer && { paddingBottom: Space.l + homeBar },

@@ -6,13 +6,15 @@ import {
 import type {
   BottomSheetBackdropProps,
   BottomSheetBackgroundProps,
+  BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { createContext, useEffect, useRef } from "react";
 import type { ReactNode } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, HEADER_HEIGHT, Space } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useFieldInView } from "../../hooks/useFieldInView";
 import { t } from "../../i18n";
 import { useFeedback } from "../../stores";
 import { IconButton } from "../forms/IconButton";
@@ -55,10 +57,13 @@ export function Sheet(props: SheetProps): ReactNode {
   const { title, detail, onClose, children } = props;
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const scroller = useFieldInView<BottomSheetScrollViewMethods>();
   const isRendered = useRef(true);
 
   useEffect(() => {
     isRendered.current = true;
+    // A sheet rises above the keyboard only for a field of its own.
+    Keyboard.dismiss();
     modal.current?.present();
     // A toast would lie over the sheet, and take a tap that was meant for it.
     useFeedback.setState({ toast: null });
@@ -89,7 +94,7 @@ export function Sheet(props: SheetProps): ReactNode {
       // A sheet that is on its way out must not close the one that follows it.
       onDismiss={() => isRendered.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView {...scroller}>
         <View
           role="dialog"
           aria-label={title}

@@ -27,8 +27,7 @@ export function PinChoice(props: PinChoiceProps): ReactNode {
           </Text>
         )
       }
-      // A row that selects leads nowhere, and one with actions has no arrow.
-      actions={chosen && <></>}
+      acts={chosen !== null}
       onPress={() => props.onPress(pin)}
     />
   );

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useAddPhotos } from "../../hooks/photos";
 import { t } from "../../i18n";
 import type { PhotoTarget } from "../../lib/photos/Picker";
-import { Button } from "../forms";
-import { Row } from "../layout";
+import { Button, ButtonRow } from "../forms";
 
 type AddPhotosProps = PhotoTarget & {
   /** How many photos the pin has. */
@@ -16,9 +15,9 @@ export function AddPhotos(props: AddPhotosProps): ReactNode {
   const { count, isMainAction, ...target } = props;
   const { add, busy } = useAddPhotos(target, MAX_PHOTOS_PER_PIN - count);
   return (
-    <Row>
+    <ButtonRow>
       <Button
-        fill
+       
         kind="secondary"
         icon="image-multiple-outline"
         label={t("photos.choose")}
@@ -26,13 +25,13 @@ export function AddPhotos(props: AddPhotosProps): ReactNode {
         onPress={() => add("library")}
       />
       <Button
-        fill
+       
         kind={isMainAction ? "primary" : "secondary"}
         icon="camera-outline"
         label={t("photos.take")}
         busy={busy === "camera"}
         onPress={() => add("camera")}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, Text, Touchable } from "..";
 import type { IconName } from "..";
-import { BAR_TEXT_GROWTH, Space } from "../../constants";
+import { MARK_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 
 type ToolButtonProps = {
@@ -32,7 +32,7 @@ export function ToolButton(props: ToolButtonProps): ReactNode {
         centred
         variant="label"
         colour={colour}
-        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        maxFontSizeMultiplier={MARK_TEXT_GROWTH}
       >
         {label}
       </Text>

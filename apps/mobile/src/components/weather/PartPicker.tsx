@@ -3,7 +3,7 @@ import type { Signal } from "@hailstep/storms";
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, Row, Screen } from "..";
+import { Button, ButtonRow, Screen } from "..";
 import { t } from "../../i18n";
 import { shapesFitting } from "../../lib/weather";
 import { OutlineEditor } from "../territories";
@@ -29,20 +29,20 @@ export function PartPicker({
     <Screen
       scrolls={false}
       footer={
-        <Row>
+        <ButtonRow>
           <Button
-            fill
+           
             kind="secondary"
             label={t("weather.split.whole")}
             onPress={() => onDone(null)}
           />
           <Button
-            fill
+           
             label={t("weather.split.usePart")}
             disabled={!drawn}
             onPress={() => onDone(drawn)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <OutlineEditor

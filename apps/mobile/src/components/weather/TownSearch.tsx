@@ -53,7 +53,7 @@ export function TownSearch({ onChoose }: TownSearchProps): ReactNode {
             ) : (
               <ListGroup>
                 {towns.map((town) => (
-                  <ListRow
+                  <ListRow acts
                     key={`${town.lat},${town.lng}`}
                     icon="map-marker-radius-outline"
                     title={town.name}

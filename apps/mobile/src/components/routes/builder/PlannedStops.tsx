@@ -1,6 +1,7 @@
 import type { Stop } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactElement, ReactNode } from "react";
+import type { FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, {
   useReorderableDrag,
@@ -8,6 +9,7 @@ import ReorderableList, {
 import { Icon, ListGroup, ListRow, Sheet, Touchable } from "../..";
 import type { IconName } from "../..";
 import { Column } from "../../../constants";
+import { useFieldInView } from "../../../hooks/useFieldInView";
 import { t } from "../../../i18n";
 import type { TextKey } from "../../../i18n";
 import { shortDoor } from "../../../lib/Format";
@@ -49,6 +51,7 @@ export function PlannedStops(props: PlannedStopsProps): ReactNode {
   const { stops, onMove } = props;
   // A sideways swipe is left for going back.
   const [pan] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
+  const scroller = useFieldInView<FlatList<Stop>>();
   const [openId, setOpenId] = useState<string | null>(null);
   const at = stops.findIndex(({ id }) => id === openId);
   const open = stops[at];
@@ -59,6 +62,7 @@ export function PlannedStops(props: PlannedStopsProps): ReactNode {
     act: () => void,
   ): ReactNode => (
     <ListRow
+      acts
       icon={icon}
       title={t(words)}
       onPress={() => {
@@ -71,10 +75,10 @@ export function PlannedStops(props: PlannedStopsProps): ReactNode {
   return (
     <>
       <ReorderableList
+        {...scroller}
         data={stops}
         keyExtractor={({ id }) => id}
         panGesture={pan}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={Column}
         ListHeaderComponent={props.header}
         renderItem={({ item, index }) => (

@@ -2,10 +2,9 @@ import { MAX_STOPS } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import {
-  Button,
+  Button, ButtonRow,
   Callout,
   Choice,
-  Row,
   Screen,
   Section,
   Stack,
@@ -76,7 +75,6 @@ export function RouteBuilder({
 
   const saveButton = (isDraft: boolean): ReactNode => (
     <Button
-      fill
       kind={isDraft ? "secondary" : "primary"}
       label={t(isDraft ? "routes.saveDraft" : "routes.save", {
         count: routes.length || 1,
@@ -156,10 +154,10 @@ export function RouteBuilder({
               (form.formState.errors.name && t("routes.checkName"))
             }
           />
-          <Row>
+          <ButtonRow>
             {saveButton(true)}
             {saveButton(false)}
-          </Row>
+          </ButtonRow>
         </>
       }
     >
