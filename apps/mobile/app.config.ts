@@ -21,6 +21,6 @@ export default function configure({
   return {
     ...config,
     plugins: [...(config.plugins ?? []), ["react-native-maps", maps]],
-    extra: { firebase },
+    extra: { firebase, privacyPolicyUrl: process.env.PRIVACY_POLICY_URL },
   };
 }

@@ -1,10 +1,11 @@
 import type { CallName } from "@hailstep/domain";
 import { once } from "es-toolkit";
 import { onDocumentWritten } from "firebase-functions/v2/firestore";
-import { onCall } from "firebase-functions/v2/https";
+import { onCall, onRequest } from "firebase-functions/v2/https";
 import { onSchedule } from "firebase-functions/v2/scheduler";
 import { answerCall, callerOf, createServer, rethrowUnquoted } from "./core";
 import type { Services } from "./core";
+import { serveDeletionPage } from "./deletionPage/serveDeletionPage";
 import { JOB_TIMEOUT_SECONDS, runJob } from "./jobs";
 import { handlers, jobKinds, subjects } from "./Subjects";
 
@@ -42,6 +43,9 @@ export function createFunctions(services: Services): Record<string, unknown> {
     }
   }
 
+  functions.deleteMyData = onRequest(common, (request, response) =>
+    serveDeletionPage(server(), request, response),
+  );
   functions.runJob = onDocumentWritten(
     {
       ...common,

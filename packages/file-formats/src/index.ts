@@ -1,4 +1,5 @@
 export * from "./exports/ReportCsv";
+export * from "./exports/Markup";
 export { FIELDS } from "./imports/Columns";
 export type { ChosenField } from "./imports/Columns";
 export * from "./imports/FileProblem";
@@ -7,5 +8,6 @@ export * from "./imports/Reports";
 export * from "./imports/Sending";
 export * from "./imports/Plan";
 export * from "./imports/ReadRows";
+export { fieldText, fullAddress } from "./imports/rows/Fields";
 export type { Sheet } from "./imports/sheets/Sheet";
 export * from "./imports/Survey";

@@ -41,7 +41,10 @@ export type Handlers<Names extends CallName> = { [N in Names]: Handler<N> };
 
 type AnyHandler = (input: unknown, context: AnyoneContext) => Promise<unknown>;
 
-export function callerOf({ auth, rawRequest }: CallableRequest): Caller {
+export function callerOf({
+  auth,
+  rawRequest,
+}: Pick<CallableRequest, "auth" | "rawRequest">): Caller {
   // Anyone can make an account with another provider, if one is left on.
   const isOurs = auth?.token.firebase.sign_in_provider === "custom";
   // Only the last hop is added by Google. The caller chooses the others.

@@ -1,4 +1,5 @@
 import { TAKE_BACK_DAYS } from "@hailstep/domain";
+import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Screen, Section, Text } from "../components";
 import { t } from "../i18n";
@@ -10,6 +11,8 @@ const TOPICS = ["you", "location", "homeowners", "storage", "maps"] as const;
 export function PrivacyScreen({
   navigation,
 }: ScreenProps<"Privacy">): ReactNode {
+  const policyUrl: string | undefined =
+    Constants.expoConfig?.extra?.privacyPolicyUrl;
   return (
     <Screen>
       {TOPICS.map((topic) => (
@@ -20,6 +23,13 @@ export function PrivacyScreen({
         </Section>
       ))}
       <ListGroup>
+        {policyUrl ? (
+          <ListRow
+            icon="open-in-new"
+            title={t("settings.privacyPolicy")}
+            onPress={() => openPage(policyUrl)}
+          />
+        ) : null}
         <ListRow
           icon="open-in-new"
           title={t("company.privacy.googlePrivacy")}

@@ -4,3 +4,4 @@ export { csvOf } from "./Csv";
 export type { Names, PartWriter } from "./Csv";
 export * from "./Sheets";
 export * from "./Territories";
+export * from "./Markup";

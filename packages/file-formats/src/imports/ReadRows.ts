@@ -16,8 +16,6 @@ import { outlineIn, placeIn } from "./rows/Places";
 import type { Sheet, SheetRow } from "./sheets/Sheet";
 import type { Piece } from "./Stream";
 
-export { fieldText, fullAddress } from "./rows/Fields";
-
 /** A house of an address file, or with `person`, a row of a list. */
 export type DoorRow = {
   line: number;

@@ -4,8 +4,8 @@ import { minBy, range, round, sortBy } from "es-toolkit";
 import { Palettes } from "../../constants";
 import { t } from "../../i18n";
 import { signalColour } from "../weather";
-import { markup } from "./Markup";
-import type { Markup } from "./Markup";
+import { markup } from "@hailstep/file-formats";
+import type { Markup } from "@hailstep/file-formats";
 import type { Entry } from "./Entry";
 
 export const DIAGRAM_SIZE = 330;

@@ -1,6 +1,6 @@
 import { t } from "../../i18n";
-import { markup } from "./Markup";
-import type { Markup } from "./Markup";
+import { markup } from "@hailstep/file-formats";
+import type { Markup } from "@hailstep/file-formats";
 
 // WebKit prints no page counters and Android runs no script while printing, so
 // pages are filled here, by heights that err on the tall side. All are CSS pixels.

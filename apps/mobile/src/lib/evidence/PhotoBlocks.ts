@@ -2,7 +2,7 @@ import type { NewPhoto } from "@hailstep/domain";
 import { chunk, compact } from "es-toolkit";
 import { t } from "../../i18n";
 import { photoName, photoPlace, photoTime } from "../photos/ShownPhoto";
-import { markup } from "./Markup";
+import { markup } from "@hailstep/file-formats";
 import { group, paragraph } from "./Pages";
 import type { Block } from "./Pages";
 

@@ -3,7 +3,7 @@ import { sumBy } from "es-toolkit";
 import { currentLanguage, t } from "../../i18n";
 import { disclaimerText } from "../Disclaimer";
 import { formatCoordinate, formatDate } from "../Format";
-import { markup } from "./Markup";
+import { markup } from "@hailstep/file-formats";
 import { overview } from "./Overview";
 import { PAGE_ROOM, paginate, paragraph, section } from "./Pages";
 import type { Block } from "./Pages";

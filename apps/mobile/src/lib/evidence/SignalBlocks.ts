@@ -6,7 +6,7 @@ import { localDate, signalTitle, signalWhen } from "../weather";
 import { badge } from "./Diagram";
 import { standingOf } from "./Entry";
 import type { Entry } from "./Entry";
-import { markup } from "./Markup";
+import { markup } from "@hailstep/file-formats";
 import { TEXT_WIDTH, group, paragraph } from "./Pages";
 import type { Block } from "./Pages";
 

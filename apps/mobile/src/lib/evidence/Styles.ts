@@ -1,6 +1,6 @@
 import { Palettes } from "../../constants";
 import { DIAGRAM_SIZE } from "./Diagram";
-import type { Markup } from "./Markup";
+import type { Markup } from "@hailstep/file-formats";
 import { TYPE } from "./Pages";
 import { PHOTO_HEIGHT, PHOTO_WIDTH } from "./PhotoBlocks";
 

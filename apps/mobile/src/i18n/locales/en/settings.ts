@@ -15,6 +15,7 @@ export const settings = {
   storage: "Storage",
   sources: "Sources and disclaimer",
   account: "Account",
+  privacyPolicy: "Full privacy policy",
   signOut: {
     title: "Sign out?",
     message: "You will need a connection and a new code to sign in again.",

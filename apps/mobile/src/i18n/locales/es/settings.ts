@@ -16,6 +16,7 @@ export const settings: typeof english = {
   storage: "Almacenamiento",
   sources: "Fuentes y aviso",
   account: "Cuenta",
+  privacyPolicy: "Política de privacidad completa",
   signOut: {
     title: "¿Cerrar sesión?",
     message: "Necesitarás conexión y un código nuevo para volver a entrar.",
