@@ -1,4 +1,4 @@
-import { contains, insideTest, partsOf } from "@hailstep/geo";
+import { contains, countCorners, insideTest, partsOf } from "@hailstep/geo";
 import { HAIL_SIZES } from "@hailstep/storms";
 import { readdirSync } from "node:fs";
 import { describeWithShared, sharedPath } from "../../../test/sharedData";
@@ -31,6 +31,16 @@ test("a cluster gives one signal for each size that it reaches, and keeps its ho
     occurredAt: "2026-05-06T12:00:00.000Z",
     endedAt: "2026-05-07T12:00:00.000Z",
   });
+});
+
+test("a swath that radar noise has riddled with holes still fits in a document", async () => {
+  const sieve = Array.from(
+    { length: 165 },
+    (_, row) => `${(row % 2 ? "1." : "11").repeat(82)}1`,
+  );
+  const [swath] = await mapOf(mesh(sieve, 1440, CLOSE));
+  expect(countCorners(swath.geometry)).toBeLessThanOrEqual(25_000);
+  expect(sizesAt([swath], cell(82, 82))).toEqual([1]);
 });
 
 test("an outer ring runs anticlockwise, as GeoJSON asks", async () => {

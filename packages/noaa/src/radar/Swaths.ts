@@ -1,4 +1,4 @@
-import { MILES_PER_DEGREE } from "@hailstep/geo";
+import { MILES_PER_DEGREE, simplifyArea } from "@hailstep/geo";
 import { HAIL_SIZES } from "@hailstep/storms";
 import type { SourceRef, StormSignal } from "@hailstep/storms";
 import { minutesInDay } from "date-fns/constants";
@@ -12,6 +12,8 @@ import type { HailGrid } from "./HailGrid";
 
 const BUCKET = "https://noaa-mrms-pds.s3.amazonaws.com/";
 const CLOSED_DAY = "MRMS MESH, largest in 24 hours";
+/** Far past any real swath, and about half of what a document can hold. */
+const MAX_CORNERS = 25_000;
 
 /** MRMS's regions, each by the latitude that its grid starts north of. */
 const REGIONS = [
@@ -95,7 +97,7 @@ export function traceSwaths(
           occurredAt: (earlier.at(-1) ?? newest).occurredAt,
           endedAt: newest.issuedAt,
           day: latest.day,
-          geometry: outlineOf(cells, latest),
+          geometry: simplifyArea(outlineOf(cells, latest), MAX_CORNERS),
           status: "preliminary",
           precisionMiles: round(latest.step * MILES_PER_DEGREE, 3),
           sources: [newest, ...earlier],

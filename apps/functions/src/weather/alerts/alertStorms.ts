@@ -3,7 +3,7 @@ import type { Membership, StormAlert, User, Workspace } from "@hailstep/domain";
 import { largestHail } from "@hailstep/storms";
 import type { Storm } from "@hailstep/storms";
 import { groupBy, noop, pick } from "es-toolkit";
-import { tableRef, userRef, workspaceRef } from "../../core";
+import { readWorkspace, tableRef, userRef } from "../../core";
 import type { Server } from "../../core";
 import { messageRef, notify } from "../../inbox";
 import type { Job } from "../../jobs";
@@ -59,8 +59,7 @@ async function alertTeam(
   stakes: Stake[],
 ): Promise<void> {
   const { db } = server;
-  const workspace = (await workspaceRef(db, workspaceId).get()).data() as
-    Workspace | undefined;
+  const workspace = await readWorkspace(db, workspaceId);
   if (!workspace || workspace.deletedAt) return;
   const { docs } = await tableRef(db, workspaceId, "memberships")
     .where("active", "==", true)

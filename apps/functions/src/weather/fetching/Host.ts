@@ -17,7 +17,7 @@ export type Run = Scope & {
 
 /**
  * A source's host for one errand. A file joins `files` only once all of it is
- * stored, so one that a dead run left half done is fetched again.
+ * stored and believed, so one that was left half done is fetched again.
  */
 export function openHost(
   run: Run,
@@ -54,8 +54,9 @@ export function openHost(
       if (delivery.skipped > 0) {
         logger.warn("Odd rows were skipped", { path, count: delivery.skipped });
       }
-      await storeDelivery(server, delivery, run);
-      files[path] = answer.validators;
+      if (await storeDelivery(server, delivery, run)) {
+        files[path] = answer.validators;
+      }
       return delivery;
     },
   };

@@ -39,10 +39,11 @@ export function isDue(
   now: number,
 ): boolean {
   if (!entry) return true;
-  const rest = entry.misses
-    ? waitAfter(entry.misses)
-    : restMinutes * millisecondsInMinute;
-  return now >= entry.triedAt + rest;
+  const { triedAt, misses, files } = entry;
+  if (misses) return now >= triedAt + waitAfter(misses);
+  const isInDoubt = Object.keys(files).length === 0;
+  const rest = isInDoubt ? FIRST_WAIT_MS : restMinutes * millisecondsInMinute;
+  return now >= triedAt + rest;
 }
 
 function ledgerRef(db: Firestore, feed: Feed): DocumentReference {

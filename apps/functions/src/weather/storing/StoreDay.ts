@@ -6,7 +6,6 @@ import {
   stormScopes,
 } from "@hailstep/domain";
 import { boundsOf, centreOf } from "@hailstep/geo";
-import { mergeDelivery } from "@hailstep/noaa";
 import type { Delivery } from "@hailstep/noaa";
 import { localityOf } from "@hailstep/places";
 import { regroup } from "@hailstep/storms";
@@ -21,6 +20,7 @@ import { daysAround, readDay } from "./HeldDay";
 import type { HeldDay } from "./HeldDay";
 import { sharedRowOf, sharedWrite } from "./SharedRow";
 import type { SharedWrite } from "./SharedRow";
+import { mergeWarily } from "./Withdrawals";
 
 const BATCH_SIZE = 300;
 /** How many of each day's storms are offered to crews that travel. */
@@ -68,45 +68,55 @@ function plan(
   delivery: Delivery,
   { day, signals }: Part,
   held: HeldDay,
-): SharedWrite[][] {
+): { batches: SharedWrite[][]; doubtedIds: string[] } {
   const before = [...held.signals.values()].map((stored) =>
     signalOf(sharedRowOf("stormSignals", stored)),
   );
   // A record that a reissue has moved to another day is not missing from it.
   const known = delivery.signals.filter(({ id }) => held.signals.has(id));
-  const after = mergeDelivery(before, {
-    ...delivery,
-    signals: union(signals, known),
-  })
+  const { doubtedIds, signals: merged } = mergeWarily(
+    before,
+    { ...delivery, signals: union(signals, known) },
+    held.locks.find(({ id }) => id === day)?.get("doubtedIds") ?? [],
+  );
+  const after = merged
     .filter((s) => s.kind === "warning" || daysAround(s, 2).includes(day))
     .map((signal) => placed(signal, held));
 
   const [own, bordering] = partition(after, (signal) => signal.day === day);
   const storms = [...held.storms.values()].map((s) => sharedRowOf("storms", s));
   const grouped = regroup(own, storms);
-  return [
+  const batches = [
     ...chunk(
       signalWrites([...grouped.signals, ...bordering], held),
       BATCH_SIZE,
     ),
     stormWrites(grouped.storms, held),
   ];
+  return { batches, doubtedIds };
 }
 
 /**
  * Merges a delivery into one storm day, and writes only what has changed. The
  * digest and the alerts go with the last batch, so a run that dies is redone.
+ * False where a report is in doubt, and the file has to be read again.
  */
 export async function storeDay(
   server: Server,
   delivery: Delivery,
   part: Part,
-): Promise<void> {
+): Promise<boolean> {
   const { db } = server;
   const { day, signals, digest, isNews } = part;
   const ids = signals.map(({ id }) => id);
   const held = await readDay(db, day, ids, delivery.feed !== "warnings");
-  const batches = plan(delivery, part, held);
+  const { batches, doubtedIds } = plan(delivery, part, held);
+  const isSettled = doubtedIds.length === 0;
+  const unfinished = { [delivery.feed]: "unfinished" };
+  const ending = {
+    ...(isSettled ? { [delivery.feed]: digest } : unfinished),
+    ...(delivery.feed === "spc" && { doubtedIds }),
+  };
 
   const touched = batches.flat().flatMap(({ data }) => data.days ?? []);
   const locks = held.locks.filter(
@@ -121,7 +131,7 @@ export async function storeDay(
       const lock = {
         format: FORMAT,
         commits: FieldValue.increment(1),
-        ...(id === day && { [delivery.feed]: isLast ? digest : "unfinished" }),
+        ...(id === day && (isLast ? ending : unfinished)),
       };
       const lastUpdateTime = times[index];
       if (lastUpdateTime) batch.update(ref, lock, { lastUpdateTime });
@@ -135,4 +145,5 @@ export async function storeDay(
     times = (await batch.commit()).map(({ writeTime }) => writeTime);
     await keepPace(writes.length, performance.now() - start);
   }
+  return isSettled;
 }

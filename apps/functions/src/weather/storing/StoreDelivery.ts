@@ -29,15 +29,18 @@ function digestOf({ series }: Delivery, signals: StormSignal[]): string {
   return createHash("sha1").update(text).digest("hex");
 }
 
-/** Stores a file a day at a time, newest first, skipping the days that it has. */
+/**
+ * Stores a file a day at a time, newest first, skipping the days that it has.
+ * False where the file has to be read again.
+ */
 export async function storeDelivery(
   server: Server,
   delivery: Delivery,
   scope: Scope,
-): Promise<void> {
+): Promise<boolean> {
   const { db, now } = server;
   const days = intersection(scope.days, delivery.days);
-  if (days.length === 0) return;
+  if (days.length === 0) return true;
   const byDay = groupBy(
     delivery.signals.flatMap((signal) =>
       daysAround(signal).map((day) => ({ day, signal })),
@@ -46,6 +49,7 @@ export async function storeDelivery(
   );
 
   let hasStored = false;
+  let isSettled = true;
   for (const stored of await db.getAll(...days.map((day) => dayRef(db, day)))) {
     const day = stored.id;
     const signals = (byDay[day] ?? []).map(({ signal }) => signal);
@@ -55,7 +59,10 @@ export async function storeDelivery(
 
     if (hasStored && now().getTime() > scope.deadline) throw new OutOfTime();
     const part = { day, signals, digest, isNews: scope.newsDays.includes(day) };
-    await untilUncontended(() => storeDay(server, delivery, part));
+    if (!(await untilUncontended(() => storeDay(server, delivery, part)))) {
+      isSettled = false;
+    }
     hasStored = true;
   }
+  return isSettled;
 }

@@ -226,6 +226,32 @@ test("a host that answers 404, 429, 500, HTML, half a file, too much or nothing 
   ]);
 });
 
+test("an SPC file cut at the end of a row withdraws nothing, and a row that two readings lack is withdrawn", async () => {
+  weather = await startTestWeather({ WEATHER_DAYS: "4" });
+  const reports = [40, 41, 42].map((lat) => ({
+    hazard: "hail",
+    magnitude: 1.5,
+    lat,
+    lng: -100,
+    at: "2026-05-04T20:00:00Z",
+  }));
+  async function onMapAfter(rows, hoursLater) {
+    weather.files["260504_rpts_filtered.csv"] = spcText(reports.slice(0, rows));
+    weather.advance(hoursLater * HOUR);
+    await weather.ingest("Spc");
+    return (await weather.onMap()).filter(({ day }) => day === "2026-05-04");
+  }
+
+  const whole = await onMapAfter(3, 0);
+  expect(whole).toHaveLength(3);
+  expect(await onMapAfter(1, 1)).toEqual(whole);
+  expect(await onMapAfter(3, 0.1)).toEqual(whole);
+  expect(await onMapAfter(1, 1)).toEqual(whole);
+  expect(await onMapAfter(2, 0.1)).toHaveLength(2);
+  expect(await onMapAfter(0, 1)).toHaveLength(2);
+  expect(await onMapAfter(0, 0.1)).toEqual([]);
+});
+
 test("a host that asks for a pause is left alone for that long", async () => {
   weather = await startTestWeather();
   weather.answer = (_, response) =>
