@@ -42,7 +42,7 @@ async function blocksWith(target: RowTarget, text: string): Promise<string[]> {
 /** The usual ways to write a ten-digit number. */
 function phoneForms(text: string): string[] {
   const digits = text.replace(/\D/g, "").replace(/^1/, "");
-  if (digits.length !== 10) return [];
+  if (digits.length !== 10 || /[a-z]/i.test(text)) return [];
   return [
     "$1$2$3",
     "+1$1$2$3",

@@ -66,6 +66,12 @@ async function sheetsOf(stream: Stream, depth: number): Promise<Sheet[]> {
   return [delimitedSheet(stream, head)];
 }
 
+/** A plan names its sheet, and every KMZ in a zip calls its own "doc.kml". */
+function withOwnName(sheet: Sheet, index: number, all: Sheet[]): Sheet {
+  const isFirst = all.find(({ name }) => name === sheet.name) === sheet;
+  return isFirst ? sheet : { ...sheet, name: `${index + 1}/${sheet.name}` };
+}
+
 /** The tables in a file that have rows. It rejects with a `FileProblem`. */
 export async function openFile(file: ImportFile): Promise<[Sheet, ...Sheet[]]> {
   const { name, size, read } = file;
@@ -73,7 +79,9 @@ export async function openFile(file: ImportFile): Promise<[Sheet, ...Sheet[]]> {
     { name, size, chunks: () => chunksOf(size, read) },
     0,
   );
-  const [first, ...others] = sheets.filter(({ sample }) => sample.length > 0);
+  const [first, ...others] = sheets
+    .filter(({ sample }) => sample.length > 0)
+    .map(withOwnName);
   if (!first) throw new FileProblem("file_empty");
   return [first, ...others];
 }

@@ -30,6 +30,7 @@ export function* textOf(stream: Stream): Iterable<Piece<string>> {
   for (const { data, share } of stream.chunks()) {
     yield { data: decoder.decode(data, { stream: true }), share };
   }
+  yield { data: decoder.decode(), share: 1 };
 }
 
 export function checkUnpackedSize(bytes: number): void {

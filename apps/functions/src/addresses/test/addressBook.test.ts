@@ -188,6 +188,16 @@ test("a search finds a pin whose house number is on forty other streets", async 
   });
 });
 
+test("an address whose number and ZIP make ten digits is not searched for as a phone", async () => {
+  const text = "10300 Yew St, Enid, OK 73701";
+  await scene.importText(`Address,Lat,Lng\n"${text}",36.5,-97`, {
+    kind: "leads",
+  });
+  expect(await scene.admin.call("searchDoors", { text })).toMatchObject({
+    cells: [cellOf({ lat: 36.5, lng: -97 })],
+  });
+});
+
 test("boundaries become territories once, and those with reps outlast a take-back", async () => {
   const bowTie = {
     type: "Polygon",

@@ -3,10 +3,19 @@ import type { PinStatus } from "@hailstep/domain";
 
 /** Other products' words for each status. The first that matches holds. */
 const STATUSES: [PinStatus | "do_not_knock", RegExp][] = [
-  ["do_not_knock", /\b(do not|dont|no) (knock|contact|solicit|tocar)|^dn[kc]$/],
+  [
+    "do_not_knock",
+    /\b((do not|dont|no) (knock|solicit)|(do not|dont) contact|no (tocar|contactar))|^dn[kc]$/,
+  ],
   ["not_interested", /\b(not? interes|lost|dead|declined|cancel|unqualified)/],
-  ["no_answer", /\b(no answer|not (at )?home|no one home|sin respuesta)/],
-  ["new", /^(new|lead|new lead|open|not contacted|unworked|nuevo)$/],
+  [
+    "no_answer",
+    /\b(no (answer|contact)\b|not (at )?home|no one home|sin respuesta)/,
+  ],
+  [
+    "new",
+    /^(new|lead|new lead|open|not contacted|no contactad[oa]|unworked|nuevo)$/,
+  ],
   ["appointment", /^(appointment|appt|cita|(inspection )?scheduled)\b/],
   [
     "customer",

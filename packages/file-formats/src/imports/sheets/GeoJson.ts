@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit";
+import { attempt, isPlainObject } from "es-toolkit";
 import { FileProblem, parsing } from "../FileProblem";
 import { checkUnpackedSize, textOf, wholeTextOf } from "../Stream";
 import type { Piece, Stream } from "../Stream";
@@ -29,8 +29,9 @@ function* linesOf(stream: Stream): Iterable<Piece<NumberedFeature[]>> {
   yield { data: parse([rest]), share: 1 };
 }
 
-function featuresIn(json: Record<string, unknown>): unknown[] {
+function featuresIn(json: unknown): unknown[] {
   if (Array.isArray(json)) return json;
+  if (!isPlainObject(json)) throw new FileProblem("file_not_geojson");
   if (Array.isArray(json.features)) return json.features;
   if ("geometry" in json || "coordinates" in json) return [json];
   throw new FileProblem("file_not_geojson");

@@ -193,6 +193,29 @@ test("each bad row is skipped with its line and reason, and the others are read"
   );
 });
 
+test("a last letter that is not UTF-8 is reported, and not dropped", async () => {
+  const csv = Buffer.from(
+    "Address,Name\n1 Elm St,Pat\n2 Elm St,Jos\xE9",
+    "latin1",
+  );
+  expect((await read(csv)).rows[1]).toEqual({ line: 3, reason: "not_utf8" });
+});
+
+test("of two sheets with one name, the one with the addresses is the one that is imported", async () => {
+  const cover = workbook({ Sheet1: Array(60).fill(["Not for resale"]) });
+  const points = workbook({
+    Sheet1: [["Address", "Lat", "Lng"], Object.values(HOUSE)],
+  });
+  const { rows } = await read(zip({ "a.xlsx": cover, "b.xlsx": points }));
+  expect(rows).toMatchObject([HOUSE]);
+});
+
+test("JSON that holds a bare value is refused as not being GeoJSON", async () => {
+  await expect(read("null", "a.json")).rejects.toMatchObject({
+    reason: "file_not_geojson",
+  });
+});
+
 test("a file is cut to an area", async () => {
   const area = { type: "Polygon", coordinates: [RING] };
   expect(

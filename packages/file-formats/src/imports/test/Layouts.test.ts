@@ -129,6 +129,22 @@ test("a phone that a spreadsheet has rounded goes in the note, not the dialler",
   expect(rows).toMatchObject([{ phone: "", note: "Phone: 4.05556E+09" }]);
 });
 
+test.each([
+  ["No Contact", "no_answer", false],
+  ["No contactado", "new", false],
+  ["Do Not Contact", "new", true],
+  ["No contactar", "new", true],
+  ["No Soliciting", "new", true],
+])(
+  "the status %j is read as %s, with do-not-knock %s",
+  async (said, status, doNotKnock) => {
+    const { rows } = await read(
+      table(`Address=1 Elm St|Name=Pat|Status=${said}`),
+    );
+    expect(rows).toMatchObject([{ status, doNotKnock }]);
+  },
+);
+
 test("a do-not-knock list is known by its name", async () => {
   expect(
     await read("Address\n1 Elm St", "Enid do-not-knock.csv"),

@@ -5,14 +5,19 @@ import {
   likeliestSheet,
   openFile,
   readRows,
+  sheetOf,
   surveySheet,
 } from "../..";
 import { memoryFile } from "../../../../../dev/imports/MemoryFile";
 
 /** A file as the import screen reads it, with each door's whole address. */
 export async function readFile(file, corrections = {}) {
-  const sheet = likeliestSheet(await openFile(file));
-  const plan = { ...guessPlan(file.name, sheet), ...corrections };
+  const sheets = await openFile(file);
+  const plan = {
+    ...guessPlan(file.name, likeliestSheet(sheets)),
+    ...corrections,
+  };
+  const sheet = sheetOf(sheets, plan);
   const survey = await surveySheet(sheet, plan);
   const rows = [...readRows(sheet, plan)]
     .flatMap(({ data }) => data)
@@ -69,7 +74,7 @@ export function workbook(sheets) {
 }
 
 /** The parts of a shapefile with one point, which has one text field. */
-export function shapefile(x, y, address) {
+export function shapefile(x, y, address, encoding = "utf8") {
   const shp = Buffer.alloc(128);
   shp.writeInt32BE(9994, 0);
   shp.writeInt32BE(64, 24);
@@ -85,6 +90,6 @@ export function shapefile(x, y, address) {
   dbf.writeUInt16LE(65, 8);
   dbf.writeUInt16LE(41, 10);
   dbf.write("FULLADDR\0\0\0C\0\0\0\0(", 32);
-  dbf.write(`\r ${address.padEnd(40)}`, 64);
+  dbf.write(`\r ${address.padEnd(40)}`, 64, encoding);
   return { "data/Points.shp": shp, "data/Points.DBF": dbf };
 }
