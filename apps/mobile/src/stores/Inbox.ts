@@ -3,9 +3,14 @@ import { persist } from "zustand/middleware";
 import type { Received } from "../lib/firebase/Inbox";
 import { keptAs } from "./Stored";
 
-type Inbox = { userId: string | null; messages: Received[] };
+type Inbox = {
+  userId: string | null;
+  messages: Received[];
+  /** The ids of messages that were read here, which the server is yet to hear. */
+  unsentMarks: string[];
+};
 
-export const NO_INBOX: Inbox = { userId: null, messages: [] };
+export const NO_INBOX: Inbox = { userId: null, messages: [], unsentMarks: [] };
 
 /** The newest messages as last heard, so that the inbox opens with no signal. */
 export const useInboxStore = create<Inbox>()(

@@ -7,6 +7,7 @@ import type { PersistOptions } from "zustand/middleware";
 type Persisted<State> = {
   persist: {
     setOptions(options: Partial<PersistOptions<State>>): void;
+    hasHydrated(): boolean;
     rehydrate(): Promise<void> | void;
   };
 };
@@ -17,11 +18,12 @@ export function keptAs<State>(name: string): PersistOptions<State> {
   return { name, version: FORMAT, skipHydration: true, storage };
 }
 
-/** Reads a store back from the storage that the entry point handed in. */
+/** Reads a store back, once, from the storage that the entry point handed in. */
 export async function openStored<State>(
   { persist }: Persisted<State>,
   store: KeyValueStore,
 ): Promise<void> {
+  if (persist.hasHydrated()) return;
   // With storage full, a choice still holds for as long as the app is open.
   const setItem = (key: string, text: string): Promise<void> =>
     store.setItem(key, text).catch(noop);

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useMember, useServices } from "../../hooks";
 import { useOpenMessage } from "../../hooks/inbox/useOpenMessage";
 import { watchInbox } from "../../lib/firebase/Inbox";
+import { sendReadMarks } from "../../lib/inbox/ReadMarks";
 import { receive, unheardRange } from "../../lib/inbox/Receiving";
 import { openStored, useSession } from "../../stores";
 import { NO_INBOX, useInboxStore } from "../../stores/Inbox";
@@ -29,6 +30,7 @@ export function InboxWatcher(): null {
   useEffect(() => {
     if (!isRead) return;
     notifier.register().catch(noop);
+    sendReadMarks(firebase);
     const stops = [
       watchInbox(firebase, unheardRange(userId), (messages) =>
         receive({ notifier }, userId, messages),

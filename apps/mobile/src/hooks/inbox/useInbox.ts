@@ -1,5 +1,5 @@
 import type { Message } from "@hailstep/domain";
-import { writeReadMark } from "../../lib/firebase/Inbox";
+import { markRead } from "../../lib/inbox/ReadMarks";
 import { useSession } from "../../stores";
 import { NO_INBOX, useInboxStore } from "../../stores/Inbox";
 import { useServices } from "../useServices";
@@ -22,12 +22,7 @@ export function useInbox(): Inbox {
     unread: messages.filter(({ read }) => !read),
     markRead(chosen) {
       const ids = chosen.filter(({ read }) => !read).map(({ id }) => id);
-      ids.forEach((id) => writeReadMark(firebase, userId, id));
-      useInboxStore.setState((held) => ({
-        messages: held.messages.map((message) =>
-          ids.includes(message.id) ? { ...message, read: true } : message,
-        ),
-      }));
+      markRead(firebase, ids);
     },
   };
 }

@@ -61,11 +61,11 @@ export function watchInbox(
   );
 }
 
-/** With no signal the mark waits in memory. Losing it only leaves a dot. */
+/** With no signal it waits in memory, for as long as the app lives. */
 export function writeReadMark(
   { db }: FirebaseClient,
   userId: string,
   id: string,
-): void {
-  updateDoc(doc(db, "users", userId, "inbox", id), { read: true }).catch(noop);
+): Promise<void> {
+  return updateDoc(doc(db, "users", userId, "inbox", id), { read: true });
 }

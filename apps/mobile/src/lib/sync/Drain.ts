@@ -33,9 +33,7 @@ export async function drainWorkspace(
 /** The system can start the app for this alone, with nothing rendered. */
 export function drainInBackground(services: Services): void {
   services.runInBackground(async () => {
-    if (!useSession.persist.hasHydrated()) {
-      await openStored(useSession, services.store);
-    }
+    await openStored(useSession, services.store);
     const { user, workspaces } = useSession.getState();
     if (!user) return;
     await Promise.allSettled([
