@@ -18,6 +18,7 @@ const ES_MODULES = [
   "shpjs",
   "but-unzip",
   "parsedbf",
+  "@exodus/bytes",
 ].join("|");
 
 const swc = (parser) => [

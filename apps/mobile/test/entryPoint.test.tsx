@@ -1,8 +1,15 @@
+import { openFile } from "@hailstep/file-formats";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import location from "expo-location/build/ExpoLocation";
 import notifications from "expo-notifications/build/NotificationsEmitterModule";
-import { AppRegistry } from "react-native";
+import { AppRegistry, Platform } from "react-native";
 import MapView from "react-native-maps";
+import {
+  shapefile,
+  zip,
+} from "../../../packages/file-formats/src/imports/test/Samples";
 
 // Only native code and the network are replaced: this phone has no signal.
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -14,6 +21,14 @@ jest.mock(
   "expo-notifications/build/NotificationChannelGroupManager",
   () => ({}),
 );
+// A phone has no Buffer, by which this library would take Expo's decoder for Node's.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = global;
+  global.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  global.Buffer = Buffer;
+  return library;
+});
 jest.mock("firebase/auth", () =>
   require("../../../node_modules/@firebase/auth/dist/rn"),
 );
@@ -52,6 +67,13 @@ beforeAll(() => {
   notifications.getLastNotificationResponse = () => null;
   // Expo's modules take Jest for Expo Go, and warn of its limits.
   jest.spyOn(console, "warn").mockImplementation();
+  // A cached answer is kept for minutes, by a timer that would keep Jest running.
+  timeoutManager.setTimeoutProvider({
+    setTimeout: (act, ms) => setTimeout(act, ms).unref(),
+    clearTimeout,
+    setInterval,
+    clearInterval,
+  });
   const register = jest.spyOn(AppRegistry, "registerComponent");
   require("..");
   Root = register.mock.lastCall[1]();
@@ -78,8 +100,32 @@ test("the phone's entry point opens on Google's map with no signal, and keeps a 
   await screen.findByText("Offline – 1 change queued", {}, PATIENCE);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(stored.join()).toContain('"lat":35.46756,"lng":-97.516428');
+
+  // Android's geocoder answers only the one who asked, so it fills nothing in.
+  location.reverseGeocodeAsync = async () => [
+    { streetNumber: "12", street: "Elm St" },
+  ];
+  fireEvent(map, "markerPress", { nativeEvent: { coordinate } });
+  const isAndroid = Platform.OS === "android";
+  const label = isAndroid ? "Address on the house" : "Suggested address";
+  const address = await screen.findByLabelText(label, {}, PATIENCE);
+  expect(address).toHaveDisplayValue(isAndroid ? "" : "12 Elm St");
+  expect(screen.queryByText(/guesses 12 Elm St/) !== null).toBe(isAndroid);
+
   // An error boundary would otherwise hide a device service that threw.
   const thrown = complaints.mock.calls.flat().filter((told) => told?.stack);
   expect(thrown.map(({ stack }) => stack.slice(0, 600))).toEqual([]);
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test("the phone reads a shapefile in the code page that it names", async () => {
+  const parts = shapefile(-97.5, 35.5, "12 Peña St", "latin1");
+  const bytes = zip({ ...parts, "data/Points.cpg": "ANSI 1252" });
+  const read = (offset, length) => bytes.subarray(offset, offset + length);
+  const [{ sample }] = await openFile({
+    name: "a.zip",
+    size: bytes.length,
+    read,
+  });
+  expect(sample[0].cells).toEqual(["12 Peña St"]);
 });

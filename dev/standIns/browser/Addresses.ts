@@ -10,6 +10,7 @@ export const addressServices: AddressServices = {
   // phone's does, answers with the nearest address even where that is next door.
   suggestAddress: async (point) =>
     nearestWithin(SAMPLE_HOUSES, point, GEOCODER_MILES)?.address ?? null,
+  maySuggestionsBeShared: true,
 
   async pickFile() {
     const input = document.createElement("input");

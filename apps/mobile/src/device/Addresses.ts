@@ -2,6 +2,7 @@ import { joinAddress, stateCode } from "@hailstep/domain";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { reverseGeocodeAsync } from "expo-location";
+import { Platform } from "react-native";
 import type { AddressServices } from "../lib/addresses/Services";
 
 export const addressServices: AddressServices = {
@@ -17,6 +18,7 @@ export const addressServices: AddressServices = {
       zip: place.postalCode ?? "",
     });
   },
+  maySuggestionsBeShared: Platform.OS !== "android",
 
   async pickFile() {
     // No types are named: phones have none for GeoJSON, and several for CSV.

@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { PhotoServices } from "../lib/photos/Services";
+import { fileToShare } from "./Sharing";
 
 const FOLDER = "photos";
 const keptFile = (name: string): File => new File(Paths.document, FOLDER, name);
@@ -33,7 +34,7 @@ export const photoServices: PhotoServices = {
   async sharePdf({ name, html }) {
     // Android would otherwise print at the phone's text size, past each page's end.
     const { uri } = await printToFileAsync({ html, textZoom: 100 });
-    const file = new File(Paths.cache, name);
+    const file = fileToShare(name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: "application/pdf" });
   },

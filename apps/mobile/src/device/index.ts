@@ -7,6 +7,7 @@ import { photoServices } from "./Photos";
 import { reminderServices } from "./Reminders";
 import { sharingServices } from "./Sharing";
 import { syncServices } from "./Sync";
+import "./TextDecoder";
 
 /** The real services of a phone. */
 export function createDeviceServices(firebase: FirebaseClient): Services {

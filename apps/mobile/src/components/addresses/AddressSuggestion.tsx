@@ -17,11 +17,19 @@ import { houseOfDoor } from "../../lib/addresses/Lookup";
 
 const formSchema = z.object({ address: addressSchema });
 
-type SuggestionFormProps = { pinId: string; address: string };
+type SuggestionFormProps = {
+  pinId: string;
+  address: string;
+  /** It is only shown. What the pin stores is what the person types. */
+  isPrivate: boolean;
+};
 
-function SuggestionForm({ pinId, address }: SuggestionFormProps): ReactNode {
+function SuggestionForm(props: SuggestionFormProps): ReactNode {
+  const { pinId, address, isPrivate } = props;
+  const words = `addresses.${isPrivate ? "guess" : "suggestion"}` as const;
   const save = useSave();
-  const form = useZodForm(formSchema, { address }, (typed) =>
+  const start = { address: isPrivate ? "" : address };
+  const form = useZodForm(formSchema, start, (typed) =>
     save("setAddress", { pinId, ...typed }),
   );
   return (
@@ -30,14 +38,14 @@ function SuggestionForm({ pinId, address }: SuggestionFormProps): ReactNode {
         control={form.control}
         name="address"
         keypad="name"
-        label={t("addresses.suggestion.label")}
-        hint={t("addresses.suggestion.hint")}
+        label={t(`${words}.label`)}
+        hint={t(`${words}.hint`, { address })}
       />
       <Callout tone="bad" text={form.failure} />
       <Button
         kind="secondary"
         icon="check"
-        label={t("addresses.suggestion.accept")}
+        label={t(`${words}.accept`)}
         busy={form.isSaving}
         onPress={form.submit}
       />
@@ -49,7 +57,7 @@ type AddressSuggestionProps = { pin: Pin };
 
 /** For a pin that lacks an address, a guess to accept or correct. */
 export function AddressSuggestion({ pin }: AddressSuggestionProps): ReactNode {
-  const { suggestAddress } = useServices();
+  const { suggestAddress, maySuggestionsBeShared } = useServices();
   const isWanted = wantsAddress(useMember(), pin);
   const house = houseOfDoor(
     useHousesIn(isWanted ? roofBounds(pin) : null),
@@ -70,5 +78,12 @@ export function AddressSuggestion({ pin }: AddressSuggestionProps): ReactNode {
   const address = pin.address
     ? joinAddress({ ...splitAddress(found), number: pin.address })
     : found;
-  return <SuggestionForm key={address} pinId={pin.id} address={address} />;
+  return (
+    <SuggestionForm
+      key={address}
+      pinId={pin.id}
+      address={address}
+      isPrivate={!house && !maySuggestionsBeShared}
+    />
+  );
 }

@@ -20,6 +20,11 @@ export const addresses = {
     hint: "Check it against the house, and correct it if need be.",
     accept: "Use this address",
   },
+  guess: {
+    label: "Address on the house",
+    hint: "This phone guesses %{address}, which only you can see. Your team sees what you type.",
+    accept: "Save address",
+  },
   pinAll: {
     title: "Pin every house",
     question: { one: "Pin 1 house?", other: "Pin %{number} houses?" },

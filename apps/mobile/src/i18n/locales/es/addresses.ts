@@ -22,6 +22,11 @@ export const addresses: typeof english = {
     hint: "Compárala con la casa y corrígela si hace falta.",
     accept: "Usar esta dirección",
   },
+  guess: {
+    label: "Dirección de la casa",
+    hint: "Este teléfono calcula %{address}, y solo tú puedes verlo. Tu equipo verá lo que escribas.",
+    accept: "Guardar dirección",
+  },
   pinAll: {
     title: "Un pin en cada casa",
     question: {
