@@ -79,6 +79,14 @@ async function invite(owner, rep) {
   await rep.giveName();
 }
 
+/** The map's own advice has to end somewhere, though there is no pin yet. */
+async function startFromStorm({ texts, button, see }) {
+  await button(texts.map.empty).click();
+  await see("Storm, no pins", button(/^2″ Oklahoma City/));
+  await see("Canvass, no pins", button(texts.weather.storm.canvass));
+  await see("Map, at the storm", button(texts.weather.find.toMap));
+}
+
 async function handOutRoute({ page, texts, button, text, see }) {
   const roofs = SAMPLE_HOUSES.slice(50, 53);
   const map = mapOn(page);
@@ -103,6 +111,7 @@ export async function firstDay(openPhone) {
   await found(owner);
   await invite(owner, rep);
   await rep.seeTabs("empty");
+  await startFromStorm(owner);
   await handOutRoute(owner);
 
   const route = rep.button(`%{name}${map.next.walk}`);

@@ -59,9 +59,9 @@ export type Tone = "chalk" | "good" | "caution" | "bad" | "muted";
 export const Space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 52;
-/** Bars, and whatever lies over a map, must leave room for the content. */
+/** Bars and toasts do not scroll, and must leave room for the content. */
 export const BAR_TEXT_GROWTH = 2;
-/** A mark on a photo, or one of a row of tools, has no more room than this. */
+/** What lies over a map or a photo, or shares a row of tools, has less room. */
 export const MARK_TEXT_GROWTH = 1.4;
 export const PRESSED_OPACITY = 0.65;
 

@@ -6,7 +6,7 @@ import {
   openAccount,
   writeProfile,
 } from "../lib/firebase/Account";
-import { SIGNED_OUT, selectPins, useSession } from "../stores";
+import { SIGNED_OUT, useSession } from "../stores";
 import { useServices } from "./useServices";
 
 type Account = {
@@ -22,7 +22,6 @@ export function useAccount(): Account {
 
   function forgetUser(): void {
     useSession.setState(SIGNED_OUT);
-    selectPins([]);
     queries.clear();
     void Image.clearDiskCache();
   }

@@ -8,3 +8,13 @@ export function useToastClearance(clearance: number): void {
     useCallback(() => useFeedback.setState({ clearance }), [clearance]),
   );
 }
+
+/** Raises them by this much more, over a part of the screen's content. */
+export function useToastLift(lift: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useFeedback.setState({ lift });
+      return () => useFeedback.setState({ lift: 0 });
+    }, [lift]),
+  );
+}

@@ -41,7 +41,8 @@ export function ExportsScreen({
       <Text colour="muted">{t("reports.exports.hint")}</Text>
       <ListGroup>
         {exportKindSchema.options.map((what) => (
-          <ListRow acts={what !== "report"}
+          <ListRow
+            acts={what !== "report"}
             key={what}
             icon={ICONS[what]}
             title={t(`reports.exports.names.${what}`)}

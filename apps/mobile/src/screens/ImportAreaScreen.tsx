@@ -1,10 +1,9 @@
 import { outlineOf } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
-import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, ButtonRow, ListGroup, ListRow, Screen, Sheet } from "../components";
-import { OutlineEditor } from "../components/territories";
+import { Button, ButtonRow, Screen } from "../components";
+import { OutlineEditor, TerritorySheet } from "../components/territories";
 import { useRows } from "../hooks";
 import { useSurvey } from "../hooks/addresses/useSurvey";
 import { t } from "../i18n";
@@ -28,14 +27,12 @@ function AreaChoice({ draft, onChoose }: AreaChoiceProps): ReactNode {
         <ButtonRow>
           {territories.length > 0 && (
             <Button
-             
               kind="secondary"
               label={t("addresses.area.territory")}
               onPress={() => setIsListing(true)}
             />
           )}
           <Button
-           
             label={t("addresses.area.cut")}
             disabled={!area}
             onPress={() => onChoose(area)}
@@ -49,20 +46,12 @@ function AreaChoice({ draft, onChoose }: AreaChoiceProps): ReactNode {
         onChange={setArea}
       />
       {isListing && (
-        <Sheet
+        <TerritorySheet
           title={t("addresses.area.territory")}
+          territories={territories}
+          onChoose={(territory) => onChoose(outlineOf(territory))}
           onClose={() => setIsListing(false)}
-        >
-          <ListGroup>
-            {sortBy(territories, ["name"]).map((territory) => (
-              <ListRow acts
-                key={territory.id}
-                title={territory.name}
-                onPress={() => onChoose(outlineOf(territory))}
-              />
-            ))}
-          </ListGroup>
-        </Sheet>
+        />
       )}
     </Screen>
   );

@@ -3,7 +3,8 @@ import { compact } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import {
-  Button, ButtonRow,
+  Button,
+  ButtonRow,
   EmptyState,
   List,
   ListRow,
@@ -62,17 +63,12 @@ export function InboxScreen(): ReactNode {
   const footer = (
     <ButtonRow>
       <Button
-       
         kind="secondary"
         label={t("inbox.alerts.title")}
         onPress={() => setIsSetting(true)}
       />
       {unread.length > 0 && (
-        <Button
-         
-          label={t("inbox.markAll")}
-          onPress={() => markRead(unread)}
-        />
+        <Button label={t("inbox.markAll")} onPress={() => markRead(unread)} />
       )}
     </ButtonRow>
   );

@@ -35,7 +35,8 @@ export function TimeZoneScreen(): ReactNode {
       <Text colour="muted">{t("company.timeZone.hint")}</Text>
       <ListGroup>
         {zones.map((zone) => (
-          <ListRow acts
+          <ListRow
+            acts
             key={zone}
             title={formatTimeZone(zone)}
             detail={formatTime(now, zone)}

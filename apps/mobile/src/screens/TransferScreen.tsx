@@ -58,7 +58,8 @@ export function TransferScreen({
       ) : (
         <ListGroup>
           {admins.map((admin) => (
-            <ListRow acts
+            <ListRow
+              acts
               key={admin.id}
               icon="account-outline"
               title={admin.name}

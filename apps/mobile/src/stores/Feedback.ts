@@ -17,18 +17,25 @@ type Feedback = {
   question: (Question & { answer(yes: boolean): void }) | null;
   /** How much of the screen's bottom a toast must leave uncovered. */
   clearance: number;
+  /** How much more, for what lies along the bottom of a map. */
+  lift: number;
 };
 
 export const useFeedback = create<Feedback>(() => ({
   toast: null,
   question: null,
   clearance: 0,
+  lift: 0,
 }));
 
 export function toast(text: string, action?: ToastAction): void {
   useFeedback.setState((shown) => ({
     toast: { count: (shown.toast?.count ?? 0) + 1, text, action },
   }));
+}
+
+export function hideToast(): void {
+  useFeedback.setState({ toast: null });
 }
 
 export function toastError(error: unknown): void {

@@ -24,7 +24,8 @@ export function SignOutRow(): ReactNode {
   }
 
   return (
-    <ListRow acts
+    <ListRow
+      acts
       icon="logout"
       title={t("account.signOut")}
       detail={email}

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ListRow, Tag } from "..";
 import { t } from "../../i18n";
-import { enterWorkspace, selectPins, useSession } from "../../stores";
+import { enterWorkspace, useSession } from "../../stores";
 import { DeletedWorkspaceRow } from "../company";
 
 type WorkspaceRowProps = { workspace: WorkspaceSummary };
@@ -17,7 +17,6 @@ export function WorkspaceRow({ workspace }: WorkspaceRowProps): ReactNode {
 
   function open(): void {
     if (isOpen) return navigation.dispatch(StackActions.popToTop());
-    selectPins([]);
     enterWorkspace(workspace);
   }
 

@@ -4,7 +4,7 @@ import { Button, ListRow } from "..";
 import { useCallMutation, useNow } from "../../hooks";
 import { t } from "../../i18n";
 import { formatDateTime } from "../../lib/Format";
-import { confirm, enterWorkspace, selectPins, toastError } from "../../stores";
+import { confirm, enterWorkspace, toastError } from "../../stores";
 
 type DeletedWorkspaceRowProps = { id: string; name: string; deletedAt: string };
 
@@ -24,7 +24,6 @@ export function DeletedWorkspaceRow(
     });
     if (!isSure) return;
     const workspace = await taking.mutateAsync({ workspaceId });
-    selectPins([]);
     enterWorkspace(workspace);
   }
 

@@ -83,9 +83,7 @@ export function DealColumn(props: DealColumnProps): ReactNode {
         >
           {name} · {formatCount(deals.length)}
         </Text>
-        <Text variant="title">
-          {formatDollars(Math.round(total))}
-        </Text>
+        <Text variant="title">{formatDollars(Math.round(total))}</Text>
       </Row>
       <CardList
         deals={drawn}

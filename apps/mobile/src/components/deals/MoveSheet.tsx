@@ -24,7 +24,8 @@ function Reasons({ deal, moves }: MoveSheetProps): ReactNode {
     <>
       <ListGroup>
         {lostReasonSchema.options.map((reason) => (
-          <ListRow acts
+          <ListRow
+            acts
             key={reason}
             title={t(`deals.lost_${reason}`)}
             onPress={() => moves.lose(deal, reason)}
@@ -49,7 +50,8 @@ function Places({ deal, moves, column = [] }: MoveSheetProps): ReactNode {
         {stageSchema.options
           .filter((stage) => stage !== deal.stage)
           .map((stage) => (
-            <ListRow acts
+            <ListRow
+              acts
               key={stage}
               icon={STAGE_LOOKS[stage].icon}
               title={t(`common.stage.${stage}`)}

@@ -9,7 +9,7 @@ import { t, tCode } from "../../i18n";
 import { formatDoor } from "../../lib/Format";
 import { Callout, Disclaimer, ProgressBar } from "../feedback";
 import { Button, ButtonRow, TextField } from "../forms";
-import { Row, Screen, Section, Stack, Text } from "../layout";
+import { Screen, Section, Stack, Text } from "../layout";
 import { PhotoGrid, PhotoTrouble } from "../photos";
 import { CaseSignals } from "./CaseSignals";
 
@@ -32,7 +32,6 @@ function Actions({ form }: ActionsProps): ReactNode {
           onPress={form.submit}
         />
         <Button
-         
           icon="file-pdf-box"
           label={t("evidence.case.share")}
           busy={isBusy || form.isSaving}

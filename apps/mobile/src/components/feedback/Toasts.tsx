@@ -10,7 +10,7 @@ const SHOWN_WITH_ACTION_MS = 7000;
 
 function Toast(): ReactNode {
   const palette = usePalette();
-  const { toast, clearance } = useFeedback();
+  const { toast, clearance, lift } = useFeedback();
   if (!toast) return null;
   const { count, text, action } = toast;
   return (
@@ -27,7 +27,7 @@ function Toast(): ReactNode {
           contentStyle: { minHeight: TOUCH_SIZE },
         }
       }
-      wrapperStyle={{ bottom: clearance, paddingBottom: 0 }}
+      wrapperStyle={{ bottom: clearance + lift, paddingBottom: 0 }}
       style={[Shingle, { borderColor: palette.outline }]}
       // The action may have raised a toast of its own, which stays.
       onDismiss={() =>

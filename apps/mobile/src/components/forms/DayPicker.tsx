@@ -40,7 +40,11 @@ function Day({ date, state, marking, onPress }: DayProps): ReactNode {
         marking?.selected && { backgroundColor: palette.chalk },
       ]}
     >
-      <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} variant="strong" colour={marking?.selected ? "onChalk" : colour}>
+      <Text
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        variant="strong"
+        colour={marking?.selected ? "onChalk" : colour}
+      >
         {date.day}
       </Text>
     </Touchable>

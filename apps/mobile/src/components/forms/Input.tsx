@@ -5,12 +5,14 @@ import { StyleSheet, TextInput } from "react-native";
 import type { TextInputProps } from "react-native";
 import { Fonts, Shingle, Space } from "../../constants";
 import { usePalette } from "../../hooks";
+import { hideToast } from "../../stores";
 import { InSheetContext } from "../layout/Sheet";
 import { TextGrowthContext } from "../layout/Text";
 
 type InputProps = TextInputProps & {
- invalid?: boolean;
- ref?: RefCallback<Pick<TextInput, "focus"> | undefined> };
+  invalid?: boolean;
+  ref?: RefCallback<Pick<TextInput, "focus"> | undefined>;
+};
 
 /** The bare text box. A form uses `TextField`, which brings the label. */
 export function Input({ invalid, style, ...props }: InputProps): ReactNode {
@@ -21,6 +23,8 @@ export function Input({ invalid, style, ...props }: InputProps): ReactNode {
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={useContext(TextGrowthContext)}
       cursorColor={palette.chalk}
+      // A toast rises with the keyboard, to just where the field comes to rest.
+      onFocus={hideToast}
       {...props}
       style={[
         styles.box,

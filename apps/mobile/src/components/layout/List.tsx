@@ -18,6 +18,7 @@ export function List<Item>({
     <View style={[Column, { flex: 1 }]}>
       <FlashList
         {...scroller}
+        tabIndex={0}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={isDrawn ? data : []}

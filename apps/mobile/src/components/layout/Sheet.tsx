@@ -10,13 +10,19 @@ import type {
 } from "@gorhom/bottom-sheet";
 import { createContext, useEffect, useRef } from "react";
 import type { ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, HEADER_HEIGHT, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useFieldInView } from "../../hooks/useFieldInView";
 import { t } from "../../i18n";
-import { useFeedback } from "../../stores";
+import { hideToast } from "../../stores";
 import { IconButton } from "../forms/IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -61,12 +67,13 @@ export function Sheet(props: SheetProps): ReactNode {
   const isRendered = useRef(true);
 
   useEffect(() => {
+    const sheet = modal.current;
     isRendered.current = true;
     // A sheet rises above the keyboard only for a field of its own.
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
     // A toast would lie over the sheet, and take a tap that was meant for it.
-    useFeedback.setState({ toast: null });
+    hideToast();
     const back =
       Platform.OS === "android"
         ? BackHandler.addEventListener("hardwareBackPress", () => {
@@ -77,6 +84,8 @@ export function Sheet(props: SheetProps): ReactNode {
     return () => {
       isRendered.current = false;
       back?.remove();
+      // Unless told, one that has yet to rise outlives this component.
+      sheet?.dismiss();
     };
   }, []);
 

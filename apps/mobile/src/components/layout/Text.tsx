@@ -1,4 +1,3 @@
-import { clamp } from "es-toolkit";
 import { createContext, useContext } from "react";
 import type { ReactNode } from "react";
 import { Dimensions, Text as NativeText } from "react-native";
@@ -13,14 +12,18 @@ export const TextGrowthContext = createContext<number | undefined>(undefined);
 const WIDE_LETTER_EMS = 0.62;
 /** The margins, and two buttons beside a title. */
 const BESIDE_TITLE = 124;
+/** A title at 200%. The phones' own largest type grows to about this size too. */
+const LARGEST_SIZE = 40;
+const LEAST_GROWTH = 1.3;
 
-/** The wide face grows to 200%, or as far as what cannot wrap fits on a line. */
+/** The wide face grows as far as what cannot wrap still fits on a line. */
 function wideGrowth(fontSize: number, text: NativeTextProps): number {
   const line = String(text.children);
   const unbroken = text.numberOfLines === 1 ? [line] : line.split(" ");
   const letters = Math.max(...unbroken.map(({ length }) => length));
   const room = Dimensions.get("window").width - BESIDE_TITLE;
-  return clamp(room / (letters * WIDE_LETTER_EMS * fontSize), 1.3, 2);
+  const size = Math.min(room / (letters * WIDE_LETTER_EMS), LARGEST_SIZE);
+  return Math.max(size / fontSize, LEAST_GROWTH);
 }
 
 type TextProps = NativeTextProps & {

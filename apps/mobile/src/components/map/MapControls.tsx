@@ -2,7 +2,8 @@ import type { Territory } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { BAR_TEXT_GROWTH, Space } from "../../constants";
+import { MARK_TEXT_GROWTH, Space } from "../../constants";
+import { useToastLift } from "../../hooks/useToastClearance";
 import { t } from "../../i18n";
 import { Chip } from "../forms";
 import { Row, Stack, TextGrowthContext } from "../layout";
@@ -23,11 +24,13 @@ type MapControlsProps = {
 /** All that lies over the map. A finger passes between its parts. */
 export function MapControls(props: MapControlsProps): ReactNode {
   const [isLegendOpen, setIsLegendOpen] = useState(false);
+  const [offerHeight, setOfferHeight] = useState(0);
+  useToastLift(props.isHidden ? 0 : CREDITS_HEIGHT + offerHeight);
   return (
     <Stack
       style={props.isHidden ? styles.hidden : [styles.spread, styles.over]}
     >
-      <TextGrowthContext value={BAR_TEXT_GROWTH}>
+      <TextGrowthContext value={MARK_TEXT_GROWTH}>
         <Stack style={styles.spread}>
           <Row style={styles.spread}>
             <FilterButton />
@@ -39,7 +42,12 @@ export function MapControls(props: MapControlsProps): ReactNode {
           </Row>
           {props.notes}
         </Stack>
-        {props.children}
+        <Stack
+          style={styles.spread}
+          onLayout={(event) => setOfferHeight(event.nativeEvent.layout.height)}
+        >
+          {props.children}
+        </Stack>
       </TextGrowthContext>
       {isLegendOpen && (
         <LegendSheet

@@ -17,7 +17,6 @@ export function AddPhotos(props: AddPhotosProps): ReactNode {
   return (
     <ButtonRow>
       <Button
-       
         kind="secondary"
         icon="image-multiple-outline"
         label={t("photos.choose")}
@@ -25,7 +24,6 @@ export function AddPhotos(props: AddPhotosProps): ReactNode {
         onPress={() => add("library")}
       />
       <Button
-       
         kind={isMainAction ? "primary" : "secondary"}
         icon="camera-outline"
         label={t("photos.take")}

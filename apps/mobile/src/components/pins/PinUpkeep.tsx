@@ -47,21 +47,24 @@ export function PinUpkeep({ pin }: PinUpkeepProps): ReactNode {
           />
         )}
         {!pin.doNotKnock && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="minus-circle-outline"
             title={t("pins.mark.action")}
             onPress={() => actions.markDoNotKnock(pin.id, pin)}
           />
         )}
         {pin.doNotKnock && member.isAdmin && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="door-open"
             title={t("pins.clear.action")}
             onPress={() => actions.clearDoNotKnock(pin.id)}
           />
         )}
         {isTheirs && !pin.doNotKnock && (
-          <ListRow acts
+          <ListRow
+            acts
             destructive
             icon="trash-can-outline"
             title={t("pins.delete.action")}

@@ -53,35 +53,40 @@ export function RouteMenu({
       )}
       <ListGroup>
         {canReorder && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="map-marker-path"
             title={t("routes.menu.fromHere")}
             onPress={closing(() => actions.reorderRest("shortest"))}
           />
         )}
         {canReorder && hasStreets(ahead) && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="road-variant"
             title={t("routes.menu.byStreet")}
             onPress={closing(() => actions.reorderRest("street"))}
           />
         )}
         {actions.unanswered.length > 0 && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="repeat"
             title={t("routes.secondPass", { count: actions.unanswered.length })}
             onPress={closing(actions.startSecondPass)}
           />
         )}
         {status === "draft" && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="play"
             title={t("routes.menu.start")}
             onPress={closing(actions.start)}
           />
         )}
         {status === "active" && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="flag-checkered"
             title={t("routes.menu.finish")}
             detail={t("routes.menu.finishHint", { count: ahead.length })}
@@ -89,7 +94,8 @@ export function RouteMenu({
           />
         )}
         {route.skippedStops.length > 0 && (
-          <ListRow acts
+          <ListRow
+            acts
             icon="undo"
             title={t("routes.menu.reopen", {
               count: route.skippedStops.length,
@@ -99,7 +105,8 @@ export function RouteMenu({
             )}
           />
         )}
-        <ListRow acts
+        <ListRow
+          acts
           destructive
           icon="trash-can-outline"
           title={t("routes.menu.delete")}

@@ -14,7 +14,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Callout, Row, TextGrowthContext } from "..";
-import { BAR_TEXT_GROWTH, Column, Palettes, Space } from "../../constants";
+import { MARK_TEXT_GROWTH, Column, Palettes, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useSketch } from "../../hooks/territories/useSketch";
 import { t, tCode } from "../../i18n";
@@ -124,7 +124,7 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
         }}
       >
         <View style={styles.hint}>
-          <TextGrowthContext value={BAR_TEXT_GROWTH}>
+          <TextGrowthContext value={MARK_TEXT_GROWTH}>
             <Callout
               tone={fault ? "bad" : "chalk"}
               text={fault ? tCode(fault) : hint()}

@@ -1,1 +1,2 @@
 export * from "./OutlineEditor";
+export * from "./TerritorySheet";

@@ -63,6 +63,7 @@ export function CanvassSheet({
     <Sheet title={t("weather.storm.canvass")} onClose={onClose}>
       <RouteOffer
         found={found}
+        around={box}
         most={MAX_STOPS}
         {...state}
         name={workName(storm)}

@@ -60,6 +60,7 @@ export function FindPinsSheet({
       />
       <RouteOffer
         found={found}
+        around={box}
         most={MAX_PLANNED}
         {...state}
         name={workName(signal)}

@@ -31,13 +31,11 @@ export function PartPicker({
       footer={
         <ButtonRow>
           <Button
-           
             kind="secondary"
             label={t("weather.split.whole")}
             onPress={() => onDone(null)}
           />
           <Button
-           
             label={t("weather.split.usePart")}
             disabled={!drawn}
             onPress={() => onDone(drawn)}

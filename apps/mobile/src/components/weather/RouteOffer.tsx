@@ -1,6 +1,7 @@
 import { MIN_STOPS, rankDoors } from "@hailstep/domain";
 import type { Pin, ScoredPin } from "@hailstep/domain";
 import { boundsOfPoints } from "@hailstep/geo";
+import type { Bounds } from "@hailstep/geo";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Button, Loading, Text } from "..";
@@ -8,9 +9,12 @@ import { useShowOnMap } from "../../hooks/map/useShowOnMap";
 import { t } from "../../i18n";
 import { formatCount } from "../../lib/Format";
 import { selectPins } from "../../stores";
+import { NoPinsYet } from "./NoPinsYet";
 
 type RouteOfferProps = {
   found: readonly ScoredPin[];
+  /** Where they were looked for. */
+  around: Bounds;
   isLoading: boolean;
   /** Whether there are more than were found. */
   isPartial: boolean;
@@ -23,6 +27,7 @@ type RouteOfferProps = {
 /** Counts the pins that were found, and selects the best of them for a route. */
 export function RouteOffer({
   found,
+  around,
   isLoading,
   isPartial,
   most,
@@ -34,7 +39,7 @@ export function RouteOffer({
   const doors = found.filter(({ pin }) => !pin.doNotKnock);
   const count = doors.length;
   if (isLoading) return <Loading />;
-  if (count === 0) return <Text colour="muted">{t("weather.find.none")}</Text>;
+  if (count === 0) return <NoPinsYet around={around} onLeave={onLeave} />;
 
   function select(): Pin[] {
     const best = rankDoors(doors, most);

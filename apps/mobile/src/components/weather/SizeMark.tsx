@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "..";
-import { Shingle, Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Shingle, Space } from "../../constants";
 import { signalColour, signalMark } from "../../lib/weather";
 import type { Strength } from "../../lib/weather";
 
@@ -15,7 +15,7 @@ export function SizeMark({ strength }: SizeMarkProps): ReactNode {
       <Text
         centred
         variant="strong"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
         style={{ color }}
       >
         {signalMark(strength)}

@@ -53,7 +53,8 @@ export function TownSearch({ onChoose }: TownSearchProps): ReactNode {
             ) : (
               <ListGroup>
                 {towns.map((town) => (
-                  <ListRow acts
+                  <ListRow
+                    acts
                     key={`${town.lat},${town.lng}`}
                     icon="map-marker-radius-outline"
                     title={town.name}

@@ -34,7 +34,7 @@ export function WatchAreaSummary({ areas }: WatchAreaSummaryProps): ReactNode {
     );
   }
   return (
-    <Section title={t("weather.watch.first")}>
+    <Section title={t(`weather.watch.${isAdmin ? "first" : "title"}`)}>
       {isAdmin ? (
         <>
           <Text>

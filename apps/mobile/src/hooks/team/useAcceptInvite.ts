@@ -5,13 +5,7 @@ import { v4 as uuid } from "uuid";
 import { useAccount, useCallMutation } from "..";
 import { t } from "../../i18n";
 import { Failure } from "../../lib/Failure";
-import {
-  confirm,
-  enterWorkspace,
-  selectPins,
-  toast,
-  useSession,
-} from "../../stores";
+import { confirm, enterWorkspace, toast, useSession } from "../../stores";
 
 /** Joins an invite's team and opens it, asking before the account changes. */
 export function useAcceptInvite(): (code: string) => Promise<void> {
@@ -45,7 +39,6 @@ export function useAcceptInvite(): (code: string) => Promise<void> {
     const joined = await granted(code);
     if (!joined) return;
     await signIn(joined);
-    selectPins([]);
     enterWorkspace(joined.workspace);
     toast(t("team.accept.joined", { name: joined.workspace.name }));
     // For any other user or workspace, the navigator starts afresh by itself.

@@ -2,7 +2,8 @@ import { MAX_STOPS } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import {
-  Button, ButtonRow,
+  Button,
+  ButtonRow,
   Callout,
   Choice,
   Screen,

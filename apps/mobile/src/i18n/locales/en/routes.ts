@@ -1,7 +1,8 @@
 export const routes = {
   empty: {
     title: "No routes",
-    message: "Select pins on the map to build one.",
+    message:
+      "Select pins on the map to build one. A route that you are given shows here too.",
   },
   route: "Route",
   new: "New route",

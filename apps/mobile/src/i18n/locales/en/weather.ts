@@ -114,6 +114,8 @@ export const weather = {
     within: "Within",
     count: { one: "1 pin to knock", other: "%{pins} pins to knock" },
     none: "No pins to knock here yet. Long-press roofs on the map to add some.",
+    toMap: "Add pins on the map",
+    importHouses: "Import your county's houses",
     best: "The best %{most} are selected, by storm score.",
     route: "Build a route",
     select: "Select them on the map",

@@ -3,7 +3,8 @@ import type { routes as english } from "../en/routes";
 export const routes: typeof english = {
   empty: {
     title: "No hay rutas",
-    message: "Selecciona pines en el mapa para crear una.",
+    message:
+      "Selecciona pines en el mapa para crear una. Las que te asignen también aparecen aquí.",
   },
   route: "Ruta",
   new: "Nueva ruta",

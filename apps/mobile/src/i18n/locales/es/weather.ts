@@ -118,6 +118,8 @@ export const weather: typeof english = {
     within: "A menos de",
     count: { one: "1 pin por visitar", other: "%{pins} pines por visitar" },
     none: "Aún no hay pines por visitar aquí. Mantén presionado un techo en el mapa para agregarlo.",
+    toMap: "Agregar pines en el mapa",
+    importHouses: "Importar las casas de tu condado",
     best: "Se seleccionan los %{most} mejores, por puntaje.",
     route: "Crear una ruta",
     select: "Seleccionarlos en el mapa",
