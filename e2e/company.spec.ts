@@ -116,6 +116,12 @@ test("an owner reads and exports a report, restores a backup, and a rep's phone 
   await row(office, texts.activity.title).click();
   await expect(shown(office, "Sample Owner restored the backup")).toBeVisible();
   await expect(shown(office, "Sample Owner exported")).toHaveCount(2);
+
+  // A large team's last Memberships end after the deletion. No phone waits for that.
+  const deletedAt = new Date().toISOString();
+  await backend.db.doc(`workspaces/${company.id}`).update({ deletedAt });
+  await setOffline(phone, false);
+  await expect(shown(phone, account.workspaces.none)).toBeVisible();
 });
 
 test("Acceptance 10: after a transfer only the new owner can delete, and the old one can leave", async ({

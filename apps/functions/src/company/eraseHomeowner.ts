@@ -44,12 +44,18 @@ export const eraseHomeowner: Handler<"eraseHomeowner"> = async (
 ) => {
   refuseWhilePaused(context.workspace);
   if (!(await wasEverHere(context, pinId))) throw new Refusal("not_found");
+  // Once before, so that a media store which is down leaves no erasure half done,
+  // and once after, for an upload that landed meanwhile.
+  async function removeFiles(): Promise<void> {
+    while (await removePhotoFiles(context, workspaceId, pinId));
+  }
+  await removeFiles();
   await commitRows(context, (view, batch) => {
     stageErasure(batch, context.db, workspaceId, { pinIds: [pinId] });
     stageActivity(batch, context, { kind: "homeowner_erased", pinId });
     return view.resolve(() => erasingWrites(view, pinId));
   });
   await startTidying(context, { workspaceId });
-  while (await removePhotoFiles(context, workspaceId, pinId));
+  await removeFiles();
   return {};
 };

@@ -6,7 +6,7 @@ import { gunzipSync, gzipSync } from "node:zlib";
 
 /** The `repId` of a document that holds many reps' totals. */
 export const WHOLE_TEAM = "";
-/** A busy rep's month zips to about 1 kB, and a document holds 1 MiB. */
+/** A document holds 1 MiB, which leaves each rep 5 kB once zipped. */
 const REPS_A_DOCUMENT = 200;
 
 type TeamTotal = Omit<PeriodTotal, "counts"> & {

@@ -59,3 +59,30 @@ test.each([
     expect(await office.rows("backups")).toMatchObject([{ id: backup.id }]);
   },
 );
+
+test("a restore that has begun to alter rows outwaits the store, and then finishes", async () => {
+  const { jobId } = await office.owner.call("restoreBackup", {
+    backupId: backup.id,
+  });
+  server.advance(31_000);
+  while (!(await office.job(jobId)).cursor.includes('"live"')) {
+    await server.runJobs(1);
+  }
+  takeStoreDown();
+  await pass(5);
+  expect((await office.workspace()).pausedBy).toBe(jobId);
+
+  jest.restoreAllMocks();
+  await pass(5);
+  expect(await office.job(jobId)).toMatchObject({ state: "done" });
+});
+
+test("an erasure whose photos cannot be removed is not recorded as done", async () => {
+  const { pinId } = await office.knock(office.owner);
+  await office.addPhoto(office.owner, pinId);
+  takeStoreDown();
+  await expect(
+    office.owner.call("eraseHomeowner", { pinId }),
+  ).rejects.toThrow();
+  expect(await office.deeds()).not.toContain("homeowner_erased");
+});
