@@ -1,7 +1,7 @@
 import { boundsOfPoints, boundsOverlap, toLatLng } from "@hailstep/geo";
 import type { Bounds, LatLng, Position } from "@hailstep/geo";
 import { townsIn } from "@hailstep/places";
-import { once } from "es-toolkit";
+import { once, uniqBy } from "es-toolkit";
 import { readFileSync } from "node:fs";
 import type { RequestListener } from "node:http";
 import { mesh } from "topojson-client";
@@ -11,7 +11,7 @@ export type Basemap = {
   towns: (LatLng & { name: string })[];
 };
 
-const MAX_TOWNS = 12;
+const TOWNS_ACROSS = 3;
 /** A wider view than this, in degrees, shows only states. */
 const COUNTIES_WITHIN = 8;
 
@@ -29,6 +29,17 @@ function bordersOf(
     line,
     bounds: boundsOfPoints(line.map(toLatLng)),
   }));
+}
+
+/** One town for each square of a grid over the box. */
+function spreadTowns(box: Bounds): Basemap["towns"] {
+  const square = (at: number, from: number, to: number): number =>
+    Math.floor(((at - from) / (to - from)) * TOWNS_ACROSS);
+  return uniqBy(
+    townsIn(box),
+    ({ lat, lng }) =>
+      `${square(lat, box.south, box.north)} ${square(lng, box.west, box.east)}`,
+  );
 }
 
 /** Answers `?box=south,west,north,east` with the borders and towns in it. */
@@ -52,7 +63,7 @@ export function serveBasemap(): RequestListener {
       borders: (isWide ? states : counties)()
         .filter(({ bounds }) => boundsOverlap(bounds, box))
         .map(({ line }) => line),
-      towns: isWide ? [] : townsIn(box, MAX_TOWNS),
+      towns: isWide ? [] : spreadTowns(box),
     };
     response.setHeader("Content-Type", "application/json");
     response.end(JSON.stringify(basemap));

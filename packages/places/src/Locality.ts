@@ -1,7 +1,7 @@
 import { haversineMiles } from "@hailstep/geo";
 import type { Bounds, LatLng } from "@hailstep/geo";
 import timeZoneAt from "@photostructure/tz-lookup";
-import { minBy, uniqBy } from "es-toolkit";
+import { minBy } from "es-toolkit";
 import { labelOf, townList } from "./TownList";
 import type { Town } from "./TownList";
 
@@ -25,19 +25,7 @@ export function localityOf(point: LatLng): {
   };
 }
 
-/** The towns in a box. Past `most`, they are thinned out evenly. */
-export function townsIn(box: Bounds, most = Infinity): Town[] {
+export function townsIn({ south, west, north, east }: Bounds): Town[] {
   const { towns, index } = townList();
-  const { south, west, north, east } = box;
-  const inside = index
-    .search(west, south, east, north)
-    .map((at) => towns[at] as Town);
-  if (inside.length <= most) return inside;
-  const across = Math.floor(Math.sqrt(most));
-  return uniqBy(
-    inside,
-    ({ lat, lng }) =>
-      Math.floor(((lat - south) / (north - south)) * across) * across +
-      Math.floor(((lng - west) / (east - west)) * across),
-  ).slice(0, most);
+  return index.search(west, south, east, north).map((at) => towns[at] as Town);
 }

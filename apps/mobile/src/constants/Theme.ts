@@ -59,6 +59,8 @@ export type Tone = "chalk" | "good" | "caution" | "bad" | "muted";
 export const Space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 52;
+/** A map's logo and credits lie along its bottom, and must stay in sight. */
+export const CREDITS_HEIGHT = 36;
 /** Bars and toasts do not scroll, and must leave room for the content. */
 export const BAR_TEXT_GROWTH = 2;
 /** What lies over a map or a photo, or shares a row of tools, has less room. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, Screen } from "../components";
+import { Button } from "../components";
 import { CodeForm, EmailForm, Welcome } from "../components/account";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
@@ -8,8 +8,7 @@ import type { ScreenProps } from "../navigation/Routes";
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
   return (
-    <Screen>
-      <Welcome />
+    <Welcome>
       {isSent ? (
         <>
           <CodeForm email={email} />
@@ -32,6 +31,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
           />
         </>
       )}
-    </Screen>
+    </Welcome>
   );
 }

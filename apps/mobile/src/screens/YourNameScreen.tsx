@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import { Screen, Text } from "../components";
+import { Text } from "../components";
 import { NameForm, Welcome } from "../components/account";
 import { t } from "../i18n";
 
 export function YourNameScreen(): ReactNode {
   return (
-    <Screen>
-      <Welcome />
+    <Welcome>
       <Text role="heading" variant="title">
         {t("account.name.title")}
       </Text>
       <NameForm action={t("common.continue")} />
-    </Screen>
+    </Welcome>
   );
 }

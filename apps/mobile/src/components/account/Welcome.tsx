@@ -1,33 +1,43 @@
 import type { ReactNode } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Space } from "../../constants";
+import { useWindowDimensions } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { Column, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
-import { Stack, Text } from "../layout";
+import { Screen, Stack, Text } from "../layout";
 import { Steps } from "../media";
 
-/** The slate band that heads the screens before a workspace is open. */
-export function Welcome(): ReactNode {
-  const palette = usePalette();
-  const { top } = useSafeAreaInsets();
+type WelcomeProps = { children: ReactNode };
+
+/** A screen that is headed by the brand, before any workspace is open. */
+export function Welcome({ children }: WelcomeProps): ReactNode {
+  const { slate: backgroundColor, chalk: borderColor } = usePalette();
+  const { width } = useWindowDimensions();
+  const toEdge = Space.l + Math.max(0, width - Column.maxWidth) / 2;
   return (
-    <Stack
-      style={{
-        margin: -Space.l,
-        marginBottom: Space.s,
-        padding: Space.xl,
-        paddingHorizontal: Space.l,
-        paddingTop: top + Space.xl,
-        backgroundColor: palette.slate,
-        borderBottomWidth: 4,
-        borderColor: palette.chalk,
-      }}
-    >
-      <Steps size={72} step="onSlateChalk" rest="outline" />
-      <Text role="heading" variant="display" colour="onSlate">
-        Hailstep
-      </Text>
-      <Text colour="onSlateMuted">{t("account.tagline")}</Text>
-    </Stack>
+    // The status bar keeps its slate when the band scrolls away for the keyboard.
+    <SafeAreaView edges={["top"]} style={{ flex: 1, backgroundColor }}>
+      <Screen>
+        <Stack
+          style={{
+            marginTop: -Space.l,
+            marginHorizontal: -toEdge,
+            marginBottom: Space.s,
+            paddingVertical: Space.xl,
+            paddingHorizontal: toEdge,
+            backgroundColor,
+            borderBottomWidth: 4,
+            borderColor,
+          }}
+        >
+          <Steps size={72} step="onSlateChalk" rest="outline" />
+          <Text role="heading" variant="display" colour="onSlate">
+            Hailstep
+          </Text>
+          <Text colour="onSlateMuted">{t("account.tagline")}</Text>
+        </Stack>
+        {children}
+      </Screen>
+    </SafeAreaView>
   );
 }

@@ -2,16 +2,13 @@ import type { Territory } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { MARK_TEXT_GROWTH, Space } from "../../constants";
+import { CREDITS_HEIGHT, MARK_TEXT_GROWTH, Space } from "../../constants";
 import { useToastLift } from "../../hooks/useToastClearance";
 import { t } from "../../i18n";
 import { Chip } from "../forms";
 import { Row, Stack, TextGrowthContext } from "../layout";
 import { FilterButton } from "./FilterButton";
 import { LegendSheet } from "./LegendSheet";
-
-/** The imagery's logo and credits lie along the bottom, and must stay in sight. */
-const CREDITS_HEIGHT = 36;
 
 type MapControlsProps = {
   territories: readonly Territory[];

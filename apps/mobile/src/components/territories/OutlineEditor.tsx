@@ -13,15 +13,14 @@ import type { Area, Bounds, LatLng, Sketch } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Callout, Row, TextGrowthContext } from "..";
+import { Callout, TextGrowthContext } from "..";
 import { MARK_TEXT_GROWTH, Column, Palettes, Space } from "../../constants";
-import { usePalette } from "../../hooks";
 import { useSketch } from "../../hooks/territories/useSketch";
 import { t, tCode } from "../../i18n";
 import { handlesOf } from "../../lib/territories/Handles";
 import { MapCanvas, MapColours } from "../../map";
 import type { MapDot, MapHit, MapMarker, MapShape, Viewport } from "../../map";
-import { ToolButton } from "./ToolButton";
+import { OutlineTools } from "./OutlineTools";
 
 function crossingMarkers(area: Area | null): MapMarker[] {
   const crossing = area && crossingOf(area);
@@ -54,7 +53,6 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
     initial,
     props.onChange,
   );
-  const backgroundColor = usePalette().surface;
   const [viewport, setViewport] = useState<Viewport>();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isTracing, setIsTracing] = useState(false);
@@ -86,6 +84,15 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
     else if (selected) drag(selected.id, point);
     else if (handle) drag(handle.id, point);
     else draw(addCorner(sketch, point));
+  }
+
+  function erase(): void {
+    draw(selected ? removeCorner(sketch, selected.corner) : sketchOf(null));
+  }
+
+  function undo(): void {
+    setSelectedId(null);
+    history.undo();
   }
 
   function hint(): string {
@@ -132,43 +139,14 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
           </TextGrowthContext>
         </View>
       </MapCanvas>
-      <View style={{ backgroundColor }}>
-        <Row style={[Column, { gap: 0, alignItems: "stretch" }]}>
-          <ToolButton
-            icon="gesture"
-            label={t("territories.editor.trace")}
-            isOn={isTracing}
-            onPress={() => setIsTracing(!isTracing)}
-          />
-          <ToolButton
-            icon="shape-polygon-plus"
-            label={t("territories.editor.another")}
-            disabled={isStarting}
-            onPress={() => draw(startRing(sketch))}
-          />
-          <ToolButton
-            icon={selected ? "vector-point-minus" : "eraser"}
-            label={t(selected ? "territories.editor.remove" : "common.clear")}
-            disabled={!area && lastRing.length === 0}
-            onPress={() =>
-              draw(
-                selected
-                  ? removeCorner(sketch, selected.corner)
-                  : sketchOf(null),
-              )
-            }
-          />
-          <ToolButton
-            icon="undo"
-            label={t("common.undo")}
-            disabled={!history.canUndo}
-            onPress={() => {
-              setSelectedId(null);
-              history.undo();
-            }}
-          />
-        </Row>
-      </View>
+      <OutlineTools
+        isTracing={isTracing}
+        erasesCorner={selected !== undefined}
+        onTrace={() => setIsTracing(!isTracing)}
+        onAnother={isStarting ? undefined : () => draw(startRing(sketch))}
+        onErase={area || lastRing.length > 0 ? erase : undefined}
+        onUndo={history.canUndo ? undo : undefined}
+      />
     </>
   );
 }

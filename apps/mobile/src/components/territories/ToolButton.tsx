@@ -10,22 +10,21 @@ type ToolButtonProps = {
   label: string;
   /** Given for a tool that is switched on and off. */
   isOn?: boolean;
-  disabled?: boolean;
-  onPress(): void;
+  onPress: (() => void) | undefined;
 };
 
 export function ToolButton(props: ToolButtonProps): ReactNode {
-  const { icon, label, isOn, disabled } = props;
+  const { icon, label, isOn, onPress } = props;
   const backgroundColor = usePalette().chalkTint;
-  const colour = disabled ? "outline" : "chalk";
+  const colour = onPress ? "chalk" : "outline";
   return (
     <Touchable
       role={isOn === undefined ? "button" : "switch"}
       aria-label={label}
       aria-checked={isOn}
-      disabled={disabled}
+      disabled={!onPress}
       style={[styles.tool, isOn && { backgroundColor }]}
-      onPress={() => props.onPress()}
+      onPress={() => onPress?.()}
     >
       <Icon name={icon} colour={colour} />
       <Text

@@ -4,9 +4,10 @@ import { asyncNoop } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { List, Screen, Stack } from "../..";
-import { Space } from "../../../constants";
+import { CREDITS_HEIGHT, Space } from "../../../constants";
 import { useFollowDoors, useOneAtATime, useRowsById } from "../../../hooks";
 import { usePosition } from "../../../hooks/map";
+import { useToastLift } from "../../../hooks/useToastClearance";
 import { pinMarker } from "../../../map";
 import { OutcomeSheet } from "../../visits";
 import { RouteMap } from "../RouteMap";
@@ -31,6 +32,7 @@ export function RouteRunner({ route, showsMap }: RouteRunnerProps): ReactNode {
   const taps = useOneAtATime();
   const [logging, setLogging] = useState<Stop>();
   const [isScrolled, setIsScrolled] = useState(false);
+  useToastLift(showsMap ? CREDITS_HEIGHT : 0);
 
   return (
     <Screen
