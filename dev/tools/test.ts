@@ -91,7 +91,7 @@ runTool(async (keep) => {
 
   const sum = (kind: keyof Counts): number =>
     results.reduce((total, counts) => total + counts[kind], 0);
-  const skipped = sum("skipped") > 0 ? `, ${sum("skipped")} skipped` : "";
-  console.log(`\n${sum("passed")} passed, ${sum("failed")} failed${skipped}`);
+  if (sum("skipped") > 0) console.log(`\n${sum("skipped")} skipped`);
+  console.log(`\n${sum("passed")} passed, ${sum("failed")} failed`);
   process.exitCode = sum("failed") > 0 ? 1 : 0;
 });
