@@ -49,6 +49,8 @@ export async function openPreview(
   const clockOffsetMs = today ? Date.parse(today) - Date.now() : 0;
   const settings = JSON.stringify({ ...preview, clockOffsetMs });
   await context.addInitScript(`globalThis.previewSettings = ${settings}`);
+  // The headless shell reports no change here, so NetInfo must use "online" events.
+  await context.addInitScript("delete Navigator.prototype.connection");
 
   const page = await context.newPage();
   await page.goto(PREVIEW_ORIGIN + start, { waitUntil: "commit" });
