@@ -94,3 +94,10 @@ export async function walkServer(
   assert.match(JSON.stringify(towns), /Rockwall/);
   return [EMAIL, `"${code}"`, ` ${code}`, token, ROOF.address];
 }
+
+/** The web page for deleting one's data takes a browser's form. */
+export async function askForDeletion(pageAddress: string): Promise<void> {
+  const body = new URLSearchParams({ email: EMAIL });
+  const reply = await fetch(pageAddress, { method: "POST", body });
+  assert.match(await reply.text(), /We sent a code/);
+}

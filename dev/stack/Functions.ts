@@ -1,7 +1,15 @@
 import { bundleFunctions } from "@hailstep/functions/build/BundleFunctions";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
+import type { PreviewSettings } from "../PreviewSettings";
 import { fromRoot } from "./Tool";
+
+export function functionAddress(
+  { host, ports, projectId }: PreviewSettings,
+  name: string,
+): string {
+  return `http://${host}:${ports.functions}/${projectId}/us-central1/${name}`;
+}
 
 export function writeEnvFile(
   file: string,

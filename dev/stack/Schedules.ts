@@ -1,5 +1,6 @@
 import { subjects } from "@hailstep/functions/src/Subjects";
 import type { PreviewSettings } from "../PreviewSettings";
+import { functionAddress } from "./Functions";
 import type { Running } from "./Listen";
 
 /** Schedules that are not written in minutes fire this often. */
@@ -7,13 +8,11 @@ const DEFAULT_MINUTES = 60;
 
 /** Fires each schedule now and then on a timer, which the emulator does not. */
 export function fireSchedules(preview: PreviewSettings): Running {
-  const { host, ports, projectId } = preview;
-  const base = `http://${host}:${ports.functions}/${projectId}/us-central1`;
   const timers = subjects
     .flatMap((subject) => subject.schedules ?? [])
     .map(({ name, schedule }) => {
       const fire = async (): Promise<void> => {
-        const reply = await fetch(`${base}/${name}-0`, {
+        const reply = await fetch(functionAddress(preview, `${name}-0`), {
           method: "POST",
         }).catch(() => null);
         if (!reply?.ok) console.error(`The schedule ${name} failed.`);

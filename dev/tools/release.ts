@@ -11,9 +11,9 @@ import {
   checkPhoneConfiguration,
 } from "../release/PhoneBuild";
 import { checkSettings, installServer } from "../release/ServerBuild";
-import { walkServer } from "../release/ServerJourney";
+import { askForDeletion, walkServer } from "../release/ServerJourney";
 import { startEmulators } from "../stack/Emulators";
-import { writeEnvFile } from "../stack/Functions";
+import { functionAddress, writeEnvFile } from "../stack/Functions";
 import { startNeighbours } from "../stack/Neighbours";
 import { freePorts } from "../stack/Ports";
 import { runTool } from "../stack/Tool";
@@ -45,6 +45,7 @@ async function checkServer(keep: Keep): Promise<void> {
     connectFirebase(options, inMemoryPersistence),
   );
   const confided = await walkServer(client, inboxAddress);
+  await askForDeletion(functionAddress(preview, "deleteMyData"));
   const log = await readFile(path.join(folder, "emulators.log"), "utf8");
   assert.deepEqual(
     confided.filter((text) => log.includes(text)),
