@@ -23,7 +23,8 @@ test("a new user signs in, gives their name once and creates a workspace", async
 
   await page.reload();
   await expect(shown(page, "Long-press to add a pin")).toBeVisible();
-  const second = await openApp({ as: { email } });
+  const second = await openApp();
+  await signIn(second, email);
   await expect(shown(second, "Sample Roofing")).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import * as users from "@hailstep/functions/src/accounts/Users";
 import { createServer } from "@hailstep/functions/src/core";
 import { en } from "@hailstep/mobile/src/i18n/locales/en";
 import { es } from "@hailstep/mobile/src/i18n/locales/es";
@@ -11,6 +12,7 @@ import { createDriver } from "../../dev/drive";
 import { createDevServices } from "../../dev/standIns/server/Services";
 import { sharedPath } from "../../test/sharedData";
 
+export { setOffline } from "../../dev/browser/OpenPreview";
 export { box } from "../../dev/drive";
 export { en, es, expect, sharedPath };
 
@@ -32,9 +34,10 @@ export const test = base.extend({
 
   /**
    * Opens the app on a phone of its own. With `as` it signs that person in,
-   * and with `company` opens that workspace. An uncaught error fails the test.
+   * past the code, and with `company` opens that workspace. An uncaught error
+   * fails the test.
    */
-  openApp: async ({ browser }, use) => {
+  openApp: async ({ browser, backend: { server } }, use) => {
     const pages = [];
     const errors = [];
     await use(async ({ as, company, ...options } = {}) => {
@@ -44,7 +47,12 @@ export const test = base.extend({
         errors.push(error.stack || error.message),
       );
       const texts = options.locale?.startsWith("es") ? es : en;
-      if (as) await signIn(page, as.email, texts);
+      if (as) {
+        const user = await users.userFor(server, as.email);
+        const granted = await users.signIn(server, user);
+        await page.waitForLoadState("domcontentloaded");
+        await page.evaluate((it) => globalThis.signInWith(it), granted);
+      }
       if (company) {
         await page.getByRole("button", { name: company.name }).click();
         await button(page, texts.account.menu.title).waitFor();
@@ -77,8 +85,6 @@ export async function openFromMenu(page, name, texts = en) {
   await button(page, texts.account.menu.title).click();
   await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
 }
-
-export const setOffline = (page, offline) => page.context().setOffline(offline);
 
 /** Skips a journey, aloud, where its folder of real data is absent. */
 export function needsShared(folder) {
