@@ -16,6 +16,7 @@ import {
   Platform,
   StyleSheet,
   View,
+  useWindowDimensions,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, HEADER_HEIGHT, Space } from "../../constants";
@@ -62,6 +63,7 @@ type SheetProps = {
 export function Sheet(props: SheetProps): ReactNode {
   const { title, detail, onClose, children } = props;
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const scroller = useFieldInView<BottomSheetScrollViewMethods>();
   const isRendered = useRef(true);
@@ -95,7 +97,9 @@ export function Sheet(props: SheetProps): ReactNode {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + HEADER_HEIGHT}
+      // At rest it leaves the header in sight. A keyboard may push it over that.
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - HEADER_HEIGHT}
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
