@@ -1,6 +1,7 @@
-import { useEffect, useState } from "react";
+import { useContext, useEffect, useState } from "react";
 import { watchReturns } from "../lib/Foreground";
 import { useServices } from "./useServices";
+import { WhileShownContext } from "./useShownStore";
 
 const MINUTE_MS = 60_000;
 
@@ -8,14 +9,23 @@ const MINUTE_MS = 60_000;
 export function useNow(): Date {
   const { now } = useServices();
   const [time, setTime] = useState(now);
-  useEffect(() => {
-    const renew = (): void => setTime(now());
-    const timer = setTimeout(renew, MINUTE_MS - (time.getTime() % MINUTE_MS));
-    const stopWatching = watchReturns(renew);
-    return () => {
-      clearTimeout(timer);
-      stopWatching();
-    };
-  }, [now, time]);
+  const whileShown = useContext(WhileShownContext);
+  useEffect(
+    () =>
+      whileShown(() => {
+        const renew = (): void => setTime(now());
+        const due = (Math.floor(time.getTime() / MINUTE_MS) + 1) * MINUTE_MS;
+        const timer = setTimeout(
+          renew,
+          Math.min(due - now().getTime(), MINUTE_MS),
+        );
+        const stopWatching = watchReturns(renew);
+        return () => {
+          clearTimeout(timer);
+          stopWatching();
+        };
+      }),
+    [whileShown, now, time],
+  );
   return time;
 }

@@ -6,6 +6,7 @@ import { SyncStrip } from "../components/sync";
 import { BAR_TEXT_GROWTH, HEADER_HEIGHT, Space } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
+import { Coverable } from "./Coverable";
 
 type HeaderProps = { title?: string; onBack?(): void; children?: ReactNode };
 
@@ -39,7 +40,9 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
           </Text>
           {children}
         </Row>
-        <SyncStrip />
+        <Coverable>
+          <SyncStrip />
+        </Coverable>
       </TextGrowthContext>
     </View>
   );

@@ -6,12 +6,13 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
 import type { ComponentType, ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { Questions, ScreenBoundary, Toasts } from "../components";
+import { Questions, Toasts } from "../components";
 import { Palettes } from "../constants";
 import type { Palette } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
 import { useSession, useSettings } from "../stores";
+import { screenLayout } from "./Coverable";
 import { Header } from "./Header";
 import { MEMBERS } from "./Routes";
 import type { ScreenList, Standing } from "./Routes";
@@ -64,9 +65,7 @@ export function Navigation(): ReactNode {
     >
       <BottomSheetModalProvider>
         <Stack.Navigator
-          screenLayout={({ children }) => (
-            <ScreenBoundary>{children}</ScreenBoundary>
-          )}
+          screenLayout={screenLayout}
           screenOptions={{
             header: ({ options, navigation, back }) => (
               <Header title={options.title} onBack={back && navigation.goBack}>

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon, IconButton, ScreenBoundary } from "../components";
+import { Icon, IconButton } from "../components";
 import type { IconName } from "../components";
 import { InboxButton } from "../components/inbox";
 import { TabLabel } from "../constants";
@@ -12,6 +12,7 @@ import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { MapScreen } from "../screens/MapScreen";
 import { RoutesScreen } from "../screens/RoutesScreen";
 import { StormsScreen } from "../screens/StormsScreen";
+import { screenLayout } from "./Coverable";
 import { Header } from "./Header";
 import type { TabParams } from "./Routes";
 
@@ -30,9 +31,7 @@ export function Tabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => (
-        <ScreenBoundary>{children}</ScreenBoundary>
-      )}
+      screenLayout={screenLayout}
       screenOptions={({ route: { name } }) => ({
         title: t(`common.tabs.${name}`),
         header: ({ options, navigation }) => (

@@ -4,7 +4,6 @@ import { cellsIn } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { sumBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
-import { useStore } from "zustand";
 import { clustersIn } from "../../lib/map/Clusters";
 import { pinWeigher, totalWeigher } from "../../lib/map/Filters";
 import { pinSpot, totalSpot } from "../../lib/map/PinMarkers";
@@ -15,8 +14,11 @@ import type { Viewport } from "../../lib/map/Viewport";
 import { PinFeed } from "../../lib/pins/PinFeed";
 import { countsIn, tokensOf } from "../../lib/pins/PinsIn";
 import { useFilters } from "../../stores/Filters";
-import { useFollow, useMember, useReplica, useRows } from "../sync";
-import { useReplicaState } from "../sync/useReplica";
+import { useFollow } from "../sync/useFollow";
+import { useMember } from "../sync/useMember";
+import { useReplica, useReplicaState } from "../sync/useReplica";
+import { useRows } from "../sync/useRows";
+import { useShownStore } from "../useShownStore";
 
 /** From here out, full-size marks on neighbouring lots would overlap. */
 const CROWDED_METRES_PER_POINT = 0.7;
@@ -53,7 +55,7 @@ export function usePinLayer(
   const isAwaited = useReplicaState((now) => now.isAwaited("pins", tokens));
 
   const feed = useMemo(() => new PinFeed(replica), [replica]);
-  const fed = useStore(feed.store);
+  const fed = useShownStore(feed.store.subscribe, feed.store.getState);
   const box = far ? undefined : viewport?.bounds;
   useEffect(() => feed.start(), [feed]);
   useEffect(() => void (box && feed.lookAt(box)), [feed, box]);

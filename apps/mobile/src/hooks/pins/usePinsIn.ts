@@ -1,11 +1,12 @@
 import type { Pin } from "@hailstep/domain";
 import type { Bounds } from "@hailstep/geo";
-import { useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 import { countsIn, pinsIn, tokensOf } from "../../lib/pins/PinsIn";
 import { liveRows } from "../../lib/sync/LiveRows";
 import type { Loaded } from "../../lib/sync/LiveRows";
 import { useFollow, useReplica, useRows } from "../sync";
 import { useSame } from "../useSame";
+import { useShownStore } from "../useShownStore";
 
 /** The pins in a box. An admin's device follows every cell in it that has any. */
 export function usePinsIn(bounds: Bounds | null): Loaded<Pin> {
@@ -21,6 +22,6 @@ export function usePinsIn(bounds: Bounds | null): Loaded<Pin> {
       ),
     [replica, tokens, box],
   );
-  const { rows, isLoading } = useSyncExternalStore(live.subscribe, live.get);
+  const { rows, isLoading } = useShownStore(live.subscribe, live.get);
   return { rows, isLoading: isLoading || totals.isLoading };
 }

@@ -1,14 +1,9 @@
 import type { SyncStatus } from "@hailstep/sync";
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useMemo,
-  useSyncExternalStore,
-} from "react";
+import { createContext, useCallback, useContext, useMemo } from "react";
 import type { AppReplica } from "../../lib/sync/Model";
 import { saverOf } from "../../lib/sync/Save";
 import type { Save } from "../../lib/sync/Save";
+import { useShownStore } from "../useShownStore";
 
 export const ReplicaContext = createContext<AppReplica | null>(null);
 
@@ -26,7 +21,7 @@ export function useReplicaState<T>(select: (replica: AppReplica) => T): T {
     (tell: () => void) => replica.watch(tell),
     [replica],
   );
-  return useSyncExternalStore(watch, () => select(replica));
+  return useShownStore(watch, () => select(replica));
 }
 
 export function useSyncStatus(): SyncStatus {

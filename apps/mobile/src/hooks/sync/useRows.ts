@@ -2,17 +2,12 @@ import { cellToken } from "@hailstep/domain";
 import type { SharedTableName, TableName } from "@hailstep/domain";
 import { readAll } from "@hailstep/sync";
 import { compact, uniq } from "es-toolkit";
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useSyncExternalStore,
-} from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { liveRows } from "../../lib/sync/LiveRows";
 import type { Loaded } from "../../lib/sync/LiveRows";
 import type { AppView, DeviceRows, DeviceTable } from "../../lib/sync/Model";
 import { useSame } from "../useSame";
+import { useShownStore } from "../useShownStore";
 import { useFollow } from "./useFollow";
 import { useReplica } from "./useReplica";
 
@@ -30,7 +25,7 @@ function useReading<R>(
     const meanwhile = tokens.length > 0 ? last.current : undefined;
     return liveRows(replica, { table, tokens }, read, meanwhile);
   }, [replica, table, tokens, read]);
-  const loaded = useSyncExternalStore(live.subscribe, live.get);
+  const loaded = useShownStore(live.subscribe, live.get);
   useEffect(() => void (last.current = loaded.rows), [loaded]);
   return loaded;
 }
