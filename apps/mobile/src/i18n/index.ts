@@ -1,5 +1,5 @@
 import type { Language } from "@hailstep/domain";
-import { once } from "es-toolkit";
+import { memoize, once } from "es-toolkit";
 import { getLocales } from "expo-localization";
 import { I18n } from "i18n-js";
 import { useSettings } from "../stores/Settings";
@@ -27,8 +27,14 @@ export function currentLanguage(): Language {
   return language === "system" ? phoneLanguage() : language;
 }
 
+/** A look-up is slow without a JIT, and a map or a list repeats it for each row. */
+const plainTexts = memoize((locale: Language) =>
+  memoize((key: TextKey): string => i18n.t(key, { locale })),
+);
+
 export function t(key: TextKey, values?: Values): string {
-  return i18n.t(key, { ...values, locale: currentLanguage() });
+  const locale = currentLanguage();
+  return values ? i18n.t(key, { ...values, locale }) : plainTexts(locale)(key);
 }
 
 export function hasCode(code: string): boolean {

@@ -13,6 +13,8 @@ type Square<Item> = (QuadtreeInternalNode<Entry<Item>> | Leaf<Item>) & {
   summedBy?: Weigh<Item>;
 };
 
+const [SOUTH, NORTH, WEST, EAST] = [1, 2, 4, 8];
+
 /** A leaf holds all the items at one exact place. */
 function singlesOf<Item extends LatLng>(
   first: Leaf<Item>,
@@ -76,40 +78,62 @@ export class ClusterIndex<Item extends LatLng> {
     this.clearSumsAbove(entry);
   }
 
-  /** Just what is in a box, by squares that are 2^-depth of the world wide. */
-  groupsIn(box: Bounds, depth: number, weigh: Weigh<Item>): Group<Item>[] {
+  /**
+   * Just what is in a box, by squares that are 2^-depth of the world wide. It
+   * stops looking once it has found more than `most`.
+   */
+  groupsIn(
+    box: Bounds,
+    depth: number,
+    weigh: Weigh<Item>,
+    most = Infinity,
+  ): Group<Item>[] {
     const { south, west, north, east } = box;
 
+    /** `edges` are those of the box that the square above this one crosses. */
     function collect(
       square: Square<Item>,
+      edges: number,
       left: number,
       into: Group<Item>[],
     ): void {
       const sum = square.summedBy === weigh ? square.sum : sumOf(square, weigh);
-      if (!sum || sum.south > north || sum.north < south) return;
-      if (sum.west > east || sum.east < west) return;
-      const isInside =
-        sum.south >= south &&
-        sum.north <= north &&
-        sum.west >= west &&
-        sum.east <= east;
-      if (sum.only || (isInside && left <= 0)) {
+      if (!sum) return;
+      if (edges & SOUTH) {
+        if (sum.south >= south) edges ^= SOUTH;
+        else if (sum.north < south) return;
+      }
+      if (edges & NORTH) {
+        if (sum.north <= north) edges ^= NORTH;
+        else if (sum.south > north) return;
+      }
+      if (edges & WEST) {
+        if (sum.west >= west) edges ^= WEST;
+        else if (sum.east < west) return;
+      }
+      if (edges & EAST) {
+        if (sum.east <= east) edges ^= EAST;
+        else if (sum.west > east) return;
+      }
+      if (!edges && (left <= 0 || sum.only)) {
         into.push(sum);
       } else if (!square.length) {
         into.push(...(left === Infinity ? singlesOf(square, weigh) : [sum]));
-      } else {
+      } else if (into.length <= most) {
         const parts = left === 0 ? [] : into;
-        for (let quarter = 0; quarter < 4; quarter++) {
-          const child = square[quarter];
-          if (child) collect(child, left - 1, parts);
-        }
+        if (square[0]) collect(square[0], edges, left - 1, parts);
+        if (square[1]) collect(square[1], edges, left - 1, parts);
+        if (square[2]) collect(square[2], edges, left - 1, parts);
+        if (square[3]) collect(square[3], edges, left - 1, parts);
         const part = left === 0 && joined(parts);
         if (part) into.push(part);
       }
     }
 
     const groups: Group<Item>[] = [];
-    if (this.entries.size > 0) collect(this.tree.root(), depth, groups);
+    if (this.entries.size > 0) {
+      collect(this.tree.root(), SOUTH | NORTH | WEST | EAST, depth, groups);
+    }
     return groups;
   }
 

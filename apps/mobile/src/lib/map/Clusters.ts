@@ -55,12 +55,13 @@ export function clustersIn<Item extends LatLng>(
   weigh: Weigh<Item>,
 ): Group<Item>[] {
   const { bounds } = viewport;
+  if (isAtRoofs(viewport)) {
+    const pins = index.groupsIn(bounds, Infinity, weigh, MAX_PIN_MARKERS);
+    if (sumBy(pins, ({ count }) => count) <= MAX_PIN_MARKERS) return pins;
+  }
   const side = sideFor(MAX_PIN_MARKERS, viewport, SQUARE);
   const depth = Math.floor(Math.log2(worldWidth(viewport) / side));
   const groups = index.groupsIn(bounds, depth, weigh);
-  if (isAtRoofs(viewport) && sumBy(groups, (g) => g.count) <= MAX_PIN_MARKERS) {
-    return index.groupsIn(bounds, Infinity, weigh);
-  }
   groups.sort((a, b) => b.count - a.count);
   return compact(gather(groups, viewport, GAP).map(joined));
 }
