@@ -20,7 +20,7 @@ function addSignals(count, geometry = "{}") {
 const deletePin = (id) => db.write([remove("pins", db.view.get("pins", id))]);
 
 async function reopenedOffline(device) {
-  fetchAhead(device.replica);
+  fetchAhead(device.replica, () => new Date(time.now()));
   await time.pass(5 * MINUTE);
   device.phone.setSignal("none");
   await device.restart();
@@ -65,6 +65,30 @@ test("an admin of a small company has every pin offline without looking", async 
   db.put("cellTotals", { id: "9y69u", counts: { b_pins: 30 } }, ["w:all"]);
   const admin = await reopenedOffline(await phoneOf("admin"));
   expect(await admin.rows("pins")).toHaveLength(30);
+});
+
+test("an admin has the lately closed deals offline without opening the board", async () => {
+  const [pinId] = addPins(1);
+  const rep = await phoneOf("rep");
+  await rep.log(pinId, "appointment");
+  const [{ id: dealId }] = await rep.rows("deals");
+  await rep.save("moveDeal", { pinId, dealId, stage: "won" });
+  await time.pass(MINUTE);
+  const admin = await reopenedOffline(await phoneOf("admin"));
+  expect(await admin.rows("deals")).toMatchObject([{ stage: "won" }]);
+});
+
+test("no listener goes on holding the old rows of a first pull", async () => {
+  addPins(300);
+  await time.pass(10 * MINUTE);
+  const admin = await phoneOf("admin");
+  const page = jest.spyOn(db, "page");
+  admin.replica.follow(["pins"], ["t:town"]);
+  await time.pass(1000);
+  const sizes = page.mock.calls.flatMap(([{ source }], call) =>
+    source === "pins" ? page.mock.results[call].value.length : [],
+  );
+  expect([sizes[0], sizes.at(-1)]).toEqual([300, 0]);
 });
 
 test("a phone that was away for months catches up, deletions included", async () => {

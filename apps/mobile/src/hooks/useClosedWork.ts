@@ -1,5 +1,4 @@
-import { monthToken } from "@hailstep/domain";
-import { range } from "es-toolkit";
+import { monthStarts, monthToken } from "@hailstep/domain";
 import { useFollow } from "./sync";
 import { useNow } from "./useNow";
 
@@ -9,10 +8,7 @@ export function useClosedWork(
   months: number,
 ): string {
   const now = useNow();
-  const startOf = (back: number): string =>
-    new Date(
-      Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - back),
-    ).toISOString();
-  useFollow([table], range(months).map(startOf).map(monthToken));
-  return startOf(months - 1);
+  const starts = monthStarts(now, months);
+  useFollow([table], starts.map(monthToken));
+  return starts.at(-1) ?? now.toISOString();
 }

@@ -17,9 +17,10 @@ import {
   WorkList,
 } from "../components/routes";
 import { useMember, useTeam } from "../hooks";
-import { RECENT_MONTHS, useRoutes } from "../hooks/routes";
+import { useRoutes } from "../hooks/routes";
 import { t } from "../i18n";
 import { formatAs } from "../lib/Format";
+import { RECENT_MONTHS } from "../lib/sync/Following";
 import type { TabProps } from "../navigation/Routes";
 
 /** Open routes in the order in which they were made, and the latest done first. */

@@ -1,5 +1,6 @@
 import { cellOf } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
+import { range } from "es-toolkit";
 import { z } from "zod";
 import { idSchema } from "./Fields";
 
@@ -13,6 +14,15 @@ export const WHOLE_TOKEN = "w:all";
 export const OPEN_TOKEN = "w:open";
 /** On closed work, by the UTC month of its closing, to load on demand. */
 export const monthToken = (time: string): string => `m:${time.slice(0, 7)}`;
+
+/** The first moment of each of the last UTC months, the latest first. */
+export function monthStarts(now: Date, months: number): string[] {
+  return range(months).map((back) =>
+    new Date(
+      Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - back),
+    ).toISOString(),
+  );
+}
 
 export function workToken(closedAt: string | null): string {
   return closedAt === null ? OPEN_TOKEN : monthToken(closedAt);

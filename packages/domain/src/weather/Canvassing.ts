@@ -1,4 +1,5 @@
 import { cellBounds, centreOf, haversineMiles } from "@hailstep/geo";
+import type { LatLng } from "@hailstep/geo";
 import { pointsUnder } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
 import { countBy, maxBy, partition, sumBy } from "es-toolkit";
@@ -6,6 +7,8 @@ import { isUnknocked } from "../pins";
 import type { CellCount, Pin } from "../pins";
 
 export type ScoredPin = { pin: Pin; score: number };
+/** `miles` is from the signal that gives the score. */
+export type RatedCell = { cell: CellCount; score: number; miles: number };
 export type DoorCounts = Pick<CellCount, "pins" | "unknocked" | "customers">;
 
 /** No two points in a map cell lie farther apart than this. */
@@ -38,6 +41,17 @@ export function rankDoors(scored: readonly ScoredPin[], most: number): Pin[] {
     .sort((a, b) => b.worth - a.worth || a.miles - b.miles)
     .slice(0, most)
     .map(({ pin }) => pin);
+}
+
+/** Of cells that were hit alike, those nearest `focus` go first. */
+export function rankCells(
+  rated: readonly RatedCell[],
+  focus: LatLng,
+): CellCount[] {
+  return rated
+    .map((it) => ({ ...it, away: haversineMiles(focus, it.cell) }))
+    .sort((a, b) => b.score - a.score || a.miles - b.miles || a.away - b.away)
+    .map(({ cell }) => cell);
 }
 
 /** The first of these cells, as far as it takes to hold this many pins. */

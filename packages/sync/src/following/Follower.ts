@@ -11,7 +11,10 @@ import type { Plan } from "./Plan";
 const TOKENS_PER_FEED = 30;
 /** How many more feeds than it needs a source may have before they merge. */
 const SPARE_FEEDS = 3;
-/** A listener is billed afresh for all that it holds when its stream drops. */
+/**
+ * A listener is billed afresh for all that it holds when its stream drops, and
+ * Firestore's client goes through it all at each snapshot of any listener.
+ */
 const MOST_OLD_DOCS = 25;
 const LONGEST_WAIT_MS = 300_000;
 
@@ -91,7 +94,13 @@ export class Follower {
   /** Every live feed has heard of all that was committed by this time. */
   confirm(serverTime: number): void {
     this.live.forEach((feed) => feed.confirm(serverTime));
-    this.restart((f) => f.state === "live" && f.isOutgrown(MOST_OLD_DOCS));
+    this.shed();
+  }
+
+  /** Starts anew the feeds that hold old documents, or have a doubt to settle. */
+  shed(): void {
+    const outgrown = this.live.filter((feed) => feed.isOutgrown(MOST_OLD_DOCS));
+    if (outgrown.length > 0) this.restart((feed) => outgrown.includes(feed));
   }
 
   retryRefused(): void {

@@ -130,6 +130,7 @@ export class Puller<Standing> {
       facts.settledAt = Math.max(facts.settledAt, currentTo);
       facts.syncedAt = clock.now();
     }
+    this.follower.shed();
     if (this.follower.live.some((feed) => feed.heardTo < facts.serverTime)) {
       void this.flush(facts.serverTime);
     } else if (this.follower.overlap > MOST_OVERLAP) {

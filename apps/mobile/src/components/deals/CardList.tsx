@@ -1,6 +1,13 @@
 import { mayManage, rankAt } from "@hailstep/domain";
 import type { Deal } from "@hailstep/domain";
-import { memo, useCallback, useMemo, useReducer, useRef } from "react";
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+} from "react";
 import type { ReactElement, ReactNode } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
@@ -32,6 +39,7 @@ export const CardList = memo(function CardList(
   // The card itself is kept, since a sync can shift the indexes during a drag.
   const held = useRef<Deal>(null);
   const [makings, remake] = useReducer((count: number) => count + 1, 0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const lift = useCallback<CardDrag["lift"]>(
     (deal, ...grip) => {
@@ -85,8 +93,10 @@ export const CardList = memo(function CardList(
       data={deals}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={6}
-      windowSize={5}
+      initialNumToRender={5}
+      // A card is dear to draw, so a column works ahead only once it is scrolled.
+      windowSize={isScrolled ? 5 : 1.5}
+      onScrollBeginDrag={() => setIsScrolled(true)}
       panGesture={pan}
       animationDuration={SETTLE_MS}
       cellAnimations={PLACEHOLDER}

@@ -4,7 +4,6 @@ import { padBounds } from "@hailstep/geo";
 import { REPORT_REACH_MILES, bestSignals, pointsUnder } from "@hailstep/storms";
 import type { Signal, Storm } from "@hailstep/storms";
 import { useNavigation } from "@react-navigation/native";
-import { sortBy } from "es-toolkit";
 import { useCallback, useMemo } from "react";
 import type { ReactNode } from "react";
 import { ListGroup, ListRow, Sheet } from "..";
@@ -31,16 +30,17 @@ export function CanvassSheet({
     () => padBounds(storm.bounds, REPORT_REACH_MILES),
     [storm],
   );
-  const strongestFirst = useCallback(
+  const rate = useCallback(
     (cells: CellCount[]) => {
       const best = bestSignals(
         signals,
         pointsUnder(signals, cells, CELL_SPAN_MILES),
       );
-      return sortBy(
-        [...best],
-        [([, { score }]) => -score, ([, { miles }]) => miles],
-      ).map(([cell]) => cell);
+      return Array.from(best, ([cell, { score, miles }]) => ({
+        cell,
+        score,
+        miles,
+      }));
     },
     [signals],
   );
@@ -48,12 +48,7 @@ export function CanvassSheet({
     (pin: Pin) => isDueAKnock(pin, storm.occurredAt),
     [storm],
   );
-  const { pins, ...state } = useLikelyPins(
-    box,
-    strongestFirst,
-    MAX_STOPS,
-    isDue,
-  );
+  const { pins, ...state } = useLikelyPins(box, rate, MAX_STOPS, isDue);
   const found = useMemo(() => {
     const best = bestSignals(signals, pointsUnder(signals, pins.filter(isDue)));
     return Array.from(best, ([pin, { score }]) => ({ pin, score }));

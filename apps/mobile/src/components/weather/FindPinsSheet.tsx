@@ -3,7 +3,6 @@ import type { CellCount } from "@hailstep/domain";
 import { padBounds } from "@hailstep/geo";
 import { pointsNear, scoreOf } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
-import { sortBy } from "es-toolkit";
 import { useCallback, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Choice, Sheet } from "..";
@@ -29,16 +28,16 @@ export function FindPinsSheet({
   onClose,
 }: FindPinsSheetProps): ReactNode {
   const box = useMemo(() => padBounds(signal.bounds, within), [signal, within]);
-  const nearestFirst = useCallback(
+  const rate = useCallback(
     (cells: CellCount[]) =>
-      sortBy(pointsNear(signal, cells, within + CELL_SPAN_MILES), [
-        "miles",
-      ]).map(({ point }) => point),
+      pointsNear(signal, cells, within + CELL_SPAN_MILES).map(
+        ({ point, miles }) => ({ cell: point, miles, score: 0 }),
+      ),
     [signal, within],
   );
   // A whole crew's doors take a while to fetch, so one route's come first.
   const [sought, setSought] = useState(MAX_STOPS);
-  const { pins, ...state } = useLikelyPins(box, nearestFirst, sought);
+  const { pins, ...state } = useLikelyPins(box, rate, sought);
   const found = useMemo(
     () =>
       pointsNear(signal, pins, within).map(({ point, miles }) => ({

@@ -1,10 +1,10 @@
 import { boardOf } from "@hailstep/domain";
 import type { BoardColumn, BoardFilter } from "@hailstep/domain";
 import { useMemo, useState } from "react";
+import { RECENT_MONTHS } from "../../lib/sync/Following";
 import { useMember, useRows } from "../sync";
 import { useClosedWork } from "../useClosedWork";
 
-const FIRST_MONTHS = 2;
 const MORE_MONTHS = 6;
 
 /** How far back the closed columns go. `since` is a UTC month's first moment. */
@@ -22,7 +22,7 @@ export function useBoard({
   search,
 }: Omit<BoardFilter, "closedSince">): Board {
   const { workspace, isAdmin } = useMember();
-  const [count, setCount] = useState(FIRST_MONTHS);
+  const [count, setCount] = useState(RECENT_MONTHS);
   const since = useClosedWork("deals", count);
   const { rows, isLoading } = useRows("deals");
 

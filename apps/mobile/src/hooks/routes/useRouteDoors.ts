@@ -26,6 +26,6 @@ export function useRouteDoors(
       return door ? { id, ...door } : [];
     });
   }, [pinIds, pins, followUps]);
-  useFollowDoors(stops);
+  useFollowDoors(stops, ["pins"]);
   return { stops, pins, isLoading };
 }

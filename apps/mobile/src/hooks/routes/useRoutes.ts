@@ -1,8 +1,7 @@
 import type { Route } from "@hailstep/domain";
+import { RECENT_MONTHS } from "../../lib/sync/Following";
 import { useClosedWork } from "../useClosedWork";
 import { useRow, useRows } from "..";
-
-export const RECENT_MONTHS = 2;
 
 /** The routes on the phone. An admin's has those completed in the last months. */
 export function useRoutes(months: number): {

@@ -24,7 +24,10 @@ export function useFollow(
 }
 
 /** Has an admin's device follow the pins at these doors, with their rows. */
-export function useFollowDoors(points: readonly LatLng[]): void {
+export function useFollowDoors(
+  points: readonly LatLng[],
+  tables = AT_A_DOOR,
+): void {
   const cells = uniq(points.map((point) => cellOf(point)));
-  useFollow(AT_A_DOOR, cells.sort().map(cellToken));
+  useFollow(tables, cells.sort().map(cellToken));
 }

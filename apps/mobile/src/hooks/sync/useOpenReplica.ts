@@ -37,7 +37,7 @@ export function useOpenReplica(): Opening {
       if (!isWanted) return;
       setResult({ key, replica: lease?.replica ?? null });
       if (!lease) return;
-      stopAttending = attend(lease.replica, services.firebase, () =>
+      stopAttending = attend(lease.replica, services, () =>
         toast(t("sync.left", { name: workspace.name })),
       );
     });

@@ -1,8 +1,10 @@
-import { countDoors, enoughCells } from "@hailstep/domain";
-import type { CellCount, Pin } from "@hailstep/domain";
+import { countDoors, enoughCells, rankCells } from "@hailstep/domain";
+import type { CellCount, Pin, RatedCell } from "@hailstep/domain";
+import { centreOf } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { useMemo, useState } from "react";
 import { countsIn } from "../../lib/pins/PinsIn";
+import { useMapView } from "../../stores/MapView";
 import { usePinsIn } from "../pins";
 import { useCellRows, useRows } from "../sync";
 
@@ -21,18 +23,24 @@ const MOST_PINS = 10_000;
 
 /**
  * The pins in a box among which the best `most` lie. Where an admin's totals
- * show many, cells are fetched as `rank` orders them, until enough pins are due.
+ * show many, cells are fetched best first, until enough pins are due.
  */
 export function useLikelyPins(
   box: Bounds,
-  rank: (cells: CellCount[]) => CellCount[],
+  rate: (cells: CellCount[]) => RatedCell[],
   most: number,
   isDue: (pin: Pin) => boolean = () => true,
 ): LikelyPins {
   const totals = useRows("cellTotals");
   const [wanted, setWanted] = useState(most);
   const inBox = useMemo(() => countsIn(totals.rows, box), [totals.rows, box]);
-  const ranked = useMemo(() => rank(inBox), [rank, inBox]);
+  const [focus] = useState(() =>
+    centreOf(useMapView.getState().viewport?.bounds ?? box),
+  );
+  const ranked = useMemo(
+    () => rankCells(rate(inBox), focus),
+    [rate, inBox, focus],
+  );
   const isCrowded = countDoors(inBox, []).pins > FEW_PINS;
   const cells = isCrowded ? enoughCells(ranked, Math.max(wanted, most)) : [];
   const isPartial = isCrowded && cells.length < ranked.length;

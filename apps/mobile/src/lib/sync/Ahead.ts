@@ -3,6 +3,8 @@ import {
   cellToken,
   districtTokens,
   isAdmin,
+  monthStarts,
+  monthToken,
   regionTokens,
   userToken,
 } from "@hailstep/domain";
@@ -10,7 +12,7 @@ import type { Membership } from "@hailstep/domain";
 import { boundsOfPoints, countCellsIn, padBounds } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { isEqual, sortBy, uniq } from "es-toolkit";
-import { doorTables, isSmallCompany } from "./Following";
+import { RECENT_MONTHS, doorTables, isSmallCompany } from "./Following";
 import type { AppReplica, AppView, DeviceTable } from "./Model";
 
 /** Weather is fetched this far beyond a territory. */
@@ -22,7 +24,7 @@ const MOST_CELLS = 200_000;
 
 type Ahead = { tables: readonly DeviceTable[]; tokens: string[] }[];
 
-function aheadOf(view: AppView, member: Membership): Ahead {
+function aheadOf(view: AppView, member: Membership, now: Date): Ahead {
   const walks = view
     .all("routes")
     .filter((r) => r.assigneeId === member.userId && r.status === "active")
@@ -40,7 +42,7 @@ function aheadOf(view: AppView, member: Membership): Ahead {
   };
   const near = (of: (box: Bounds) => string[]): string[] =>
     tokensOf(MOST_WEATHER_TOKENS, (box) => of(padBounds(box, MARGIN_MILES)));
-  const weather: Ahead = [
+  const weather = (): Ahead => [
     { tables: ["stormSignals"], tokens: near(districtTokens) },
     { tables: ["storms"], tokens: near(regionTokens) },
   ];
@@ -49,24 +51,27 @@ function aheadOf(view: AppView, member: Membership): Ahead {
     const tokens = tokensOf(MOST_ADDRESS_BLOCKS, addressBlocksIn).map(
       cellToken,
     );
-    return [...weather, { tables: ["addressCells"], tokens }];
+    return [...weather(), { tables: ["addressCells"], tokens }];
   }
-  if (!isSmallCompany(view.all("cellTotals"))) return [];
+  const months = monthStarts(now, RECENT_MONTHS).map(monthToken);
+  const board: Ahead = [{ tables: ["deals"], tokens: months }];
+  if (!isSmallCompany(view.all("cellTotals"))) return board;
   // Every row carries its author's token, so the team's tokens bring them all.
   const team = view.all("teammates").map(({ id }) => userToken(id));
-  return [...weather, { tables: doorTables, tokens: team }];
+  return [...board, ...weather(), { tables: doorTables, tokens: team }];
 }
 
 /**
  * Follows, unasked, what a day without signal needs beyond the member's own
- * rows: the storms and houses of their territories and routes, or a small company's doors.
+ * rows: the storms and houses of their territories and routes or, for an admin,
+ * the board's closed deals and a small company's doors.
  */
-export function fetchAhead(replica: AppReplica): () => void {
+export function fetchAhead(replica: AppReplica, now: () => Date): () => void {
   let followed: Ahead = [];
   let releases: (() => void)[] = [];
   async function renew(): Promise<void> {
     const ahead = await replica.read((view) =>
-      aheadOf(view, replica.standing.membership),
+      aheadOf(view, replica.standing.membership, now()),
     );
     if (isEqual(ahead, followed)) return;
     followed = ahead;

@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 import { enterWorkspace, forgetWorkspace, useSession } from "../../stores";
-import type { FirebaseClient } from "../firebase/Client";
+import type { Services } from "../Services";
 import { fetchAhead } from "./Ahead";
 import { watchChances } from "./Chances";
 import type { AppReplica } from "./Model";
@@ -30,7 +30,7 @@ function mirrorStanding(replica: AppReplica, onLeft: () => void): () => void {
 /** Looks after the replica of the open workspace, until told to stop. */
 export function attend(
   replica: AppReplica,
-  firebase: FirebaseClient,
+  { firebase, now }: Pick<Services, "firebase" | "now">,
   onLeft: () => void,
 ): () => void {
   const appState = AppState.addEventListener("change", (state) => {
@@ -40,7 +40,7 @@ export function attend(
     () => appState.remove(),
     watchChances(firebase, () => void replica.wake()),
     mirrorStanding(replica, onLeft),
-    fetchAhead(replica),
+    fetchAhead(replica, now),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -22,6 +22,8 @@ const WHOLE: Tokens = [WHOLE_TOKEN];
 const OPEN: Tokens = [OPEN_TOKEN];
 const CELL_PREFIX = cellToken("");
 const SMALL_COMPANY_PINS = 5000;
+/** Closed work is shown for this month and the last, until more is asked for. */
+export const RECENT_MONTHS = 2;
 
 /** What is followed unasked. `own` stands for the Membership's tokens. */
 const FOLLOWED: Record<Following, { rep: Tokens | "own"; admin: Tokens }> = {

@@ -7,6 +7,7 @@ import {
   countDoors,
   enoughCells,
   isDueAKnock,
+  rankCells,
   rankDoors,
 } from "../..";
 
@@ -86,4 +87,20 @@ test.each([
 ])("for %d pins, %d cells of 200 are fetched", (wanted, fetched) => {
   const cells = Array.from({ length: 500 }, () => ({ pins: 200 }));
   expect(enoughCells(cells, wanted)).toHaveLength(fetched);
+});
+
+test("cells rank by score, then nearness to the signal, then to where the map is", () => {
+  const rated = [
+    ["far", 80, 0, 36],
+    ["weak", 40, 0, 35],
+    ["beside", 80, 0.5, 35],
+    ["near", 80, 0, 35.1],
+  ].map(([cell, score, miles, lat]) => ({
+    score,
+    miles,
+    cell: { cell, lat, lng: -97 },
+  }));
+  expect(
+    rankCells(rated, { lat: 35, lng: -97 }).map(({ cell }) => cell),
+  ).toEqual(["near", "far", "beside", "weak"]);
 });
