@@ -14,6 +14,7 @@ import type { ReactNode, RefObject } from "react";
 import {
   useHouseLayer,
   useOpening,
+  useRouteLayer,
   useTerritoryLayer,
   useWeatherLayer,
 } from "../../hooks/map";
@@ -56,6 +57,7 @@ export function WorkMap(props: WorkMapProps): ReactNode {
   const opening = useOpening(viewport, position);
   const weather = useWeatherLayer(viewport);
   const houses = useHouseLayer(viewport);
+  const route = useRouteLayer();
   const { territories, shapes: outlines } = useTerritoryLayer(viewport);
   const [open, setOpen] = useState<{ house?: House; signals?: Signal[] }>({});
   const close = (): void => setOpen({});
@@ -107,7 +109,8 @@ export function WorkMap(props: WorkMapProps): ReactNode {
         ...outlines,
         ...(loop ? [{ ...LOOP, id: "loop", area: loop }] : []),
       ]}
-      dots={houses}
+      lines={route.lines}
+      dots={[...houses, ...route.dots]}
       markers={[...pins.spots, ...weather.spots].map(({ marker }) => marker)}
       onViewportChange={(now) => useMapView.setState({ viewport: now })}
       onPress={press}

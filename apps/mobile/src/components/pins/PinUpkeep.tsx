@@ -1,9 +1,9 @@
-import { mayCorrect } from "@hailstep/domain";
+import { isOnRecord, mayCorrect } from "@hailstep/domain";
 import type { Pin } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { useMember, useTeam } from "../../hooks";
+import { useMember, useNow, usePinRows, useTeam } from "../../hooks";
 import { usePinActions } from "../../hooks/pins";
 import { t } from "../../i18n";
 import { formatDate } from "../../lib/Format";
@@ -21,6 +21,9 @@ export function PinUpkeep({ pin }: PinUpkeepProps): ReactNode {
   const [isAddressing, setIsAddressing] = useState(false);
   const addressing = t(pin.address ? "pins.address.edit" : "pins.address.add");
   const isTheirs = mayCorrect(member, pin);
+  const now = useNow().getTime();
+  const { rows: visits } = usePinRows("visits", pin.id);
+  const isKept = !member.isAdmin && visits.some((it) => isOnRecord(it, now));
   const origin = {
     name: nameOf(pin.createdBy),
     date: formatDate(pin.createdAt),
@@ -62,7 +65,7 @@ export function PinUpkeep({ pin }: PinUpkeepProps): ReactNode {
             onPress={() => actions.clearDoNotKnock(pin.id)}
           />
         )}
-        {isTheirs && !pin.doNotKnock && (
+        {isTheirs && !pin.doNotKnock && !isKept && (
           <ListRow
             acts
             destructive

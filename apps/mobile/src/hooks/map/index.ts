@@ -6,3 +6,4 @@ export * from "./useSelecting";
 export * from "./useShowOnMap";
 export * from "./useTerritoryLayer";
 export * from "./useWeatherLayer";
+export * from "./useRouteLayer";
