@@ -22,6 +22,7 @@ export function List<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={isDrawn ? data : []}
+ onEndReached={isDrawn ? props.onEndReached : undefined}
       />
     </View>
   );
