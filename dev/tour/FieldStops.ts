@@ -77,7 +77,7 @@ function mapStop(find: Finders): Stop {
   };
 }
 
-function stormsStop({ texts, button, tab }: Finders): Stop {
+function stormsStop({ texts, button, tab, text, sheet }: Finders): Stop {
   const { common, weather } = texts;
   const canvass = button(weather.storm.canvass);
   const storm = button(/^2″ Oklahoma City/);
@@ -92,6 +92,10 @@ function stormsStop({ texts, button, tab }: Finders): Stop {
         by: storm,
         shows: canvass,
         then: [
+          {
+            ...sheet("Storm: canvass", canvass),
+            shows: text(weather.find.count.other),
+          },
           {
             name: "SplitStorm",
             prepare: () => canvass.click(),

@@ -18,6 +18,7 @@ export async function tour(
   page: Page,
   texts: Texts,
   visit: Visitor,
+  beforeLeaving?: (stop: Stop) => Promise<void>,
 ): Promise<void> {
   const find = findersOn(page, texts);
   async function walk(stops: Stop[] = []): Promise<void> {
@@ -29,6 +30,7 @@ export async function tour(
         await shows.first().waitFor();
       });
       await walk(stop.then);
+      await beforeLeaving?.(stop);
       await leave?.click();
       await page.getByRole("dialog").waitFor({ state: "hidden" });
     }

@@ -22,7 +22,7 @@ export function List<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={isDrawn ? data : []}
- onEndReached={isDrawn ? props.onEndReached : undefined}
+        onEndReached={isDrawn ? props.onEndReached : undefined}
       />
     </View>
   );
