@@ -79,7 +79,16 @@ test("Rockwall County is imported, an area is pinned, and a roof gets its addres
     .toContainEqual(expect.objectContaining({ ...roof, address }));
 
   await button(page, en.common.search).click();
-  await page.getByLabel(texts.search.label).fill("1410 s lakeshore");
+  const search = page.getByLabel(texts.search.label);
+  await test.step("a search that the server fails says so, and can be tried again", async () => {
+    await page.route("**/searchDoors", (route) => route.abort());
+    await search.fill("9 nowhere");
+    await button(page, en.common.retry).waitFor();
+    await page.unroute("**/searchDoors");
+    await button(page, en.common.retry).click();
+    await expect(shown(page, texts.search.none)).toBeVisible();
+  });
+  await search.fill("1410 s lakeshore");
   await expect(
     shown(page, "1410 South Lakeshore Drive, Rockwall, TX 75087"),
   ).toBeVisible();

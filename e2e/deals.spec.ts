@@ -141,4 +141,10 @@ test("cards are reordered, moved, edited and found, on two phones", async ({
   await button(page, common.everyone).click();
   await choice(page, "Sample rep").click();
   await expect(cards("appointment")).toHaveText([/^Lee/]);
+
+  await test.step("a double tap moves a deal by one stage", async () => {
+    await card(page, "Lee Example").click();
+    await button(page, "Move to Inspected").dblclick({ delay: 60 });
+    await expect(button(page, "Move to Proposal")).toBeEnabled();
+  });
 });

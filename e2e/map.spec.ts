@@ -226,6 +226,15 @@ test("F15, F17, F19, F20: a rep lands on their territory and works it with no si
     await expect(map.marker("412, No answer")).toBeVisible();
   });
 
+  await test.step("a typed note is not lost unasked by opening the pin nearby", async () => {
+    await button(page, en.map.knock.action).click();
+    await field(page, en.visits.fields.note).fill("Dog in the yard");
+    await row(page.getByRole("dialog"), /412/).click();
+    await button(dialog(page), en.common.unsaved.action).click();
+    await shown(page, en.pins.manage, { exact: true }).waitFor();
+    await back(page);
+  });
+
   const roof = { ...porch, lat: porch.lat + 30 * METRE };
   await map.longPress(roof);
   await setOffline(page, false);
@@ -243,4 +252,43 @@ test("F15, F17, F19, F20: a rep lands on their territory and works it with no si
         expect.objectContaining({ id: doors[0].pinId, doNotKnock: true }),
       ]),
     );
+
+  const routeId = newId();
+  await test.step("a route's stops are drawn and logged where their pins are hidden", async () => {
+    const stops = [0, 40, 80].map((metres) => ({
+      ...north(metres),
+      id: newId(),
+      address: `${metres + 1} Far St`,
+    }));
+    await push([
+      ...stops.map(({ id, ...door }) =>
+        change("dropPin", { ...door, pinId: id }),
+      ),
+      change("createRoute", {
+        routeId,
+        name: "Far",
+        assigneeId: rep.id,
+        start: ROOF,
+        stops,
+      }),
+    ]);
+    const line = async () => (await map.drawn()).lines[0]?.points;
+    await expect.poll(line).toMatchObject(stops);
+    await map.show(stops[0], 18);
+    await map.press(stops[0]);
+    await button(page, en.common.outcome.no_answer).click();
+    await expect.poll(line).toMatchObject(stops.slice(1));
+  });
+
+  await test.step("a half-typed note outlives the route that is taken from under it", async () => {
+    await row(page, "1 of 3 done").click();
+    await button(page, en.visits.log).click();
+    await field(page, en.visits.fields.note).fill("Back at six");
+    await company.owner.save("deleteRoute", { routeId });
+    await shown(page, en.routes.gone.title).waitFor();
+    await button(page, en.common.outcome.no_answer).click();
+    await expect
+      .poll(() => company.rows("visits"))
+      .toContainEqual(expect.objectContaining({ note: "Back at six" }));
+  });
 });

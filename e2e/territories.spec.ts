@@ -83,8 +83,13 @@ test("F18: an admin draws a territory of 40 pins, which reach the rep's open app
   await setOffline(phone, true);
   await listed.click();
   await assignment.click();
+  const [{ id }] = await company.rows("territories");
+  await company.owner.call("saveTerritories", {
+    territories: [{ id, name: "Oak Hills East" }],
+  });
   await button(page, common.save).click();
   await expect(listed).toContainText(territories.unassigned);
+  await expect(listed, "a renaming meanwhile stands").toContainText("East");
   await setOffline(phone, false);
   await expect.poll(() => pinsOnMap(phone)).toBe(0);
 

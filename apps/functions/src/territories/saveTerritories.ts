@@ -20,18 +20,19 @@ export const saveTerritories: Handler<"saveTerritories"> = async (
     polygon ? countCorners(polygon) : 0,
   );
   if (corners > MAX_CORNERS_AT_ONCE) throw new Refusal("outlines_too_large");
-  for (const { name, polygon } of territories) {
+  for (const { name = "", polygon } of territories) {
     const fault = polygon && outlineFault(polygon);
     if (fault) throw new Refusal(fault, { name });
   }
 
   const { jobId, edits } = await editTerritories(
     context,
-    territories.map(({ id, name, polygon, colour, repIds }, index) => ({
+    territories.map(({ id, polygon, colour, repIds, ...given }, index) => ({
       id,
       next(held) {
         const outline = polygon ? outlineFields(polygon) : held;
-        if (!outline) throw new Refusal("not_found");
+        const name = given.name ?? held?.name;
+        if (!outline || !name) throw new Refusal("not_found");
         return {
           ...outline,
           id,

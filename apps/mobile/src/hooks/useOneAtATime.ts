@@ -12,8 +12,8 @@ export type OneAtATime = {
 };
 
 /**
- * For buttons that move on to the next door: a second tap that was meant for
- * this door must not log that one.
+ * For buttons that move on to the next door or stage: a second tap that was
+ * meant for this one must not reach that one.
  */
 export function useOneAtATime(): OneAtATime {
   const [isResting, setIsResting] = useState(false);

@@ -15,6 +15,7 @@ import { placeAt } from "../lib/map/Viewport";
 import type { Viewport } from "../lib/map/Viewport";
 import { Tracer } from "./Tracer";
 import { useCamera } from "./useCamera";
+import { Veil } from "./Veil";
 
 export type MapHandle = { show(box: Bounds): void };
 
@@ -33,7 +34,7 @@ type MapCanvasProps = Partial<Passed> & {
   /** While this is given, a finger draws a path and does not move the map. */
   onTrace?(path: LatLng[]): void;
   onViewportChange?(viewport: Viewport): void;
-  /** Controls to lay over it. The bottom 32 points hold the imagery's credits. */
+  /** Controls to lay over it. Its bottom edge holds the imagery's credits. */
   children?: ReactNode;
 };
 
@@ -90,6 +91,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
           onTrace={(path) => onTrace(path.map((at) => placeAt(viewport, at)))}
         />
       )}
+      <Veil />
       {props.children}
     </View>
   );

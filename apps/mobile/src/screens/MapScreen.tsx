@@ -115,6 +115,7 @@ export function MapScreen({ navigation, route }: TabProps<"Map">): ReactNode {
           {...shared}
           map={map}
           isCovered={isList}
+          isSent={asked !== undefined}
           onPins={chooseAmong}
         />
       </Stack>

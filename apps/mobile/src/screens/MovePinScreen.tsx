@@ -4,8 +4,10 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Screen, Text } from "../components";
 import { MissingPin } from "../components/pins";
+import { CREDITS_HEIGHT } from "../constants";
 import { useRow, useUnsavedGuard } from "../hooks";
 import { usePinActions } from "../hooks/pins";
+import { useToastLift } from "../hooks/useToastClearance";
 import { t } from "../i18n";
 import { formatCoordinate } from "../lib/Format";
 import { accuracyCircles } from "../lib/map/Drawing";
@@ -22,6 +24,7 @@ export function MovePinScreen({
   const [place, setPlace] = useState<LatLng | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const release = useUnsavedGuard(place !== null);
+  useToastLift(CREDITS_HEIGHT);
   if (!pin) return <MissingPin isLoading={isLoading} />;
 
   async function save(): Promise<void> {

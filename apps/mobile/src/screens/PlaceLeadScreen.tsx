@@ -2,8 +2,10 @@ import type { Bounds, LatLng } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Callout, FromServer, Screen, Text } from "../components";
+import { CREDITS_HEIGHT } from "../constants";
 import { useCallMutation, useCallQuery, useMember } from "../hooks";
 import { useHousesIn } from "../hooks/addresses";
+import { useToastLift } from "../hooks/useToastClearance";
 import { t } from "../i18n";
 import { dotsAt } from "../lib/addresses/Drawing";
 import { houseOfDoor } from "../lib/addresses/Lookup";
@@ -32,6 +34,7 @@ export function PlaceLeadScreen({
   const [around] = useState(
     () => useMapView.getState().viewport?.bounds ?? UNITED_STATES,
   );
+  useToastLift(CREDITS_HEIGHT);
 
   function save(): void {
     if (!place) return;

@@ -1,4 +1,4 @@
-import { TERRITORY_COLOURS } from "@hailstep/domain";
+import { territoryColour } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
 import { sizeBandsOf } from "@hailstep/storms";
 import { useMemo, useState } from "react";
@@ -17,9 +17,6 @@ import { formatMagnitude, workName } from "../lib/weather";
 import { sharesOf } from "../lib/weather/Shares";
 import type { ScreenProps } from "../navigation/Routes";
 import { toast } from "../stores";
-
-const colourAt = (index: number): string =>
-  TERRITORY_COLOURS[index % TERRITORY_COLOURS.length]?.value as string;
 
 export function SplitStormScreen({
   route,
@@ -64,12 +61,12 @@ export function SplitStormScreen({
     id: uuidFromName(String(index), seed),
     name: `${workName(storm)} · ${index + 1}`,
     polygon,
-    colour: colourAt(index),
+    colour: territoryColour(index),
     repIds: repIds.slice(index, index + 1),
   }));
-  const onSuccess = (): void => {
+  const onSuccess = ({ jobId }: { jobId: string | null }): void => {
     toast(t("weather.split.made", { count: shares.length }));
-    navigation.replace("Territories");
+    navigation.replace("Territories", { jobId });
   };
   const footer = (
     <>

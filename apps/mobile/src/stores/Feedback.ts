@@ -19,6 +19,7 @@ type Feedback = {
   clearance: number;
   /** How much more, for what lies along the bottom of a map. */
   lift: number;
+  openSheets: number;
 };
 
 export const useFeedback = create<Feedback>(() => ({
@@ -26,6 +27,7 @@ export const useFeedback = create<Feedback>(() => ({
   question: null,
   clearance: 0,
   lift: 0,
+  openSheets: 0,
 }));
 
 export function toast(text: string, action?: ToastAction): void {
@@ -36,6 +38,12 @@ export function toast(text: string, action?: ToastAction): void {
 
 export function hideToast(): void {
   useFeedback.setState({ toast: null });
+}
+
+export function countSheet(change: 1 | -1): void {
+  useFeedback.setState(({ openSheets }) => ({
+    openSheets: openSheets + change,
+  }));
 }
 
 export function toastError(error: unknown): void {

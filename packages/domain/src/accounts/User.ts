@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { idSchema, timeSchema } from "../core";
+import { idSchema, isAdmin, timeSchema } from "../core";
+import type { Role } from "../core";
 
 export const languageSchema = z.enum(["en", "es"]);
 export type Language = z.infer<typeof languageSchema>;
@@ -14,8 +15,16 @@ export const userSchema = z.object({
   /** The language of the mail that they are sent. */
   language: languageSchema,
   stormAlerts: z.boolean(),
-  /** Null leaves it to the role: on for admins, off for reps. */
+  /** Null until they choose. */
   stormMail: z.boolean().nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 export type Profile = Omit<User, "id" | "email" | "createdAt">;
+
+/** Until someone chooses, storms are mailed to admins and not to reps. */
+export function wantsStormMail(
+  { stormMail }: User,
+  memberships: readonly { role: Role }[],
+): boolean {
+  return stormMail ?? memberships.some(isAdmin);
+}

@@ -1,10 +1,20 @@
 import { z } from "zod";
 import { idSchema, isAdmin, refuse, remove } from "../core";
-import type { Change } from "../core";
+import type { Actor, Change } from "../core";
 import { isOnRecord } from "../visits/Visit";
+import type { Visit } from "../visits/Visit";
 import { altersPin, onPin } from "./Reach";
 
 const schema = z.strictObject({ pinId: idSchema });
+
+/** Whether a pin's visits keep this member from deleting it. */
+export function isKeptFrom(
+  actor: Actor,
+  visits: readonly Visit[],
+  now: number,
+): boolean {
+  return !isAdmin(actor) && visits.some((visit) => isOnRecord(visit, now));
+}
 
 /**
  * Removes a pin with all that hangs on it, so only an admin can delete one that
@@ -19,10 +29,8 @@ export const deletePin: Change<typeof schema> = {
     onPin(context, pinId, (pin) => {
       const { view, actor, now } = context;
       if (pin.doNotKnock) return refuse("pin_marked");
-      const wipesRecord =
-        !isAdmin(actor) &&
-        view.find("visits", pinId).some((visit) => isOnRecord(visit, now));
-      if (wipesRecord) return refuse("pin_on_record");
+      if (isKeptFrom(actor, view.find("visits", pinId), now))
+        return refuse("pin_on_record");
       return { writes: [remove("pins", pin)] };
     }),
 };

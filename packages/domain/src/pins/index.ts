@@ -14,6 +14,7 @@ import { pins } from "./Pin";
 import type { Pin } from "./Pin";
 
 export * from "./CellTotal";
+export { isKeptFrom } from "./deletePin";
 export * from "./DoNotKnockMark";
 export { wantsAddress } from "./fillAddress";
 export * from "./NewPin";

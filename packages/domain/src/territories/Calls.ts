@@ -9,11 +9,11 @@ const MAX_TERRITORIES_AT_ONCE = 200;
 export const MAX_CORNERS_AT_ONCE = 150_000;
 const MAX_REPS = 200;
 
-/** What is left out stays as it is, or for a new territory takes its default. */
+/** What is left out stays as it is. A new territory needs a name and a polygon. */
 const territoryInputSchema = z.strictObject({
   /** Made on the device, so that a repeated call makes one territory. */
   id: idSchema,
-  name: nameSchema,
+  name: nameSchema.optional(),
   polygon: areaSchema.optional(),
   colour: colourSchema.optional(),
   repIds: z.array(idSchema).max(MAX_REPS).optional(),

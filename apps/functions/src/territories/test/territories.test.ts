@@ -50,6 +50,18 @@ async function addPins(...doors) {
 const territoriesOf = async (pinId) =>
   (await company.row("pins", pinId)).territoryIds;
 
+test("two admins' edits to different parts of a territory both stand, and a new one needs a name", async () => {
+  const unnamed = { name: undefined, polygon: WHOLE };
+  await expect(send(unnamed)).rejects.toThrow("not_found");
+  await send({ polygon: WHOLE });
+  await send({ name: "Elm Hills" });
+  await send({ ...unnamed, colour: "#112233" });
+  expect(await company.row("territories", id)).toMatchObject({
+    name: "Elm Hills",
+    colour: "#112233",
+  });
+});
+
 test("pins and the rows on them follow a territory as it is drawn, redrawn and deleted", async () => {
   const [west, east] = await addPins(WEST, EAST);
   const visitId = newId();

@@ -1,4 +1,4 @@
-import { isAdmin, maySee } from "@hailstep/domain";
+import { maySee, wantsStormMail } from "@hailstep/domain";
 import type { Membership, StormAlert, User, Workspace } from "@hailstep/domain";
 import { largestHail } from "@hailstep/storms";
 import type { Storm } from "@hailstep/storms";
@@ -43,10 +43,7 @@ async function tell(
     name,
   };
   const news = { id: messageId(storm.id), workspaceId: workspace.id, content };
-  if (
-    (await notify(server, userId, news)) &&
-    (user.stormMail ?? isAdmin(member))
-  ) {
+  if ((await notify(server, userId, news)) && wantsStormMail(user, [member])) {
     // The mailer logs a failure, and the message is in the inbox all the same.
     await mailer.send(stormMail(user, content, workspace.name)).catch(noop);
   }

@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { v4 as uuid } from "uuid";
-import { EmptyState, IconButton, List, ListRow, Loading } from "..";
+import { EmptyState, FromServer, IconButton, List, ListRow, Loading } from "..";
 import { useSave, useSyncStatus } from "../../hooks";
 import { useSearch } from "../../hooks/addresses/useSearch";
 import { useShowOnMap } from "../../hooks/map";
@@ -56,11 +56,13 @@ type SearchResultsProps = { query: string };
 export function SearchResults({ query }: SearchResultsProps): ReactNode {
   const navigation = useNavigation();
   const isOffline = useSyncStatus().connection === "offline";
-  const { pins, houses, point, isSearching } = useSearch(query);
+  const { pins, houses, point, isSearching, asking } = useSearch(query);
   const found: (Pin | Door)[] = point
     ? [{ ...point, address: null }]
     : [...pins, ...houses];
   if (found.length === 0) {
+    if (asking.error && !isOffline && !isSearching)
+      return <FromServer query={asking}>{() => null}</FromServer>;
     return isSearching ? (
       <Loading />
     ) : (

@@ -2,6 +2,7 @@ import { isClosedStage, stageSchema } from "@hailstep/domain";
 import type { Deal } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { useDealMoves } from "../../hooks/deals";
+import { useOneAtATime } from "../../hooks/useOneAtATime";
 import { t } from "../../i18n";
 import { Button, IconButton } from "../forms";
 import { Row } from "../layout";
@@ -15,6 +16,7 @@ type StageButtonsProps = { deal: Deal };
 /** One tap for the next stage, and a sheet for any other. */
 export function StageButtons({ deal }: StageButtonsProps): ReactNode {
   const [question, moves] = useDealMoves();
+  const taps = useOneAtATime();
   const next =
     !isClosedStage(deal.stage) && STAGES[STAGES.indexOf(deal.stage) + 1];
   const elsewhere = {
@@ -31,7 +33,8 @@ export function StageButtons({ deal }: StageButtonsProps): ReactNode {
             fill
             icon={STAGE_LOOKS[next].icon}
             label={t("deals.move.next", { stage: t(`common.stage.${next}`) })}
-            onPress={() => moves.move(deal, next)}
+            disabled={taps.isResting}
+            onPress={() => taps.run(() => moves.move(deal, next))}
           />
         </>
       ) : (

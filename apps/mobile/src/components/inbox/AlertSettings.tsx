@@ -1,4 +1,4 @@
-import { isAdmin } from "@hailstep/domain";
+import { wantsStormMail } from "@hailstep/domain";
 import type { Profile } from "@hailstep/domain";
 import { useQuery } from "@tanstack/react-query";
 import { openSettings } from "expo-linking";
@@ -33,7 +33,7 @@ export function AlertSettings(): ReactNode {
         <SwitchRow
           label={t("inbox.alerts.mail")}
           hint={t("inbox.alerts.mailHint")}
-          value={user.stormMail ?? workspaces.some(isAdmin)}
+          value={wantsStormMail(user, workspaces)}
           onChange={(stormMail) => save({ stormMail })}
         />
       )}

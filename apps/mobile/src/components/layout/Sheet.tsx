@@ -23,7 +23,7 @@ import { Column, HEADER_HEIGHT, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useFieldInView } from "../../hooks/useFieldInView";
 import { t } from "../../i18n";
-import { hideToast } from "../../stores";
+import { countSheet, hideToast } from "../../stores";
 import { IconButton } from "../forms/IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -74,6 +74,7 @@ export function Sheet(props: SheetProps): ReactNode {
     // A sheet rises above the keyboard only for a field of its own.
     Keyboard.dismiss();
     sheet?.present();
+    countSheet(1);
     // A toast would lie over the sheet, and take a tap that was meant for it.
     hideToast();
     const back =
@@ -85,6 +86,7 @@ export function Sheet(props: SheetProps): ReactNode {
         : undefined;
     return () => {
       isRendered.current = false;
+      countSheet(-1);
       back?.remove();
       // Unless told, one that has yet to rise outlives this component.
       sheet?.dismiss();

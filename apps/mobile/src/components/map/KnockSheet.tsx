@@ -42,48 +42,53 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
       door={{ ...position, address }}
       onClose={onClose}
     >
-      {near && (
-        <Touchable
-          style={{ justifyContent: "center" }}
-          onPress={() => {
-            onClose();
-            navigation.navigate("Pin", { pinId: near.id });
-          }}
-        >
-          <Row>
-            <StatusMark mark={markOf(near)} />
-            <Text
-              fill
-              variant="label"
-              colour={near.doNotKnock ? "bad" : "chalk"}
+      {(leave) => (
+        <>
+          {near && (
+            <Touchable
+              style={{ justifyContent: "center" }}
+              onPress={() =>
+                leave(() => navigation.navigate("Pin", { pinId: near.id }))
+              }
             >
-              {t("map.knock.near", {
-                door: shortDoor(near),
-                status: markName(markOf(near)),
-              })}
-            </Text>
-            <Icon name="chevron-right" colour="muted" />
+              <Row>
+                <StatusMark mark={markOf(near)} />
+                <Text
+                  fill
+                  variant="label"
+                  colour={near.doNotKnock ? "bad" : "chalk"}
+                >
+                  {t("map.knock.near", {
+                    door: shortDoor(near),
+                    status: markName(markOf(near)),
+                  })}
+                </Text>
+                <Icon name="chevron-right" colour="muted" />
+              </Row>
+            </Touchable>
+          )}
+          <Row>
+            <Stack fill gap="xs">
+              <Text variant="label">{t("map.knock.number")}</Text>
+              {position.accuracy ? (
+                <Text variant="caption" colour="muted">
+                  {t("map.knock.within", {
+                    feet: formatFeet(position.accuracy),
+                  })}
+                </Text>
+              ) : null}
+            </Stack>
+            <Input
+              aria-label={t("map.knock.number")}
+              inputMode="numeric"
+              maxLength={MAX_NUMBER_LENGTH}
+              value={number}
+              onChangeText={setNumber}
+              style={{ width: "32%" }}
+            />
           </Row>
-        </Touchable>
+        </>
       )}
-      <Row>
-        <Stack fill gap="xs">
-          <Text variant="label">{t("map.knock.number")}</Text>
-          {position.accuracy ? (
-            <Text variant="caption" colour="muted">
-              {t("map.knock.within", { feet: formatFeet(position.accuracy) })}
-            </Text>
-          ) : null}
-        </Stack>
-        <Input
-          aria-label={t("map.knock.number")}
-          inputMode="numeric"
-          maxLength={MAX_NUMBER_LENGTH}
-          value={number}
-          onChangeText={setNumber}
-          style={{ width: "32%" }}
-        />
-      </Row>
     </OutcomeSheet>
   );
 }

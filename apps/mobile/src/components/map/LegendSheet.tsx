@@ -51,7 +51,10 @@ export function LegendSheet({
           <MarkerFace look={clusterLook({ count: 12, flagged: 3 }, "left")} />
         </Key>
         <Key label={t("map.legend.house")}>
-          <View style={styles.house} />
+          <View style={[styles.dot, { backgroundColor: MapColours.white }]} />
+        </Key>
+        <Key label={t("map.legend.stop")}>
+          <View style={[styles.dot, { backgroundColor: MapColours.line }]} />
         </Key>
         <Key label={t("map.myPosition")}>
           <MarkerFace look={{ kind: "position" }} />
@@ -78,12 +81,11 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   sign: { alignItems: "center" },
   wideSign: { minWidth: 48 },
-  house: {
+  dot: {
     width: 12,
     height: 12,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: MapColours.ink,
-    backgroundColor: MapColours.white,
   },
 });

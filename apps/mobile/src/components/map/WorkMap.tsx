@@ -1,5 +1,4 @@
-import { doorOf, housePinId } from "@hailstep/domain";
-import type { House, Pin } from "@hailstep/domain";
+import type { Pin, Stop } from "@hailstep/domain";
 import {
   boundsOfPoints,
   contains,
@@ -44,6 +43,8 @@ type WorkMapProps = {
   position: Fix | null;
   /** It stays under the list, so as to keep its place. */
   isCovered: boolean;
+  /** Whether another screen has asked it to show a place. */
+  isSent: boolean;
   onPins(pins: Pin[]): void;
 };
 
@@ -54,12 +55,12 @@ export function WorkMap(props: WorkMapProps): ReactNode {
   const navigation = useNavigation();
   const actions = usePinActions();
   const { viewport } = useMapView();
-  const opening = useOpening(viewport, position);
+  const opening = useOpening(viewport, position, props.isSent);
   const weather = useWeatherLayer(viewport);
-  const houses = useHouseLayer(viewport);
-  const route = useRouteLayer();
+  const { lines, stops } = useRouteLayer();
+  const houses = useHouseLayer(viewport, stops);
   const { territories, shapes: outlines } = useTerritoryLayer(viewport);
-  const [open, setOpen] = useState<{ house?: House; signals?: Signal[] }>({});
+  const [open, setOpen] = useState<{ door?: Stop; signals?: Signal[] }>({});
   const close = (): void => setOpen({});
 
   function openSignal({ id: signalId }: Signal): void {
@@ -69,7 +70,7 @@ export function WorkMap(props: WorkMapProps): ReactNode {
 
   function press(hit: MapHit): void {
     if (!viewport) return;
-    const meant = meaningOf(hit, { pins, weather, houses }, viewport);
+    const meant = meaningOf(hit, { pins, weather, houses, stops }, viewport);
     if (meant.show) map.current?.show(meant.show);
     else if (meant.pins) props.onPins(meant.pins);
     else if (selecting.chosen) return;
@@ -109,8 +110,8 @@ export function WorkMap(props: WorkMapProps): ReactNode {
         ...outlines,
         ...(loop ? [{ ...LOOP, id: "loop", area: loop }] : []),
       ]}
-      lines={route.lines}
-      dots={[...houses, ...route.dots]}
+      lines={lines}
+      dots={[...houses, ...stops]}
       markers={[...pins.spots, ...weather.spots].map(({ marker }) => marker)}
       onViewportChange={(now) => useMapView.setState({ viewport: now })}
       onPress={press}
@@ -129,12 +130,8 @@ export function WorkMap(props: WorkMapProps): ReactNode {
           onRouteAll={routeAll}
         />
       </MapControls>
-      {open.house && (
-        <OutcomeSheet
-          pinId={housePinId(open.house)}
-          door={doorOf(open.house)}
-          onClose={close}
-        />
+      {open.door && (
+        <OutcomeSheet pinId={open.door.id} door={open.door} onClose={close} />
       )}
       {open.signals && (
         <Sheet title={t("map.overlap.signals")} onClose={close}>

@@ -1,4 +1,4 @@
-import { isOnRecord, mayCorrect } from "@hailstep/domain";
+import { isKeptFrom, mayCorrect } from "@hailstep/domain";
 import type { Pin } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -23,7 +23,7 @@ export function PinUpkeep({ pin }: PinUpkeepProps): ReactNode {
   const isTheirs = mayCorrect(member, pin);
   const now = useNow().getTime();
   const { rows: visits } = usePinRows("visits", pin.id);
-  const isKept = !member.isAdmin && visits.some((it) => isOnRecord(it, now));
+  const isKept = isKeptFrom(member.membership, visits, now);
   const origin = {
     name: nameOf(pin.createdBy),
     date: formatDate(pin.createdAt),

@@ -5,6 +5,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { t } from "../../i18n";
 import { formatDoor } from "../../lib/Format";
+import { routeLines } from "../../lib/map/Drawing";
 import { MapCanvas, MapColours } from "../../map";
 import type { MapMarker } from "../../map";
 
@@ -43,14 +44,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
         {...canvas}
         label={t("routes.map")}
         fit={boundsOfPoints(stops.length > 0 ? [...stops, ...others] : [start])}
-        lines={[
-          {
-            id: "route",
-            points: [start, ...stops],
-            colour: MapColours.line,
-            width: 3,
-          },
-        ]}
+        lines={routeLines([start, ...stops])}
         dots={[
           ...others.map((stop) => ({ ...stop, colour: MapColours.line })),
           ...stops.map((stop) => ({ ...stop, colour: MapColours.white })),

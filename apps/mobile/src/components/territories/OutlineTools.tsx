@@ -1,8 +1,10 @@
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Row } from "..";
-import { Column } from "../../constants";
+import { CREDITS_HEIGHT, Column } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useToastLift } from "../../hooks/useToastClearance";
 import { t } from "../../i18n";
 import { ToolButton } from "./ToolButton";
 
@@ -19,8 +21,13 @@ type OutlineToolsProps = {
 
 export function OutlineTools(props: OutlineToolsProps): ReactNode {
   const { isTracing, erasesCorner } = props;
+  const [height, setHeight] = useState(0);
+  useToastLift(height + CREDITS_HEIGHT);
   return (
-    <View style={{ backgroundColor: usePalette().surface }}>
+    <View
+      style={{ backgroundColor: usePalette().surface }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <Row style={[Column, { gap: 0, alignItems: "stretch" }]}>
         <ToolButton
           icon="gesture"

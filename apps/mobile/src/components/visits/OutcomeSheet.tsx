@@ -2,12 +2,12 @@ import type { KnockedDoor, Outcome } from "@hailstep/domain";
 
 import type { ReactNode } from "react";
 import { Button, ButtonRow, Callout, GuardedSheet } from "..";
-import { useRow } from "../../hooks";
+import { confirmLeaving, useRow } from "../../hooks";
 import { usePinActions } from "../../hooks/pins";
 import { useOutcomeForm } from "../../hooks/visits";
 import { t } from "../../i18n";
 import { shortDoor } from "../../lib/Format";
-import { hasTypedText, placeOf } from "../../lib/visits/Draft";
+import { hasTypedText } from "../../lib/visits/Draft";
 import type { Draft } from "../../lib/visits/Draft";
 import { ONE_TAP, OutcomeButton } from "./OutcomeButton";
 import { OutcomeFields } from "./OutcomeFields";
@@ -26,8 +26,8 @@ type OutcomeSheetProps = Partial<Pick<Draft, "visitId" | "values">> & {
   initialOutcome?: Outcome;
   /** In place of the door's address. */
   title?: string;
-  /** Shown above the fields. */
-  children?: ReactNode;
+  /** Shown above the fields. `leave` asks before typed text is lost. */
+  children?(leave: (then: () => void) => Promise<void>): ReactNode;
   /** Whether something has been typed into `children`. */
   hasUnsaved?: boolean;
   onSaved?(): void;
@@ -45,6 +45,7 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
   const isForbidden = useRow("pins", pinId).row?.doNotKnock;
   const { outcome, note } = form.values;
   const detailed = outcome && !ONE_TAP.includes(outcome) ? outcome : null;
+  const hasUnsaved = props.hasUnsaved || hasTypedText(form.values);
 
   function choose(chosen: Outcome): void {
     if (form.isSaving) return;
@@ -62,20 +63,26 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
     onClose();
   }
 
+  async function leave(then: () => void): Promise<void> {
+    if (hasUnsaved && !(await confirmLeaving())) return;
+    close();
+    then();
+  }
+
   async function forbid(): Promise<void> {
     if (!(await form.trigger("note"))) return;
-    if (await markDoNotKnock(pinId, placeOf(door), note)) close();
+    if (await markDoNotKnock(pinId, door, note)) close();
   }
 
   return (
     <GuardedSheet
       title={detailed ? t(`common.outcome.${detailed}`) : title}
       detail={detailed ? title : undefined}
-      hasUnsaved={props.hasUnsaved || hasTypedText(form.values)}
+      hasUnsaved={hasUnsaved}
       onClose={close}
     >
       {isForbidden && <Callout tone="caution" text={t("pins.doNotKnock")} />}
-      {props.children}
+      {props.children?.(leave)}
       <OutcomeFields form={form} pinId={pinId} isDetailed={detailed !== null} />
       <Callout tone="bad" text={form.failure} />
       {detailed ? (

@@ -2,14 +2,18 @@ import { centreOf, padBounds } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { REPORT_REACH_MILES } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
-import { orderBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "..";
 import { Space } from "../../constants";
 import { useShowOnMap } from "../../hooks/map/useShowOnMap";
 import { t } from "../../i18n";
-import { reportMarkers, shapesFitting, signalColour } from "../../lib/weather";
+import {
+  reportMarkers,
+  reportsAmong,
+  shapesFitting,
+  signalColour,
+} from "../../lib/weather";
 import { MapCanvas } from "../../map";
 
 /** The strongest reports show their size, and the next are dots. More hide the swath. */
@@ -22,11 +26,7 @@ type SignalsMapProps = { signals: readonly Signal[]; bounds: Bounds };
 export function SignalsMap({ signals, bounds }: SignalsMapProps): ReactNode {
   const showOnMap = useShowOnMap();
   const box = padBounds(bounds, REPORT_REACH_MILES);
-  const reports = orderBy(
-    signals.filter(({ kind }) => kind === "report"),
-    ["hazard", "magnitude"],
-    ["asc", "desc"],
-  );
+  const reports = reportsAmong(signals);
   const dots = reports.slice(LABELLED, DRAWN).map((report) => ({
     ...centreOf(report.bounds),
     id: report.id,

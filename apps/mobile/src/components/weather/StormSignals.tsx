@@ -1,12 +1,12 @@
 import { sizeBandsOf } from "@hailstep/storms";
 import type { Signal } from "@hailstep/storms";
 import { useNavigation } from "@react-navigation/native";
-import { maxBy, orderBy } from "es-toolkit";
+import { maxBy } from "es-toolkit";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { Button, ListGroup, ListRow, Section, Text } from "..";
 import { t } from "../../i18n";
-import { formatArea, formatMagnitude } from "../../lib/weather";
+import { formatArea, formatMagnitude, reportsAmong } from "../../lib/weather";
 import { SignalRow } from "./SignalRow";
 import { SizeMark } from "./SizeMark";
 
@@ -22,11 +22,7 @@ export function StormSignals({ signals }: StormSignalsProps): ReactNode {
   const navigation = useNavigation();
   const [most, setMost] = useState(REPORTS_AT_FIRST);
   const bands = useMemo(() => sizeBandsOf(signals).reverse(), [signals]);
-  const reports = orderBy(
-    signals.filter(({ kind }) => kind === "report"),
-    ["hazard", "magnitude"],
-    ["asc", "desc"],
-  );
+  const reports = reportsAmong(signals);
   const open = (signal: Signal | undefined): void =>
     signal && navigation.navigate("Signal", { signalId: signal.id });
 

@@ -1,7 +1,14 @@
 import { MAX_WATCH_MILES, watchCircleSchema } from "@hailstep/domain";
 import type { WatchArea } from "@hailstep/domain";
 import type { ReactNode } from "react";
-import { Button, ButtonRow, Callout, ChoiceField, Sheet, TextField } from "..";
+import {
+  Button,
+  ButtonRow,
+  Callout,
+  ChoiceField,
+  GuardedSheet,
+  TextField,
+} from "..";
 import { useSave, useZodForm } from "../../hooks";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
@@ -34,14 +41,8 @@ export function WatchAreaSheet({
     if (isSure) await save("removeWatchArea", { id }).then(onClose, toastError);
   }
 
-  // A sheet can be swiped away by accident, so closing keeps what was entered.
-  async function close(): Promise<void> {
-    if (isDirty) await form.submit();
-    onClose();
-  }
-
   return (
-    <Sheet title={name} onClose={close}>
+    <GuardedSheet title={name} hasUnsaved={isDirty} onClose={onClose}>
       <TextField
         control={form.control}
         name="name"
@@ -70,6 +71,6 @@ export function WatchAreaSheet({
           onPress={form.submit}
         />
       </ButtonRow>
-    </Sheet>
+    </GuardedSheet>
   );
 }

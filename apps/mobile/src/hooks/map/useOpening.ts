@@ -13,11 +13,13 @@ const AROUND_ME_MILES = 5;
 
 /**
  * Where the map opens: the whole country until some work is known, and then
- * that work. It moves once at most, and never after the person has zoomed in.
+ * that work. It moves once at most, and never after the person has zoomed in
+ * or another screen has sent the map somewhere.
  */
 export function useOpening(
   viewport: Viewport | null,
   position: LatLng | null,
+  isSent: boolean,
 ): Bounds {
   const { userId, isAdmin } = useMember();
   const [opening, setOpening] = useState<Bounds | null>(null);
@@ -31,7 +33,9 @@ export function useOpening(
   if (opening) return opening;
 
   const sources = [routes, territories, totals, watchAreas, pins];
-  if (viewport && metresPerPoint(viewport) < COUNTRYWIDE_METRES_PER_POINT) {
+  const isZoomed =
+    viewport && metresPerPoint(viewport) < COUNTRYWIDE_METRES_PER_POINT;
+  if (isSent || isZoomed) {
     setOpening(UNITED_STATES);
   } else if (!sources.some(({ isLoading }) => isLoading)) {
     const work = boundsOfWork({

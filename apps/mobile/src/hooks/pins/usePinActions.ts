@@ -1,4 +1,3 @@
-import { doorOf } from "@hailstep/domain";
 import type { KnockedDoor } from "@hailstep/domain";
 import type { LatLng } from "@hailstep/geo";
 import { noop } from "es-toolkit";
@@ -6,6 +5,7 @@ import { impactAsync } from "expo-haptics";
 import { v4 as newId } from "uuid";
 import { t } from "../../i18n";
 import { describeDeletion } from "../../lib/pins/Deletion";
+import { placeOf } from "../../lib/visits/Draft";
 import { confirm, offerUndo, toast, toastError } from "../../stores";
 import { useAddressLookup } from "../addresses";
 import { useReplica, useSave } from "../sync";
@@ -76,7 +76,7 @@ export function usePinActions(): PinActions {
       );
     },
     async markDoNotKnock(pinId, given, note) {
-      const door = { ...doorOf(given), accuracy: given.accuracy };
+      const door = placeOf(given);
       if (!(await ask("mark"))) return false;
       const saving = save("markDoNotKnock", { pinId, door, note });
       return tell(saving, t("changes.markDoNotKnock"));

@@ -6,7 +6,7 @@ import {
 } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
-import { intersection, xor } from "es-toolkit";
+import { intersection, pickBy, xor } from "es-toolkit";
 import { useState } from "react";
 import { v4 as uuid } from "uuid";
 import { z } from "zod";
@@ -60,10 +60,11 @@ export function useTerritoryForm(
   const form = useZodForm(schema, held, async ({ repIds, ...values }) => {
     const isReassigned = !territory || xor(repIds, held.repIds).length > 0;
     const altered = {
+      ...pickBy(values, (value, key) => !territory || value !== held[key]),
       ...(drawn && { polygon: drawn }),
       ...(isReassigned && { repIds: intersection(repIds, memberIds) }),
     };
-    const territories = [{ id, ...values, ...altered }];
+    const territories = [{ id, ...altered }];
     const { jobId } = await saving.mutateAsync({ workspaceId, territories });
     toast(t("territories.saved"));
     finish(jobId);

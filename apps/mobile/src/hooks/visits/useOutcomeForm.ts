@@ -6,6 +6,7 @@ import type { z } from "zod";
 import { useMember, useServices, useZodForm } from "..";
 import type { ZodForm } from "..";
 import {
+  draftLeft,
   hasContact,
   hasTypedText,
   keepDraft,
@@ -70,6 +71,13 @@ export function useOutcomeForm(
     if (!isOver.current) keepDraft(store, member, held);
   });
   useEffect(() => keep(draft), [draft]);
+  useEffect(
+    () => () => {
+      // A save may itself take the screen away, just before it is known to be over.
+      setTimeout(() => isOver.current || draftLeft.setState({}));
+    },
+    [],
+  );
 
   return { ...form, values, discard };
 }

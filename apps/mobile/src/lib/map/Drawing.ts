@@ -3,7 +3,7 @@ import type { LatLng } from "@hailstep/geo";
 import type { Fix } from "../Location";
 import type { MapDot } from "./Hits";
 import { MapColours } from "./Marks";
-import type { MapCircle } from "./Surface";
+import type { MapCircle, MapLine } from "./Surface";
 import { metresPerPoint } from "./Viewport";
 import type { Viewport } from "./Viewport";
 
@@ -31,6 +31,11 @@ export function dotCircles(
   return atMost(MAX_DOTS, dots, viewport).map(({ id, lat, lng, colour }) => {
     return { id, lat, lng, colour, metres, fillOpacity: 0.7, width: 1 };
   });
+}
+
+export function routeLines(points: readonly LatLng[]): MapLine[] {
+  const line = { id: "route", points, colour: MapColours.line, width: 3 };
+  return points.length > 1 ? [line] : [];
 }
 
 /** The ring within which a phone, or a pin set by one, really is. */

@@ -1,4 +1,5 @@
-import type { House, Pin } from "@hailstep/domain";
+import { doorOf, housePinId } from "@hailstep/domain";
+import type { House, Pin, Stop } from "@hailstep/domain";
 import { boundsOfPoints, centreOf } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import type { Signal } from "@hailstep/storms";
@@ -19,12 +20,14 @@ type Layers = {
   pins: { spots: readonly PinSpot[]; pinsIn(box: Bounds): Pin[] };
   weather: { spots: readonly ReportSpot[]; signals: readonly Signal[] };
   houses: readonly (MapDot & House)[];
+  stops: readonly Stop[];
 };
 
 type Meaning = {
   show?: Bounds;
   pins?: Pin[];
-  house?: House;
+  /** A door to log, under the id that its pin has or will have. */
+  door?: Stop;
   signals?: Signal[];
 };
 
@@ -33,10 +36,10 @@ function isNearer(box: Bounds, viewport: Viewport): boolean {
   return across(viewport.bounds) / across(framed(box, viewport)) >= LEAST_ZOOM;
 }
 
-/** What a press asks for. A marker comes before a house, and that before an area. */
+/** What a press asks for. A marker comes before a dot, and that before an area. */
 export function meaningOf(
   { markerIds: [markerId], dotIds: [dotId], shapeIds }: MapHit,
-  { pins, weather, houses }: Layers,
+  { pins, weather, houses, stops }: Layers,
   viewport: Viewport,
 ): Meaning {
   const spot = pins.spots.find(({ marker }) => marker.id === markerId);
@@ -67,7 +70,13 @@ export function meaningOf(
       : { signals };
   }
   const house = houses.find(({ id }) => id === dotId);
-  if (house) return { house };
+  if (house) return { door: { ...doorOf(house), id: housePinId(house) } };
+  const stop = stops.find(({ id }) => id === dotId);
+  if (stop) {
+    return isAtRoofs(viewport)
+      ? { door: stop }
+      : { show: boundsOfPoints([stop]) };
+  }
   // Among the roofs no area is filled, and a press on none is a slip of the thumb.
   const areaIds = isAtRoofs(viewport) ? [] : shapeIds;
   return { signals: areasAmong(weather.signals, areaIds) };

@@ -1,4 +1,4 @@
-import { cellCountsOf } from "@hailstep/domain";
+import { cellCountsOf, stopsAhead } from "@hailstep/domain";
 import type { CellTotal, Route } from "@hailstep/domain";
 import {
   boundsAround,
@@ -8,7 +8,7 @@ import {
   toLatLng,
 } from "@hailstep/geo";
 import type { Bounds, LatLng } from "@hailstep/geo";
-import { compact, difference, maxBy } from "es-toolkit";
+import { maxBy } from "es-toolkit";
 
 const AROUND_A_TOTAL_MILES = 0.15;
 
@@ -37,8 +37,6 @@ function cornersOf(box: Bounds): LatLng[] {
 
 /** Where the map opens: on the most particular work that there is. */
 export function boundsOfWork(work: Work): Bounds | undefined {
-  const { route } = work;
-  const stopsLeft = route ? difference(route.stops, route.doneStops) : [];
   const outlying = work.totals
     .flatMap(cellCountsOf)
     .filter(
@@ -46,7 +44,7 @@ export function boundsOfWork(work: Work): Bounds | undefined {
     )
     .map((cell) => boundsAround(cell, AROUND_A_TOTAL_MILES));
   const places = [
-    compact(stopsLeft.map((id) => route?.doors[id])),
+    work.route ? stopsAhead(work.route) : [],
     [...work.territories.map(({ bounds }) => bounds), ...outlying].flatMap(
       cornersOf,
     ),

@@ -1,6 +1,7 @@
 import { doorOf } from "@hailstep/domain";
 import type { KnockedDoor, outcomeFormSchema } from "@hailstep/domain";
 import type { z } from "zod";
+import { createStore } from "zustand/vanilla";
 import { spareOf } from "../Spares";
 
 export type OutcomeValues = z.input<typeof outcomeFormSchema>;
@@ -28,3 +29,6 @@ export function hasTypedText(values: Draft["values"]): boolean {
 
 export const { keep: keepDraft, read: readDraft } =
   spareOf<Draft>("outcomeDraft");
+
+/** Set whenever a sheet goes without having been saved or closed. */
+export const draftLeft = createStore(() => ({}));

@@ -1,7 +1,7 @@
 import { coarsened, toLatLng } from "@hailstep/geo";
 import type { Area, Bounds } from "@hailstep/geo";
 import type { Signal } from "@hailstep/storms";
-import { sortBy } from "es-toolkit";
+import { orderBy, sortBy } from "es-toolkit";
 import type { MapMarker, MapShape } from "../map/Surface";
 import { signalColour } from "./Colours";
 import { localDate, signalLabels, signalMark, signalTitle } from "./Wording";
@@ -39,6 +39,15 @@ export function inDrawingOrder(signals: readonly Signal[]): Signal[] {
     "score",
     "magnitude",
   ]);
+}
+
+/** Hail before wind, and the strongest of each first. */
+export function reportsAmong(signals: readonly Signal[]): Signal[] {
+  return orderBy(
+    signals.filter(({ kind }) => kind === "report"),
+    ["hazard", "magnitude"],
+    ["asc", "desc"],
+  );
 }
 
 /** A swath is filled. A warning, which only forecasts, is an empty outline. */

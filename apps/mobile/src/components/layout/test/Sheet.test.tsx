@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { render, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
+import { Veil } from "../../../map/Veil";
 import { Sheet } from "../Sheet";
 
 jest.mock("../../media", () => ({ Icon: () => null }));
@@ -12,16 +13,22 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 
 const app = (isOpen) => (
   <BottomSheetModalProvider>
+    <Veil />
     {isOpen && <Sheet title="12 Elm St" onClose={jest.fn()} />}
   </BottomSheetModalProvider>
 );
 
-test("a sheet closes the keyboard, and one that is dropped before it has risen does not stay", async () => {
+const veil = () =>
+  screen.UNSAFE_getByType(Veil).children[0].props.style.opacity;
+
+test("a sheet closes the keyboard and veils the imagery whose credits it covers, and one that is dropped before it has risen does not stay", async () => {
   const closeKeyboard = jest.spyOn(Keyboard, "dismiss");
   render(app(true));
   await screen.findByText("12 Elm St", {}, { timeout: 10_000 });
   expect(closeKeyboard).toHaveBeenCalled();
+  expect(veil()).toBe(1);
 
   screen.rerender(app(false));
   expect(screen.queryByText("12 Elm St")).not.toBeOnTheScreen();
+  expect(veil()).toBe(0);
 });

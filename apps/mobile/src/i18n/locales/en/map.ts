@@ -81,6 +81,7 @@ export const map = {
     title: "Legend",
     cluster: "Several pins, and how many are left to knock",
     house: "A house in the address book. Tap it to log a knock.",
+    stop: "A stop that is left on your route",
     territories: "Territories in view",
   },
 };

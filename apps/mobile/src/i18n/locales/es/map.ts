@@ -82,6 +82,7 @@ export const map: typeof english = {
     title: "Leyenda",
     cluster: "Varios pines y cuántos quedan pendientes",
     house: "Una casa del directorio. Tócala para anotar una visita.",
+    stop: "Una parada pendiente de tu ruta",
     territories: "Territorios a la vista",
   },
 };

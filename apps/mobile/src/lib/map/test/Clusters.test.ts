@@ -44,6 +44,7 @@ function press(pins, view, point) {
     pins: { spots, pinsIn: (box) => index.itemsIn(box, everyPin) },
     weather: { spots: [], signals: [] },
     houses: [],
+    stops: [],
   };
   return meaningOf(
     hitAt(view, point, { markers, dots: [], shapes: [] }),

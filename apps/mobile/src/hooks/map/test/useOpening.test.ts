@@ -1,0 +1,24 @@
+import { renderHook } from "@testing-library/react-native";
+import { UNITED_STATES } from "../../../lib/map/Viewport";
+import { useOpening } from "../useOpening";
+
+const mockRows = {};
+jest.mock("../../sync", () => ({
+  useMember: () => ({ isAdmin: true }),
+  useRows: (table) => ({ rows: mockRows[table] ?? [] }),
+}));
+jest.mock("../../pins", () => ({ usePinsIn: () => ({ rows: [] }) }));
+
+const WATCHED = { south: 35, west: -98, north: 36, east: -97 };
+
+test.each([
+  ["opens on a first watch area", false, WATCHED],
+  ["is not pulled from the storm that it was sent to", true, UNITED_STATES],
+])("on its return, the map %s", (_, isSent, opening) => {
+  mockRows.watchAreas = [];
+  const map = renderHook((sent) => useOpening(null, null, sent));
+  mockRows.watchAreas = [{ bounds: WATCHED }];
+  map.rerender(isSent);
+  map.rerender(false);
+  expect(map.result.current).toEqual(opening);
+});
