@@ -1,6 +1,7 @@
 import { districtTokens, remove, tableNames } from "@hailstep/domain";
 import { boundsAround } from "@hailstep/geo";
 import { fetchAhead } from "@hailstep/mobile/src/lib/sync/Ahead";
+import { liveRows } from "@hailstep/mobile/src/lib/sync/LiveRows";
 import { LIMITS, copySize, dropCopy, ownersIn, unsentIn } from "@hailstep/sync";
 import { range } from "es-toolkit";
 import { TOWN_TOKENS, anyRoof } from "../Town";
@@ -89,6 +90,19 @@ test("no listener goes on holding the old rows of a first pull", async () => {
     source === "pins" ? page.mock.results[call].value.length : [],
   );
   expect([sizes[0], sizes.at(-1)]).toEqual([300, 0]);
+});
+
+test("a screen is never told that loading is over before it has the rows", async () => {
+  addPins(300);
+  await time.pass(10 * MINUTE);
+  const { replica } = await phoneOf("admin");
+  const source = { table: "pins", tokens: ["t:town"] };
+  const live = liveRows(replica, source, (view) => view.all("pins"));
+  const told = [];
+  live.subscribe(() => told.push(live.get()));
+  replica.follow([source.table], source.tokens);
+  await time.pass(1000);
+  expect(told.find(({ isLoading }) => !isLoading).rows).toHaveLength(300);
 });
 
 test("a phone that was away for months catches up, deletions included", async () => {

@@ -44,7 +44,10 @@ export function liveRows<R>(
 
       const stops = [
         replica.subscribe(source.table, refresh),
-        replica.watch(settle),
+        // The end of a first pull can be told a moment before its rows are.
+        replica.watch(() =>
+          loaded.isLoading && !isAwaited() ? refresh() : settle(),
+        ),
       ];
       refresh();
       return () => stops.forEach((stop) => stop());
