@@ -96,6 +96,10 @@ test("an admin watches a town, is alerted to its storm, and canvasses it", async
   await row(page, weather.watch.title).click();
   await row(page, /50 miles around/).click();
   await field(page, weather.watch.name).fill("Downtown");
+  await button(page, en.common.close).click();
+  await expect(shown(page, en.common.unsaved.title)).toBeVisible();
+  await expect(choice(page, "10 mi")).toBeHidden();
+  await button(page, en.common.cancel).click();
   await choice(page, "10 mi").click();
   await button(page, en.common.done).click();
   await expect(row(page, "Downtown 10 miles around")).toBeVisible();

@@ -1,19 +1,20 @@
-import type { Bounds, LatLng } from "@hailstep/geo";
+import type { LatLng } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Callout, FromServer, Screen, Text } from "../components";
 import { CREDITS_HEIGHT } from "../constants";
 import { useCallMutation, useCallQuery, useMember } from "../hooks";
 import { useHousesIn } from "../hooks/addresses";
+import { useOpeningAsTab } from "../hooks/map";
 import { useToastLift } from "../hooks/useToastClearance";
 import { t } from "../i18n";
 import { dotsAt } from "../lib/addresses/Drawing";
 import { houseOfDoor } from "../lib/addresses/Lookup";
 import { describeError } from "../lib/Failure";
-import { MapCanvas, UNITED_STATES } from "../map";
+import { MapCanvas } from "../map";
+import type { Viewport } from "../map";
 import type { ScreenProps } from "../navigation/Routes";
 import { toast } from "../stores";
-import { useMapView } from "../stores/MapView";
 
 export function PlaceLeadScreen({
   route,
@@ -27,13 +28,11 @@ export function PlaceLeadScreen({
   });
   const lead = report.data?.unplaced.find((row) => row.line === line);
   const placing = useCallMutation("placeLead", { refreshes: ["readImport"] });
-  const [view, setView] = useState<Bounds>();
+  const [view, setView] = useState<Viewport | null>(null);
   const [place, setPlace] = useState<LatLng>();
-  const houses = useHousesIn(view);
+  const houses = useHousesIn(view?.bounds);
   const house = place && houseOfDoor(houses, place);
-  const [around] = useState(
-    () => useMapView.getState().viewport?.bounds ?? UNITED_STATES,
-  );
+  const around = useOpeningAsTab(view);
   useToastLift(CREDITS_HEIGHT);
 
   function save(): void {
@@ -95,7 +94,7 @@ export function PlaceLeadScreen({
             }
             onPress={({ point }) => setPlace(point)}
             onLongPress={setPlace}
-            onViewportChange={({ bounds }) => setView(bounds)}
+            onViewportChange={setView}
           />
         )}
       </FromServer>

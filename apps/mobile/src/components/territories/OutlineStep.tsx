@@ -3,13 +3,12 @@ import type { Area } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Row, Screen } from "..";
+import { useOpeningAsTab } from "../../hooks/map/useOpening";
 import { useTerritoryLayer } from "../../hooks/map/useTerritoryLayer";
 import { useWeatherLayer } from "../../hooks/map/useWeatherLayer";
 import { usePinDots } from "../../hooks/territories/usePinCounts";
 import { t } from "../../i18n";
-import { UNITED_STATES } from "../../map";
 import type { Viewport } from "../../map";
-import { useMapView } from "../../stores/MapView";
 import { OutlineEditor } from "./OutlineEditor";
 import { OutlineFacts } from "./OutlineFacts";
 
@@ -24,12 +23,9 @@ type OutlineStepProps = {
 /** Draws a territory among its neighbours, the team's pins and the hail. */
 export function OutlineStep(props: OutlineStepProps): ReactNode {
   const { territoryId, area } = props;
-  const [fit] = useState(() =>
-    area
-      ? boundsOf(area)
-      : (useMapView.getState().viewport?.bounds ?? UNITED_STATES),
-  );
+  const [drawn] = useState(() => area && boundsOf(area));
   const [viewport, setViewport] = useState<Viewport | null>(null);
+  const opening = useOpeningAsTab(viewport);
   const weather = useWeatherLayer(viewport);
   const neighbours = useTerritoryLayer(viewport).shapes.filter(
     ({ id }) => id !== territoryId,
@@ -50,7 +46,7 @@ export function OutlineStep(props: OutlineStepProps): ReactNode {
       }
     >
       <OutlineEditor
-        fit={fit}
+        fit={drawn ?? opening}
         initial={area}
         colour={props.colour}
         shapes={[...weather.shapes, ...neighbours]}

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { UNITED_STATES, metresPerPoint } from "../../lib/map/Viewport";
 import type { Viewport } from "../../lib/map/Viewport";
 import { boundsOfWork, currentRoute } from "../../lib/map/Work";
+import { useMapView } from "../../stores/MapView";
 import { usePinsIn } from "../pins";
 import { useMember, useRows } from "../sync";
 
@@ -49,4 +50,14 @@ export function useOpening(
     if (found) setOpening(found);
   }
   return UNITED_STATES;
+}
+
+/**
+ * Where another map opens: on what the Map tab shows or, where that was covered
+ * before any work was known, on the work.
+ */
+export function useOpeningAsTab(viewport: Viewport | null): Bounds {
+  const [tab] = useState(useMapView.getState().viewport);
+  const opening = useOpening(viewport ?? tab, null, false);
+  return tab && opening === UNITED_STATES ? tab.bounds : opening;
 }

@@ -1,6 +1,7 @@
 import { renderHook } from "@testing-library/react-native";
 import { UNITED_STATES } from "../../../lib/map/Viewport";
-import { useOpening } from "../useOpening";
+import { useMapView } from "../../../stores/MapView";
+import { useOpening, useOpeningAsTab } from "../useOpening";
 
 const mockRows = {};
 jest.mock("../../sync", () => ({
@@ -21,4 +22,15 @@ test.each([
   map.rerender(isSent);
   map.rerender(false);
   expect(map.result.current).toEqual(opening);
+});
+
+test("another map opens on what the tab shows, or on the work while that is still the country", () => {
+  mockRows.watchAreas = [{ bounds: WATCHED }];
+  function openingAfter(bounds) {
+    useMapView.setState({ viewport: { bounds, width: 360, height: 460 } });
+    return renderHook(() => useOpeningAsTab(null)).result.current;
+  }
+  const elsewhere = { ...WATCHED, south: 32, north: 33 };
+  expect(openingAfter(elsewhere)).toEqual(elsewhere);
+  expect(openingAfter(UNITED_STATES)).toEqual(WATCHED);
 });
