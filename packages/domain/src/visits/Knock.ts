@@ -2,7 +2,7 @@ import { isInConflict, nextVersion, siteOf } from "../core";
 import type { ChangeContext } from "../core";
 import type { Pin, Reached } from "../pins";
 import type { Notice } from "../registry";
-import { statusAfter } from "./Visit";
+import { NO_EFFECTS, statusAfter } from "./Visit";
 import type { Visit } from "./Visit";
 
 type Knock = Pick<Visit, "outcome" | "note" | "contact"> & { visitId: string };
@@ -40,11 +40,7 @@ export function newVisit(
     recordedAt: new Date(now).toISOString(),
     site: siteOf(pin),
     effects: {
-      madePin: false,
-      formerStatus: null,
-      contact: null,
-      closedFollowUpIds: [],
-      tickedRouteIds: [],
+      ...NO_EFFECTS,
       ...effects,
     },
   };

@@ -55,6 +55,14 @@ const visitSchema = z.object({
 });
 export type Visit = z.infer<typeof visitSchema>;
 
+export const NO_EFFECTS: Visit["effects"] = {
+  madePin: false,
+  formerStatus: null,
+  contact: null,
+  closedFollowUpIds: [],
+  tickedRouteIds: [],
+};
+
 /** Whether a visit is the company's to keep, so that its rep cannot remove it. */
 export function isOnRecord(
   { at, recordedAt = at }: Visit,
