@@ -49,8 +49,8 @@ test("an admin sees totals from afar, filters the weather, and books a door", as
 
   await map.marker("40 pins").click();
   await map.show(doors[1], 19);
+  await expect.poll(followedCells).not.toEqual([]);
   await map.marker(doors[1].address).click();
-  expect(followedCells()).not.toEqual([]);
   await button(page, en.pins.createAppointment).click();
   await button(page, en.common.save).click();
   await expect
