@@ -7,8 +7,7 @@ import { isUnknocked } from "../pins";
 import type { CellCount, Pin } from "../pins";
 
 export type ScoredPin = { pin: Pin; score: number };
-/** `miles` is from the signal that gives the score. */
-export type RatedCell = { cell: CellCount; score: number; miles: number };
+export type RatedCell = { cell: CellCount; score: number };
 export type DoorCounts = Pick<CellCount, "pins" | "unknocked" | "customers">;
 
 /** No two points in a map cell lie farther apart than this. */
@@ -50,7 +49,7 @@ export function rankCells(
 ): CellCount[] {
   return rated
     .map((it) => ({ ...it, away: haversineMiles(focus, it.cell) }))
-    .sort((a, b) => b.score - a.score || a.miles - b.miles || a.away - b.away)
+    .sort((a, b) => b.score - a.score || a.away - b.away)
     .map(({ cell }) => cell);
 }
 

@@ -36,11 +36,7 @@ export function CanvassSheet({
         signals,
         pointsUnder(signals, cells, CELL_SPAN_MILES),
       );
-      return Array.from(best, ([cell, { score, miles }]) => ({
-        cell,
-        score,
-        miles,
-      }));
+      return Array.from(best, ([cell, { score }]) => ({ cell, score }));
     },
     [signals],
   );

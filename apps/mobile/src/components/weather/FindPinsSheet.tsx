@@ -31,7 +31,7 @@ export function FindPinsSheet({
   const rate = useCallback(
     (cells: CellCount[]) =>
       pointsNear(signal, cells, within + CELL_SPAN_MILES).map(
-        ({ point, miles }) => ({ cell: point, miles, score: 0 }),
+        ({ point, miles }) => ({ cell: point, score: -miles }),
       ),
     [signal, within],
   );

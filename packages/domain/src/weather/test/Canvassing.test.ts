@@ -89,18 +89,13 @@ test.each([
   expect(enoughCells(cells, wanted)).toHaveLength(fetched);
 });
 
-test("cells rank by score, then nearness to the signal, then to where the map is", () => {
+test("cells rank by score, then by nearness to where the map is", () => {
   const rated = [
-    ["far", 80, 0, 36],
-    ["weak", 40, 0, 35],
-    ["beside", 80, 0.5, 35],
-    ["near", 80, 0, 35.1],
-  ].map(([cell, score, miles, lat]) => ({
-    score,
-    miles,
-    cell: { cell, lat, lng: -97 },
-  }));
+    ["far", 80, 36],
+    ["weak", 40, 35],
+    ["near", 80, 35.1],
+  ].map(([cell, score, lat]) => ({ score, cell: { cell, lat, lng: -97 } }));
   expect(
     rankCells(rated, { lat: 35, lng: -97 }).map(({ cell }) => cell),
-  ).toEqual(["near", "far", "beside", "weak"]);
+  ).toEqual(["near", "far", "weak"]);
 });
