@@ -19,13 +19,15 @@ test("a covered screen is not redrawn, and catches up on its return", () => {
   const draw = jest.fn(() => null);
   const Count = () => draw(useShownStore(knocks.subscribe, knocks.getState));
   function Blank() {
-  return null
-}
+    return null;
+  }
   function Nested() {
-  return <Navigator screenLayout={screenLayout}>
-      <Screen name="Count" component={Count} />
-    </Navigator>
-}
+    return (
+      <Navigator screenLayout={screenLayout}>
+        <Screen name="Count" component={Count} />
+      </Navigator>
+    );
+  }
   render(
     <NavigationContainer ref={navigation}>
       <Navigator screenLayout={screenLayout}>
