@@ -177,6 +177,21 @@ test("cells that an admin has left give way once the copy outgrows its bound", a
   expect((await admin.rows("pins")).length).toBeGreaterThan(50);
 });
 
+test("a workspace's new name or pause has no row read again", async () => {
+  addPins(5);
+  const rep = await phoneOf("rep");
+  const before = rep.link.documentsRead;
+  backend.workspace = {
+    ...backend.workspace,
+    name: "Renamed",
+    pausedBy: "job",
+  };
+  addPins(1);
+  await time.pass(5000);
+  expect(rep.replica.standing.workspace.name).toBe("Renamed");
+  expect(rep.link.documentsRead - before).toBe(1);
+});
+
 test("when the epoch rises, phones agree with the restored rows and keep their queues", async () => {
   const [pinId, otherId] = addPins(2);
   const backup = tableNames.map((table) => [table, db.rows(table)]);

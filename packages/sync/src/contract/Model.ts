@@ -39,6 +39,7 @@ export type Model<Standing> = {
   epochOf(standing: Standing): number;
   /** The tokens that are followed without being asked for. */
   ownTokens(table: string, standing: Standing): readonly string[];
+  /** It may change only where the own tokens do too. */
   mayFollow(table: string, token: string, standing: Standing): boolean;
   /** A token that brings a row, where the member's own tokens would not. */
   tokenFor(table: string, row: Row, standing: Standing): string | undefined;

@@ -20,6 +20,21 @@ function add(plan: Plan, source: string, token: string): void {
   plan.set(source, (plan.get(source) ?? new Set<string>()).add(token));
 }
 
+/** All of a standing that bears on which rows a device may hold. */
+export function reachOf<Standing>(
+  model: Model<Standing>,
+  standing: Standing | null,
+): unknown {
+  return (
+    standing && [
+      model.epochOf(standing),
+      Object.keys(model.tables).map((table) =>
+        model.ownTokens(table, standing),
+      ),
+    ]
+  );
+}
+
 /** The member's own tokens and those asked for, each with its tombstones. */
 export function planFor<Standing>(
   model: Model<Standing>,

@@ -4,7 +4,7 @@ import type { Manifest } from "../copy/Manifest";
 import type { Merger } from "../copy/Merger";
 import type { Setup } from "../Setup";
 import { Follower } from "./Follower";
-import { planFor, wantsOf } from "./Plan";
+import { planFor, reachOf, wantsOf } from "./Plan";
 import type { Want } from "./Plan";
 import { StandingWatch } from "./StandingWatch";
 
@@ -155,9 +155,11 @@ export class Puller<Standing> {
   }
 
   private takeStanding(standing: Standing | null): void {
-    const { manifest, merger } = this.setup;
-    if (!isEqual(standing, manifest.facts.standing)) {
-      merger.takeStanding(standing);
+    const { manifest, merger, model } = this.setup;
+    const former = manifest.facts.standing;
+    if (!isEqual(standing, former)) merger.takeStanding(standing);
+    // Feeds go on through a new name or a pause, since each start is billed.
+    if (!isEqual(reachOf(model, standing), reachOf(model, former))) {
       this.follower.stop();
     }
     this.hasStanding = standing !== null;
