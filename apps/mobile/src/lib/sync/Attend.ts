@@ -18,7 +18,7 @@ function mirrorStanding(replica: AppReplica, onLeft: () => void): () => void {
 
     const isNews = standing !== mirrored;
     mirrored = standing;
-    if (replica.status.hasEnded || (isNews && deletedAt)) {
+    if (replica.status.hasEnded) {
       forgetWorkspace(id);
       onLeft();
     } else if (isNews) {
