@@ -94,7 +94,6 @@ export class Follower {
   /** Every live feed has heard of all that was committed by this time. */
   confirm(serverTime: number): void {
     this.live.forEach((feed) => feed.confirm(serverTime));
-    this.shed();
   }
 
   /** Starts anew the feeds that hold old documents, or have a doubt to settle. */
