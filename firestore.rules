@@ -18,8 +18,16 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/workspaces/$(workspaceId)/memberships/$(request.auth.uid)).data;
     }
 
-    function isMember(workspaceId) {
+    function workspace(workspaceId) {
+      return get(/databases/$(database)/documents/workspaces/$(workspaceId)).data;
+    }
+
+    function isOnTeam(workspaceId) {
       return isSignedIn() && membership(workspaceId).active == true;
+    }
+
+    function isMember(workspaceId) {
+      return isOnTeam(workspaceId) && workspace(workspaceId).deletedAt == null;
     }
 
     function isAdmin(workspaceId) {
@@ -63,7 +71,8 @@ service cloud.firestore {
     }
 
     match /workspaces/{workspaceId} {
-      allow get: if isMember(workspaceId);
+      // A deleted workspace's team reads this alone, and so learns to drop their copies.
+      allow get: if isOnTeam(workspaceId);
 
       // A removed member reads their own, and so learns to drop their copy.
       match /memberships/{userId} {

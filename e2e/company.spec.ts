@@ -117,7 +117,7 @@ test("an owner reads and exports a report, restores a backup, and a rep's phone 
   await expect(shown(office, "Sample Owner restored the backup")).toBeVisible();
   await expect(shown(office, "Sample Owner exported")).toHaveCount(2);
 
-  // A large team's last Memberships end after the deletion. No phone waits for that.
+  // A deletion ends no Membership, so a phone goes by the workspace.
   const deletedAt = new Date().toISOString();
   await backend.db.doc(`workspaces/${company.id}`).update({ deletedAt });
   await setOffline(phone, false);

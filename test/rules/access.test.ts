@@ -131,6 +131,32 @@ describe("the rules", () => {
     expect(await clients.removed.update(own, { active: true })).toBeNull();
   });
 
+  test("once a deletion has answered, the team reads only that it happened, until it is taken back", () =>
+    inSandbox(async () => {
+      const { workspaceId } = scene;
+      const home = documents.workspaces.ref.path;
+      const paths = Object.values(documents)
+        .map(({ ref }) => ref.path)
+        .filter((path) => path.startsWith(home) || path.startsWith("jobs/"));
+      async function readBy(who) {
+        const found = await Promise.all(paths.map(clients[who].get));
+        return paths.filter((_, at) => found[at]);
+      }
+      const readable = () => Promise.all(["inside", ...ADMINS].map(readBy));
+      const before = await readable();
+
+      const typedName = documents.workspaces.get("name");
+      await call("deleteWorkspace", "owner", { workspaceId, typedName });
+      expect(await readable()).toEqual([[home], [home], [home]]);
+      expect(await clients.admin.list(`${home}/pins`)).toEqual([]);
+      // No Membership had to be written, so the team's size does not matter.
+      const own = `${home}/memberships/${scene.inside.id}`;
+      expect(await clients.inside.get(own)).toMatchObject({ active: true });
+
+      await call("takeBackWorkspace", "owner", { workspaceId });
+      expect(await readable()).toEqual(before);
+    }));
+
   test("a token from any provider but our server opens nothing", async () => {
     const client = clientOf(backend.projectId, scene.owner.id, "password");
     const read = await Promise.all(

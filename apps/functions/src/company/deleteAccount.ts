@@ -2,7 +2,7 @@ import { isTypedName } from "@hailstep/domain";
 import type { Membership, User, Workspace } from "@hailstep/domain";
 import type { DocumentReference } from "firebase-admin/firestore";
 import { accountRef } from "../accounts/Users";
-import { Refusal, codeOf, userRef, workspaceRef } from "../core";
+import { Refusal, codeOf, readWorkspace, userRef, workspaceRef } from "../core";
 import type { Handler, UserContext } from "../core";
 import { membershipsOf } from "../team/Memberships";
 import { NO_HEIR, takeOffTeam } from "../team/Removal";
@@ -10,9 +10,10 @@ import { stageActivity } from "./Activity";
 import { startTidying } from "./backups/TidyBackups";
 import { stageErasure } from "./Erasures";
 
-/** The owner of a deleted workspace is no longer active in it, and may go. */
-function refuseOwner({ role, active }: Membership): void {
-  if (role === "owner" && active) throw new Refusal("owns_workspace");
+function refuseOwner(userId: string, workspace: Workspace | undefined): void {
+  if (workspace?.ownerId === userId && !workspace.deletedAt) {
+    throw new Refusal("owns_workspace");
+  }
 }
 
 async function leave(
@@ -26,7 +27,7 @@ async function leave(
     const workspace = held[0]?.data() as Workspace | undefined;
     const member = held[1]?.data() as Membership | undefined;
     if (!workspace || !member) return;
-    refuseOwner(member);
+    refuseOwner(userId, workspace);
     const there = { ...context, workspace };
     await takeOffTeam(transaction, there, member, NO_HEIR);
     stageErasure(transaction, db, workspaceId, { userIds: [userId] });
@@ -61,7 +62,9 @@ export const deleteAccount: Handler<"deleteAccount"> = async (
   const { email } = (await profile.get()).data() as User;
   if (!isTypedName(typedEmail, email)) throw new Refusal("typed_wrong");
   const { docs } = await membershipsOf(db, userId).get();
-  docs.forEach((held) => refuseOwner(held.data() as Membership));
+  for (const held of docs) {
+    refuseOwner(userId, await readWorkspace(db, held.get("workspaceId")));
+  }
 
   // Each team's copy of the name is taken from the profile.
   await profile.update({ displayName: "" });

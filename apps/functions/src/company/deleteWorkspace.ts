@@ -1,20 +1,18 @@
 import { isTypedName } from "@hailstep/domain";
-import { Refusal } from "../core";
+import { Refusal, workspaceRef } from "../core";
 import type { Handler } from "../core";
 import { stageActivity } from "./Activity";
 import { asOwner } from "./Owned";
-import { stageDeletedAt } from "./TeamAccess";
 
+/** The rules, calls and phones all go by `deletedAt`, so it shuts everyone out. */
 export const deleteWorkspace: Handler<"deleteWorkspace"> = (
-  { typedName },
+  { workspaceId, typedName },
   context,
 ) =>
-  asOwner(context, async (transaction, workspace) => {
-    if (!isTypedName(typedName, workspace.name)) {
-      throw new Refusal("typed_wrong");
-    }
+  asOwner(context, async (transaction, { name }) => {
+    if (!isTypedName(typedName, name)) throw new Refusal("typed_wrong");
     const deletedAt = context.now().toISOString();
-    await stageDeletedAt(transaction, context, workspace, deletedAt);
+    transaction.update(workspaceRef(context.db, workspaceId), { deletedAt });
     stageActivity(transaction, context, { kind: "deleted" });
     return {};
   });

@@ -14,7 +14,6 @@ import { renameWorkspace } from "./renameWorkspace";
 import { countChanges, previewRestore } from "./restore/previewRestore";
 import { restore, restoreBackup } from "./restore/restoreBackup";
 import { takeBackWorkspace } from "./takeBackWorkspace";
-import { followDeletion } from "./TeamAccess";
 import { transferOwnership } from "./transferOwnership";
 
 export const company = {
@@ -37,7 +36,6 @@ export const company = {
   jobs: [
     backUp,
     countChanges,
-    followDeletion,
     purge,
     recount,
     restore,

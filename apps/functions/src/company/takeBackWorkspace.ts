@@ -1,8 +1,24 @@
 import { purgeTime } from "@hailstep/domain";
-import { Refusal, readWorkspace } from "../core";
+import type { Workspace } from "@hailstep/domain";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
+import { Refusal, membershipRef, readWorkspace, workspaceRef } from "../core";
 import type { Handler } from "../core";
+import { activeTeam } from "../team/ActiveTeam";
 import { stageActivity } from "./Activity";
-import { stageDeletedAt } from "./TeamAccess";
+
+/** Up to release 1.1.0, a deletion also ended the team's Memberships. */
+async function renewMemberships(
+  transaction: Transaction,
+  db: Firestore,
+  { id: workspaceId, ownerId }: Workspace,
+): Promise<void> {
+  const owner = await transaction.get(membershipRef(db, workspaceId, ownerId));
+  if (owner.get("active")) return;
+  const { docs } = await transaction.get(activeTeam(db, workspaceId));
+  for (const { id } of docs) {
+    transaction.update(membershipRef(db, workspaceId, id), { active: true });
+  }
+}
 
 export const takeBackWorkspace: Handler<"takeBackWorkspace"> = (
   { workspaceId },
@@ -18,7 +34,8 @@ export const takeBackWorkspace: Handler<"takeBackWorkspace"> = (
       throw new Refusal("take_back_over");
     }
 
-    await stageDeletedAt(transaction, context, workspace, null);
+    await renewMemberships(transaction, db, workspace);
+    transaction.update(workspaceRef(db, workspaceId), { deletedAt: null });
     const doer = { ...context, workspace };
     stageActivity(transaction, doer, { kind: "taken_back" });
     return taken;

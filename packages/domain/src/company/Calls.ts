@@ -61,7 +61,7 @@ export const companyCalls = {
     output: nothing,
   },
   takeBackWorkspace: {
-    // A deleted workspace has no active member, its owner included.
+    // A deleted workspace admits no member, not even its owner.
     access: "user",
     input: inWorkspace,
     output: workspaceSummarySchema,
