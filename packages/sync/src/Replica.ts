@@ -130,21 +130,24 @@ export class Replica<Rows extends RowTypes, Standing> {
   }
 
   /**
-   * Whether a first pull is under way: of the member's own tokens, and of these
+   * Whether a first pull is yet to end: of the member's own tokens, and of these
    * or, where none is given, of any that are being followed.
    */
-  isAwaited(table: keyof Rows & string, tokens: readonly string[]): boolean {
+  lacks(table: keyof Rows & string, tokens: readonly string[]): boolean {
     const own = this.setup.model.ownTokens(table, this.standing);
     const asked =
       tokens.length > 0 ? tokens : this.engine.puller.askedOf(table);
     const cursors = this.stored.manifest.cursorsOf(table);
-    return (
-      this.isInReach(table) &&
-      this.allowed(wantsOf([table], [...own, ...asked])).some(([, token]) => {
-        const feed = this.engine.puller.follower.feedOf(table, token);
-        return feed?.isFirstPull ? feed.state !== "live" : !cursors.has(token);
-      })
-    );
+    const wants = this.allowed(wantsOf([table], [...own, ...asked]));
+    return wants.some(([, token]) => {
+      const feed = this.engine.puller.follower.feedOf(table, token);
+      return feed?.isFirstPull ? feed.state !== "live" : !cursors.has(token);
+    });
+  }
+
+  /** Whether what it `lacks` is on its way. */
+  isAwaited(table: keyof Rows & string, tokens: readonly string[]): boolean {
+    return this.isInReach(table) && this.lacks(table, tokens);
   }
 
   /** Resolves with null once storage has the change, or with why it has not. */
@@ -228,7 +231,7 @@ export class Replica<Rows extends RowTypes, Standing> {
   private isInReach(table: string): boolean {
     const { sender, puller } = this.engine;
     const isInTouch = ["connecting", "online"].includes(sender.connection);
-    return isInTouch && !puller.follower.isRefused(table);
+    return isInTouch && !puller.isRefused(table);
   }
 
   private statusChanged(): void {

@@ -14,6 +14,8 @@ export type SyncStatus = {
   /** When the copy was last known to be current, by the device's clock. */
   syncedAt: number | null;
   isCatchingUp: boolean;
+  /** A listener has been refused, and waits for its next try. */
+  isRefused: boolean;
   /** The server has confirmed that the Membership is no longer active. */
   hasEnded: boolean;
 };
@@ -38,6 +40,7 @@ export function statusOf<Standing>(
     ),
     syncedAt: manifest.facts.syncedAt,
     isCatchingUp: puller.follower.currentTo(() => true) === null,
+    isRefused: puller.isRefused(),
     hasEnded: puller.hasEnded,
   };
   return last && isSameList(Object.values(status), Object.values(last))

@@ -15,6 +15,6 @@ export const jobStatusSchema = z.object({
 });
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 
-export function isOver(job: JobStatus | undefined): boolean {
+export function isOver(job: Partial<JobStatus> | undefined): boolean {
   return job?.state === "done" || job?.state === "failed";
 }

@@ -59,8 +59,8 @@ export class Follower {
     return this.plan.get(source)?.has(token) ?? false;
   }
 
-  isRefused(source: string): boolean {
-    return this.refused.has(source);
+  isRefused(source?: string): boolean {
+    return source ? this.refused.has(source) : this.refused.size > 0;
   }
 
   feedOf(source: string, token: string): Feed | undefined {

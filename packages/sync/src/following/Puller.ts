@@ -85,6 +85,11 @@ export class Puller<Standing> {
     this.heartbeat.clear();
   }
 
+  /** Whether the server refuses to tell of this source or, with none given, of any. */
+  isRefused(source?: string): boolean {
+    return this.watch.isRefused || this.follower.isRefused(source);
+  }
+
   want(tables: readonly string[], tokens: readonly string[]): () => void {
     const wish = { tables, tokens, isLetGo: false };
     this.wishes.add(wish);

@@ -20,6 +20,10 @@ export class StandingWatch<Standing> {
     this.retry = new Alarm(setup.clock, () => this.start());
   }
 
+  get isRefused(): boolean {
+    return this.refusals > 0;
+  }
+
   start(): void {
     this.stopListening ??= this.setup.remote.watchStanding({
       onNews: (standing) => {
