@@ -1,7 +1,7 @@
 import type { Import } from "@hailstep/domain";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Button, FromServer, Screen } from "../components";
+import { Button, Callout, FromServer, Screen } from "../components";
 import { ImportReport } from "../components/addresses/ImportReport";
 import { ImportSummary } from "../components/addresses/ImportSummary";
 import { useCallMutation, useMember } from "../hooks";
@@ -46,6 +46,13 @@ function TakeBack({ record }: TakeBackProps): ReactNode {
   );
 }
 
+/** What to do after an import that has not yet given pins to knock. */
+function adviceOn({ state, kind, counts }: Import): string | undefined {
+  if (state !== "done") return;
+  if (counts.unplaced > 0) return t("addresses.import.next.unplaced");
+  if (kind === "addresses") return t("addresses.import.next.addresses");
+}
+
 export function ImportScreen({ route }: ScreenProps<"Import">): ReactNode {
   const { importId } = route.params;
   const showOnMap = useShowOnMap();
@@ -83,7 +90,7 @@ export function ImportScreen({ route }: ScreenProps<"Import">): ReactNode {
         {(record) => (
           <>
             <ImportSummary record={record} job={job} sending={sending} />
-
+            <Callout tone="chalk" text={adviceOn(record)} />
             {record.state === "done" &&
               record.counts.skipped + record.counts.unplaced > 0 && (
                 <ImportReport record={record} />

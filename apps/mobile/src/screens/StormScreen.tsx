@@ -1,4 +1,3 @@
-import { sizeBandsOf } from "@hailstep/storms";
 import { useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
@@ -27,7 +26,7 @@ import {
   upTo,
   workName,
 } from "../lib/weather";
-import { sharesOf } from "../lib/weather/Shares";
+import { groundUnder } from "../lib/weather/Ground";
 import type { ScreenProps } from "../navigation/Routes";
 
 export function StormScreen({
@@ -38,10 +37,7 @@ export function StormScreen({
   const { storm, isLoading } = useStorm(stormId);
   const { signals, isLoading: areLoading } = useStormSignals(stormId);
   const [isCanvassing, setIsCanvassing] = useState(false);
-  const [swath] = useMemo(() => {
-    const [widest] = sizeBandsOf(signals);
-    return widest ? sharesOf(widest, null, 1) : [];
-  }, [signals]);
+  const ground = useMemo(() => groundUnder(signals), [signals]);
 
   const heirId = storm?.replacedBy;
   useEffect(() => {
@@ -50,6 +46,9 @@ export function StormScreen({
 
   if (!storm || heirId) return <NotOnPhone isLoading={isLoading || !!heirId} />;
   const hasSignals = signals.length > 0;
+  const pinning = ground && (
+    <PinEveryHouse area={ground} name={workName(storm)} />
+  );
   return (
     <Screen
       footer={
@@ -79,7 +78,7 @@ export function StormScreen({
                 {t("weather.storm.under")}
               </Text>
             </Stack>
-            {swath && <PinEveryHouse area={swath} name={workName(storm)} />}
+            {pinning}
           </Section>
           <StormSignals signals={signals} />
         </>
@@ -98,6 +97,7 @@ export function StormScreen({
         <CanvassSheet
           storm={storm}
           signals={signals}
+          pinning={pinning}
           onClose={() => setIsCanvassing(false)}
         />
       )}

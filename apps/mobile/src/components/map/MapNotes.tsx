@@ -20,8 +20,9 @@ function noteOn(
 ): TextKey | null {
   if (selecting.chosen && pins.isTotals) return "map.notes.selectFar";
   if (selecting.isLasso) return "map.notes.lasso";
-  if (selecting.chosen) return "map.notes.hand";
+  if (selecting.chosen && pins.count > 0) return "map.notes.hand";
   if (pins.isLoading) return "map.notes.loadingPins";
+  if (selecting.chosen && !selecting.loop) return "map.notes.noneToSelect";
   if (pins.isTotals && isByStatus) return "map.notes.statusFar";
   if (weather.isTooWide) return "map.notes.weatherFar";
   return weather.isLoading ? "map.notes.loadingWeather" : null;

@@ -1,12 +1,15 @@
-import { MIN_STOPS, cellCountsOf } from "@hailstep/domain";
+import { cellCountsOf } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column, Shingle, Space } from "../../constants";
 import { useMember, usePalette, useRows } from "../../hooks";
+import { useShowOnMap } from "../../hooks/map";
 import type { PinLayer } from "../../hooks/map";
 import { t } from "../../i18n";
+import { firstStepOf } from "../../lib/map/FirstStep";
+import type { FirstStep } from "../../lib/map/FirstStep";
 import { currentRoute } from "../../lib/map/Work";
 import { useFilters } from "../../stores/Filters";
 import { IconButton } from "../forms";
@@ -14,10 +17,17 @@ import { Row, Text, Touchable } from "../layout";
 
 type Step = { key: string; title: string; detail: string; onPress?(): void };
 
-type NextStepProps = { layer: PinLayer; isHidden: boolean; onRouteAll(): void };
+type NextStepProps = {
+  layer: PinLayer;
+  inView: { houses: number; territories: number };
+  isHidden: boolean;
+  onLasso(): void;
+  onRouteAll(): void;
+};
 
-function useNextStep({ layer, onRouteAll }: NextStepProps): Step | null {
+function useNextStep({ layer, ...props }: NextStepProps): Step | null {
   const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const { userId, isAdmin } = useMember();
   const routes = useRows("routes");
   const { rows: totals } = useRows("cellTotals");
@@ -43,21 +53,31 @@ function useNextStep({ layer, onRouteAll }: NextStepProps): Step | null {
     layer.flagged < layer.count ||
     totals.some((it) => cellCountsOf(it).some((c) => c.unknocked < c.pins));
   const isFiltered = onlyUnknocked || marks.length > 0;
-  if (isUnderWay || isFiltered || layer.isLoading || routes.isLoading)
-    return null;
+  const isLoading = layer.isLoading || routes.isLoading;
+  if (isUnderWay || isFiltered || isLoading) return null;
 
-  function step(
-    key: "storm" | "wait" | "knock" | "second" | "route",
-    onPress?: () => void,
-  ): Step {
-    const title = t(layer.count > 0 ? "map.next.firstRoute" : "map.empty");
-    return { key, title, detail: t(`map.next.${key}`), onPress };
-  }
-  if (layer.isTotals) return null;
-  if (layer.count >= MIN_STOPS) return step("route", onRouteAll);
-  if (layer.count > 0) return step("second");
-  if (!isAdmin) return step(territories.length > 0 ? "knock" : "wait");
-  return step("storm", () => navigation.navigate("Tabs", { screen: "Storms" }));
+  const [territory] = territories;
+  const key = firstStepOf({
+    ...props.inView,
+    isAdmin,
+    isTotals: layer.isTotals,
+    hasTerritory: territory !== undefined,
+    pins: layer.count,
+  });
+  const title = t("map.next.firstRoute");
+  const particulars: Partial<Record<FirstStep, Partial<Step>>> = {
+    route: { title, onPress: props.onRouteAll },
+    zoom: { title },
+    pinHouses: { title, onPress: props.onLasso },
+    second: { title },
+    storm: { onPress: () => navigation.navigate("Tabs", { screen: "Storms" }) },
+    territory: territory && {
+      title: territory.name,
+      onPress: () => showOnMap(territory.bounds),
+    },
+  };
+  const detail = t(`map.next.${key}`);
+  return { key, title: t("map.empty"), detail, ...particulars[key] };
 }
 
 /** Leads from an empty map to a first route, and then back to the route in hand. */

@@ -126,7 +126,9 @@ export function WorkMap(props: WorkMapProps): ReactNode {
         {loop && <PinEveryHouse area={loop} onDone={selecting.stop} />}
         <NextStep
           layer={pins}
+          inView={{ houses: houses.length, territories: territories.length }}
           isHidden={selecting.chosen !== null}
+          onLasso={() => selecting.takeUp("lasso")}
           onRouteAll={routeAll}
         />
       </MapControls>

@@ -3,6 +3,7 @@ import type { Area } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Row, Screen } from "..";
+import { useHouseLayer } from "../../hooks/map/useHouseLayer";
 import { useOpeningAsTab } from "../../hooks/map/useOpening";
 import { useTerritoryLayer } from "../../hooks/map/useTerritoryLayer";
 import { useWeatherLayer } from "../../hooks/map/useWeatherLayer";
@@ -20,13 +21,15 @@ type OutlineStepProps = {
   onDone(): void;
 };
 
-/** Draws a territory among its neighbours, the team's pins and the hail. */
+/** Draws a territory among its neighbours, the pins, the houses and the hail. */
 export function OutlineStep(props: OutlineStepProps): ReactNode {
   const { territoryId, area } = props;
   const [drawn] = useState(() => area && boundsOf(area));
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const opening = useOpeningAsTab(viewport);
   const weather = useWeatherLayer(viewport);
+  const pins = usePinDots(viewport?.bounds ?? null);
+  const houses = useHouseLayer(viewport);
   const neighbours = useTerritoryLayer(viewport).shapes.filter(
     ({ id }) => id !== territoryId,
   );
@@ -50,7 +53,7 @@ export function OutlineStep(props: OutlineStepProps): ReactNode {
         initial={area}
         colour={props.colour}
         shapes={[...weather.shapes, ...neighbours]}
-        dots={usePinDots(viewport?.bounds ?? null)}
+        dots={[...houses, ...pins]}
         onChange={props.onChange}
         onViewportChange={setViewport}
       />

@@ -16,12 +16,15 @@ import { RouteOffer } from "./RouteOffer";
 type CanvassSheetProps = {
   storm: Storm;
   signals: readonly Signal[];
+  /** The offer to pin every house under it. */
+  pinning: ReactNode;
   onClose(): void;
 };
 
 export function CanvassSheet({
   storm,
   signals,
+  pinning,
   onClose,
 }: CanvassSheetProps): ReactNode {
   const navigation = useNavigation();
@@ -55,6 +58,7 @@ export function CanvassSheet({
       <RouteOffer
         found={found}
         around={box}
+        pinning={pinning}
         most={MAX_STOPS}
         {...state}
         name={workName(storm)}

@@ -6,17 +6,25 @@ import { useMember } from "../../hooks";
 import { useShowOnMap } from "../../hooks/map/useShowOnMap";
 import { t } from "../../i18n";
 
-type NoPinsYetProps = { around: Bounds; onLeave(): void };
+type NoPinsYetProps = { around: Bounds; children?: ReactNode; onLeave(): void };
 
-/** The two ways to get doors where a storm has none. */
-export function NoPinsYet({ around, onLeave }: NoPinsYetProps): ReactNode {
+/** The ways to get doors where a storm has none. */
+export function NoPinsYet({
+  around,
+  children,
+  onLeave,
+}: NoPinsYetProps): ReactNode {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const { isAdmin } = useMember();
   return (
     <>
-      <Text colour="muted">{t("weather.find.none")}</Text>
+      <Text colour="muted">
+        {t(`weather.find.${isAdmin ? "noneForAdmin" : "none"}`)}
+      </Text>
+      {children}
       <Button
+        kind={isAdmin && children ? "secondary" : "primary"}
         icon="map-outline"
         label={t("weather.find.toMap")}
         onPress={() => {

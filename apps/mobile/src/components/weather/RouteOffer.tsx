@@ -15,6 +15,8 @@ type RouteOfferProps = {
   found: readonly ScoredPin[];
   /** Where they were looked for. */
   around: Bounds;
+  /** Shown where none was found. */
+  pinning?: ReactNode;
   isLoading: boolean;
   /** Whether there are more than were found. */
   isPartial: boolean;
@@ -28,6 +30,7 @@ type RouteOfferProps = {
 export function RouteOffer({
   found,
   around,
+  pinning,
   isLoading,
   isPartial,
   most,
@@ -39,7 +42,12 @@ export function RouteOffer({
   const doors = found.filter(({ pin }) => !pin.doNotKnock);
   const count = doors.length;
   if (isLoading) return <Loading />;
-  if (count === 0) return <NoPinsYet around={around} onLeave={onLeave} />;
+  if (count === 0)
+    return (
+      <NoPinsYet around={around} onLeave={onLeave}>
+        {pinning}
+      </NoPinsYet>
+    );
 
   function select(): Pin[] {
     const best = rankDoors(doors, most);

@@ -8,10 +8,12 @@ import type { Viewport } from "../../lib/map/Viewport";
 import { useHousesIn } from "../addresses";
 import { usePinsIn } from "../pins";
 
+const NO_STOPS: Stop[] = [];
+
 /** The address book's houses that have no pin or stop, whatever the filters hide. */
 export function useHouseLayer(
   viewport: Viewport | null,
-  stops: readonly Stop[],
+  stops: readonly Stop[] = NO_STOPS,
 ): (MapDot & House)[] {
   const box = viewport && isAtRoofs(viewport) ? viewport.bounds : null;
   const houses = useHousesIn(box);

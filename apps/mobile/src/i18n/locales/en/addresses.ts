@@ -34,7 +34,7 @@ export const addresses = {
     working: "Pinning houses",
     done: { one: "1 house pinned", other: "%{number} houses pinned" },
     allPinned: "Every house here has a pin already.",
-    noHouses: "The address book has no houses here.",
+    noHouses: "No houses have been imported here.",
   },
   imports: {
     title: "Import",
@@ -140,6 +140,12 @@ export const addresses = {
     stopped:
       "It stopped part of the way. Import it again, which doubles nothing, or take it back.",
     added: "Added %{amount}",
+    next: {
+      addresses:
+        "Next, pin the houses that you will work: tap Pin every house on a storm or a territory, or draw around them on the map.",
+      unplaced:
+        "These addresses are not in your address book. Import your county's address file, then this list again, or tap each one to place it.",
+    },
     filled: "Existing pins filled in",
     unplaced: "To place by hand",
     skipped: "Skipped rows",

@@ -114,6 +114,8 @@ export const weather = {
     within: "Within",
     count: { one: "1 pin to knock", other: "%{pins} pins to knock" },
     none: "No pins to knock here yet. Long-press roofs on the map to add some.",
+    noneForAdmin:
+      "No pins to knock here yet. Pin the houses from your county's address file, or long-press roofs on the map.",
     toMap: "Add pins on the map",
     importHouses: "Import your county's houses",
     best: "The best %{most} are selected, by storm score.",

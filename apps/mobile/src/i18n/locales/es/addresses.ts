@@ -42,7 +42,7 @@ export const addresses: typeof english = {
       other: "%{number} casas con pin nuevo",
     },
     allPinned: "Todas las casas de aquí ya tienen pin.",
-    noHouses: "El directorio no tiene casas aquí.",
+    noHouses: "Aquí no se han importado casas.",
   },
   imports: {
     title: "Importar",
@@ -149,6 +149,12 @@ export const addresses: typeof english = {
     stopped:
       "Se detuvo a medias. Impórtala de nuevo, que no duplica nada, o reviértela.",
     added: "Agregado: %{amount}",
+    next: {
+      addresses:
+        "Ahora ponles pin a las casas por trabajar: elige “Un pin en cada casa” en una tormenta o un territorio, o rodéalas en el mapa.",
+      unplaced:
+        "Estas direcciones no están en tu directorio. Importa las de tu condado y luego esta lista otra vez, o toca cada una para ubicarla.",
+    },
     filled: "Pines existentes completados",
     unplaced: "Por ubicar a mano",
     skipped: "Filas omitidas",

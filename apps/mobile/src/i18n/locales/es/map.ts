@@ -20,12 +20,18 @@ export const map: typeof english = {
     selectFar: "Acerca el mapa para elegir pines",
     lasso: "Dibuja alrededor de las puertas",
     hand: "Toca pines para agregarlos o quitarlos",
+    noneToSelect:
+      "No hay pines a la vista. Mueve el mapa o mantén presionado un techo.",
   },
   next: {
     storm: "O empieza por una tormenta cercana ›",
     wait: "Tus rutas y tu territorio aparecerán aquí cuando un administrador los asigne.",
     knock: "O párate en una puerta y elige Tocar la puerta.",
+    tapHouse: "O toca el punto de una casa para anotar la visita.",
+    territory: "Ir a tu territorio ›",
     firstRoute: "Ahora: tu primera ruta",
+    pinHouses: "Rodea las casas para ponerles pin ›",
+    zoom: "Acerca el mapa a las calles que quieres trabajar.",
     second: "Mantén presionado un techo más.",
     route: "Créala con los pines a la vista ›",
     walk: "Abrir tu ruta · %{done} de %{total} hechas ›",

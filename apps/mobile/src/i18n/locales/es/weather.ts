@@ -118,6 +118,8 @@ export const weather: typeof english = {
     within: "A menos de",
     count: { one: "1 pin por visitar", other: "%{pins} pines por visitar" },
     none: "Aún no hay pines por visitar aquí. Mantén presionado un techo en el mapa para agregarlo.",
+    noneForAdmin:
+      "Aún no hay pines por visitar aquí. Ponles pin a las casas del archivo de tu condado, o mantén presionado un techo en el mapa.",
     toMap: "Agregar pines en el mapa",
     importHouses: "Importar las casas de tu condado",
     best: "Se seleccionan los %{most} mejores, por puntaje.",

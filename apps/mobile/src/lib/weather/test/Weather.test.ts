@@ -1,10 +1,11 @@
-import { countCorners, squareMilesOf } from "@hailstep/geo";
+import { countCorners, insideTest, squareMilesOf } from "@hailstep/geo";
 import {
   report,
   ring,
   swath,
 } from "../../../../../../packages/storms/test/Signals";
 import { outlineAt, signalColour, signalWhen } from "..";
+import { groundUnder } from "../Ground";
 import { sharesOf } from "../Shares";
 
 const SWATH = swath([ring(35, -97, 0.1)], {
@@ -31,6 +32,15 @@ test("a swath is whole among the roofs, and loses corners when zoomed out", () =
   expect(outlineAt(SWATH, 1e-5)).toBe(SWATH.geometry);
   expect(countCorners(outlineAt(SWATH, 0.01))).toBeLessThan(30);
   expect(outlineAt(SWATH, 0.011)).toBe(outlineAt(SWATH, 0.01));
+});
+
+test("houses are pinned in a storm's swath and within a mile of its reports, so a wind storm has some", () => {
+  const wind = report(36, -97, { hazard: "wind", magnitude: 70 });
+  const places = [35, 36.013, 36.016].map((lat) => ({ lat, lng: -97 }));
+  const under = (...signals) => places.map(insideTest(groundUnder(signals)));
+  expect(under(wind)).toEqual([false, true, false]);
+  expect(under(wind, SWATH, report(35, -97))).toEqual([true, true, false]);
+  expect(groundUnder([])).toBeNull();
 });
 
 test("a part of a band is shared out equally, and a part beside it gives nothing", () => {
