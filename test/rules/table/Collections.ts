@@ -71,6 +71,7 @@ export const COLLECTIONS = {
   activity: SERVER_ONLY,
   backups: SERVER_ONLY,
   erasures: SERVER_ONLY,
+  recentTotals: SERVER_ONLY,
   weekTotals: SERVER_ONLY,
   monthTotals: SERVER_ONLY,
   imports: SERVER_ONLY,

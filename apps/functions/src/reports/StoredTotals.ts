@@ -1,7 +1,7 @@
-import { FORMAT, sumByRep } from "@hailstep/domain";
+import { FORMAT } from "@hailstep/domain";
 import type { PeriodTotal } from "@hailstep/domain";
 import { chunk } from "es-toolkit";
-import type { QuerySnapshot } from "firebase-admin/firestore";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { gunzipSync, gzipSync } from "node:zlib";
 
 /** The `repId` of a document that holds many reps' totals. */
@@ -29,14 +29,10 @@ export function teamTotalsOf(
   }));
 }
 
-/** What the team's documents and the reps' own ones add up to. */
-export function totalsIn({ docs }: QuerySnapshot): PeriodTotal[] {
-  return sumByRep(
-    docs.flatMap((stored) => {
-      const { repId, start, counts } = stored.data() as PeriodTotal | TeamTotal;
-      return Buffer.isBuffer(counts)
-        ? (JSON.parse(gunzipSync(counts).toString()) as PeriodTotal[])
-        : { repId, start, counts };
-    }),
-  );
+/** Those in one of the team's documents, or in a rep's own. */
+export function totalsIn(stored: DocumentSnapshot): PeriodTotal[] {
+  const { repId, start, counts } = stored.data() as PeriodTotal | TeamTotal;
+  return Buffer.isBuffer(counts)
+    ? (JSON.parse(gunzipSync(counts).toString()) as PeriodTotal[])
+    : [{ repId, start, counts }];
 }

@@ -113,9 +113,11 @@ export function stageEdits(
   target: RowTarget,
   edits: readonly Edit[],
   originals: Originals,
+  regroup = (totals: Count[]): Count[] => totals,
 ): void {
   for (const edit of edits) {
     stageEdit(writer, target, edit, originals.snapshotOf(edit.table, edit.id));
   }
-  stageTotals(writer, target, totalsOf(edits, target.workspace.timeZone));
+  const totals = totalsOf(edits, target.workspace.timeZone);
+  stageTotals(writer, target, regroup(totals));
 }

@@ -1,9 +1,11 @@
 import { FORMAT, refuse, runBatch, runChange } from "@hailstep/domain";
-import type { Arrival, Batch, BatchResult } from "@hailstep/domain";
+import type { Arrival, Batch, BatchResult, Count } from "@hailstep/domain";
 import type { Dependencies } from "@hailstep/sync";
-import type { DocumentReference } from "firebase-admin/firestore";
-import { Contention, logFault, tableRef } from "../core";
+import { GrpcStatus } from "firebase-admin/firestore";
+import type { DocumentReference, WriteResult } from "firebase-admin/firestore";
+import { Contention, codeOf, isOverLimit, logFault, tableRef } from "../core";
 import type { MemberContext } from "../core";
+import { asRecent } from "../reports/RecentTotals";
 import { NotLoaded, StoreView, stageEdits } from "../rows";
 
 export type Committed = BatchResult & { serverTime: number };
@@ -42,6 +44,21 @@ function runnerFor({ membership: actor, now }: MemberContext): Batch["run"] {
   };
 }
 
+async function commit(
+  context: MemberContext,
+  { edits, receipts }: BatchResult,
+  view: StoreView,
+  regroup?: (totals: Count[]) => Count[],
+): Promise<WriteResult | undefined> {
+  const batch = context.db.batch();
+  stageEdits(batch, context, edits, view, regroup);
+  for (const [changeId, notices] of receipts) {
+    const receipt = { format: FORMAT, changeId, notices };
+    batch.create(receiptRef(context, changeId), receipt);
+  }
+  return (await batch.commit()).at(-1);
+}
+
 /** One try at committing some changes' rows and receipts, all or nothing. */
 export async function commitBatch(
   context: MemberContext,
@@ -64,12 +81,13 @@ export async function commitBatch(
   if (landed.receipts.size > 0) throw new Contention();
   if (ran.receipts.size === 0) return { ...ran, serverTime: readTime };
 
-  const batch = context.db.batch();
-  stageEdits(batch, context, ran.edits, view);
-  for (const [changeId, notices] of ran.receipts) {
-    const receipt = { format: FORMAT, changeId, notices };
-    batch.create(receiptRef(context, changeId), receipt);
-  }
-  const written = (await batch.commit()).at(-1);
+  const written = await commit(context, ran, view, asRecent).catch(
+    (error: unknown) => {
+      // A full or busy shard must hold up no knock, so the reps' own totals take it.
+      if (!isOverLimit(error) && codeOf(error) !== GrpcStatus.ABORTED)
+        throw error;
+      return commit(context, ran, view);
+    },
+  );
   return { ...ran, serverTime: written?.writeTime.toMillis() ?? readTime };
 }

@@ -26,9 +26,11 @@ export type PeriodTotal = {
   counts: Count["counts"];
 };
 
+export type PeriodCollection = "weekTotals" | "monthTotals";
+
 /** The totals whose `start` is in `starts` hold the counts of `days`. */
 export type Period = {
-  collection: "weekTotals" | "monthTotals";
+  collection: PeriodCollection;
   starts: DayRange;
   days: DayRange;
 };

@@ -20,7 +20,7 @@ test("every table that the server names is backed up, or left out on purpose", (
     .map(([, table]) => table);
   const all = [...named, ...tableNames, ...Object.keys(serverTables)];
   const leftOut = [
-    ...["cellTotals", "weekTotals", "monthTotals"], // Counted again.
+    ...["cellTotals", "recentTotals", "weekTotals", "monthTotals"], // Counted again.
     ...["receipts", "tombstones"], // The state of syncing.
     ...["backups", "photoFiles"], // Lists of what the media store holds.
     "roster", // A copy of the members' addresses, built again if lost.

@@ -6,7 +6,9 @@ import { importAs } from "../../../../../dev/imports/ImportAs";
 import { memoryFile } from "../../../../../dev/imports/MemoryFile";
 import { ALWAYS, DOOR, openOffice } from "../../../test/TestOffice";
 import { box, refusal, startTestServer } from "../../../test/TestServer";
+import { tableRef } from "../../core";
 import { commitRows, stageTotals } from "../../rows";
+import { gatherRepsTotals } from "../gatherRepsTotals";
 import { gatherTotals } from "../gatherTotals";
 
 let server, office, rep, territory;
@@ -24,10 +26,16 @@ beforeEach(async () => {
 });
 
 const onDay = (day) => ({ ...ALWAYS, from: day, to: day });
-async function gather() {
-  await gatherTotals.run(server.server);
+async function gather(schedule = gatherTotals) {
+  await schedule.run(server.server);
   await server.runJobs();
 }
+const documents = () =>
+  Promise.all(
+    ["recentTotals", "weekTotals", "monthTotals"].map(
+      async (table) => (await office.rows(table)).length,
+    ),
+  );
 const exported = async (what) =>
   (await office.owner.call("exportRows", { what, after: null })).text;
 const lines = async (what) =>
@@ -57,20 +65,45 @@ test("F22: an undone appointment and a deleted pin are not counted", async () =>
   expect((await office.checkedReport()).reps).toEqual({});
 });
 
-test("totals kept rep by rep, as in format 1, are gathered into one document a period", async () => {
-  const madeAt = "2026-05-12T15:00:00.000Z";
-  for (const phone of [rep, office.owner]) {
+test("a crew's fresh work is in four documents at most, until it is gathered into one a period", async () => {
+  const crew = await Promise.all(range(6).map(() => office.addMember()));
+  for (const [turn, phone] of crew.entries()) {
+    const madeAt = `2026-05-${turn < 5 ? 12 : 19}T15:00:00.000Z`;
     await office.knock(phone, { outcome: "appointment" }, { madeAt });
   }
-  const filters = [ALWAYS, onDay("2026-05-12"), { ...ALWAYS, repId: rep.id }];
+  const repId = crew[0].id;
+  const filters = [ALWAYS, onDay("2026-05-12"), { ...ALWAYS, repId }];
   const reports = () => Promise.all(filters.map(office.checkedReport));
-  const apart = await reports();
-  expect(await office.rows("monthTotals")).toHaveLength(2);
+  const fresh = await reports();
+  expect(fresh.map(({ totals }) => totals.doors)).toEqual([6, 5, 1]);
+  const [shards, ...periods] = await documents();
+  expect(shards).toBeLessThanOrEqual(4);
+  expect(periods).toEqual([0, 0]);
 
   await gather();
-  expect(await office.rows("weekTotals")).toHaveLength(1);
-  expect(await office.rows("monthTotals")).toHaveLength(1);
-  expect(await reports()).toEqual(apart);
+  expect(await documents()).toEqual([0, 2, 1]);
+  expect(await reports()).toEqual(fresh);
+});
+
+test("a knock that finds the shards full is counted rep by rep, as in format 1, and gathered", async () => {
+  const shards = tableRef(server.db, office.id, "recentTotals");
+  const fill = (id, size) =>
+    shards.doc(id).set({ counts: {}, filler: Buffer.alloc(size) });
+  let size = 2 ** 20 - 1024;
+  for (let more = 512; more > 16; more /= 2) {
+    size += await fill("0", size + more).then(
+      () => more,
+      () => 0,
+    );
+  }
+  await Promise.all(["1", "2", "3"].map((id) => fill(id, size)));
+
+  await office.knock(rep);
+  expect(await documents()).toEqual([4, 1, 1]);
+  expect((await office.checkedReport()).totals.doors).toBe(1);
+  await gather(gatherRepsTotals);
+  expect(await office.rows("monthTotals")).toMatchObject([{ repId: "" }]);
+  expect((await office.checkedReport()).totals.doors).toBe(1);
 });
 
 test("a team too large for one document, and for one step of the job, is gathered whole", async () => {
@@ -87,7 +120,7 @@ test("a team too large for one document, and for one step of the job, is gathere
   ]);
   await batch.commit();
 
-  await gather();
+  await gather(gatherRepsTotals);
   const filter = { ...ALWAYS, from: "2026-05-11", to: "2026-05-18" };
   const { totals } = await office.owner.call("getReport", { filter });
   expect(totals.doors).toBe(202);
@@ -115,7 +148,7 @@ test("undo, late work and a restore keep gathered totals right", async () => {
 
   await office.restore(backup);
   expect(await outcomes()).toMatchObject({ no_answer: 1, interested: 0 });
-  await gather();
+  await gather(gatherRepsTotals);
   expect(await outcomes()).toMatchObject({ no_answer: 1, interested: 0 });
 });
 
