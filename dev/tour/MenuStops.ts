@@ -4,7 +4,7 @@ const LEADS = {
   name: "sample-leads.csv",
   mimeType: "text/csv",
   buffer: Buffer.from(
-    "Name,Address,Lat,Lng\nPat Example,1 Listed Rd,35.494,-97.545\nLee Example,9 Unlisted Rd,,\n",
+    "Name,Address,Lat,Lng\nPat Example,1 Listed Rd,35.494,-97.545\nLee Example,9 Unlisted Rd,,\nKim Example,7 Unlisted Rd,,\n",
   ),
 };
 
@@ -162,6 +162,7 @@ function workspaceStop({ texts, button, text }: Finders): Stop {
           {
             ...page("Restore", company.backups.restore, company.restore.stays),
             prepare: () => backup.click(),
+            startsJob: true,
           },
         ],
       },

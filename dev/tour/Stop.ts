@@ -16,6 +16,8 @@ export type Stop = {
   shows: Locator;
   /** What is tapped to leave: by default Back, and with null nothing. */
   leave?: Locator | null;
+  /** Opening it starts a job, whose progress it then shows. */
+  startsJob?: boolean;
   then?: Stop[];
 };
 
@@ -27,6 +29,8 @@ export type Finders = {
   choice(label: string): Locator;
   field(label: string): Locator;
   text(words: string | RegExp): Locator;
+  /** The open sheet's own button. */
+  close: Locator;
   /** A stop that opens a sheet and closes it again. */
   sheet(name: string, by: Locator): Stop;
 };
@@ -49,19 +53,16 @@ export function findersOn(page: Page, texts: Texts): Finders {
       page.getByRole(role, { name: pattern(label) }).first();
   const button = named("button");
   const dialog = page.getByRole("dialog");
+  const close = dialog.getByRole("button", { name: texts.common.close });
   return {
     page,
     texts,
     button,
+    close,
     tab: named("tab"),
     choice: named("radio"),
     field: (label) => page.getByLabel(label, { exact: true }).and(inFront),
     text: (words) => page.getByText(pattern(words)).and(inFront).first(),
-    sheet: (name, by) => ({
-      name,
-      by,
-      shows: dialog,
-      leave: dialog.getByRole("button", { name: texts.common.close }),
-    }),
+    sheet: (name, by) => ({ name, by, shows: dialog, leave: close }),
   };
 }
