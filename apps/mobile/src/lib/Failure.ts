@@ -1,3 +1,4 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { hasCode, tCode } from "../i18n";
 
 /** Something that went wrong in a way that the app has words for. */
@@ -8,6 +9,18 @@ export class Failure extends Error {
   ) {
     super(reason);
   }
+}
+
+/** Why something is not here, with the way to ask for it again. */
+export type Setback = { error: unknown; isRetrying?: boolean; retry(): void };
+
+export function setbackOf(query: UseQueryResult): Setback | undefined {
+  if (!query.error) return undefined;
+  return {
+    error: query.error,
+    isRetrying: query.isFetching,
+    retry: query.refetch,
+  };
 }
 
 /** Whether the server never answered, as opposed to saying no. */

@@ -1,7 +1,9 @@
+import NetInfo from "@react-native-community/netinfo";
 import {
   QueryClient,
   QueryClientProvider,
   focusManager,
+  onlineManager,
 } from "@tanstack/react-query";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useState } from "react";
@@ -18,14 +20,25 @@ import { ThemeProvider } from "./ThemeProvider";
 // The navigator hides it, once it has its first screen.
 void preventAutoHideAsync();
 
-// By itself it listens for a browser's tab, and would never refresh on a phone.
+// By themselves these listen to a browser, and would never refresh on a phone.
 focusManager.setEventListener(watchReturns);
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener(({ isConnected }) =>
+    setOnline(isConnected !== false),
+  ),
+);
 
 function createQueryClient(): QueryClient {
   // The phone's idea of being online is only a hint, so every call is tried.
   const always = { networkMode: "always", retry: false } as const;
   return new QueryClient({
-    defaultOptions: { queries: always, mutations: always },
+    defaultOptions: {
+      queries: {
+        ...always,
+        refetchOnReconnect: ({ state }) => state.status === "error",
+      },
+      mutations: always,
+    },
   });
 }
 

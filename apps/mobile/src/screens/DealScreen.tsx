@@ -22,7 +22,13 @@ export function DealScreen(props: ScreenProps<"Deal">): ReactNode {
   const { deal, isLoading, mayEdit } = useDeal(route.params);
   const { row: pin } = useRow("pins", pinId);
   if (!deal)
-    return <Missing title={t("deals.deal.gone")} isLoading={isLoading} />;
+    return (
+      <Missing
+        table="deals"
+        title={t("deals.deal.gone")}
+        isLoading={isLoading}
+      />
+    );
 
   return (
     <Screen footer={mayEdit && <StageButtons deal={deal} />}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import {
   Button,
   EmptyState,
-  Loading,
+  OnceFetched,
   Row,
   Screen,
   SearchBox,
@@ -25,26 +25,27 @@ export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
   const search = useDeferredValue(typed);
   const { columns, past, hasDeals, isLoading } = useBoard({ repId, search });
 
-  if (!hasDeals && isLoading) return <Loading />;
   if (!hasDeals) {
     return (
       <Screen>
-        <EmptyState
-          title={t("deals.empty.title")}
-          message={t("deals.empty.message")}
-        >
-          <Button
-            label={t("deals.empty.action")}
-            onPress={() => navigation.navigate("Map")}
-          />
-          {past.showOlder && (
+        <OnceFetched table="deals" isLoading={isLoading}>
+          <EmptyState
+            title={t("deals.empty.title")}
+            message={t("deals.empty.message")}
+          >
             <Button
-              kind="plain"
-              label={t("deals.board.older")}
-              onPress={past.showOlder}
+              label={t("deals.empty.action")}
+              onPress={() => navigation.navigate("Map")}
             />
-          )}
-        </EmptyState>
+            {past.showOlder && (
+              <Button
+                kind="plain"
+                label={t("deals.board.older")}
+                onPress={past.showOlder}
+              />
+            )}
+          </EmptyState>
+        </OnceFetched>
       </Screen>
     );
   }

@@ -1,4 +1,4 @@
-import { calls, deletedDoorSchema, isOver } from "@hailstep/domain";
+import { calls, deletedDoorSchema } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import {
   Button,
@@ -10,7 +10,13 @@ import {
   TextField,
 } from "../components";
 import { DeletedDoorRow } from "../components/company";
-import { useCallMutation, useJob, useMember, useZodForm } from "../hooks";
+import {
+  isUnderWay,
+  useCallMutation,
+  useJob,
+  useMember,
+  useZodForm,
+} from "../hooks";
 import { t } from "../i18n";
 
 const foundSchema = deletedDoorSchema.array();
@@ -23,8 +29,7 @@ export function DeletedDoorsScreen(): ReactNode {
     { workspaceId, text: "" },
     finding.mutateAsync,
   );
-  const jobId = finding.data?.jobId;
-  const job = useJob(jobId);
+  const job = useJob(finding.data?.jobId);
   const doors = foundSchema.safeParse(job?.result).data;
 
   return (
@@ -33,7 +38,7 @@ export function DeletedDoorsScreen(): ReactNode {
         <Button
           icon="magnify"
           label={t("company.deleted.search")}
-          busy={form.isSaving || (job && !isOver(job))}
+          busy={form.isSaving || isUnderWay(job)}
           onPress={form.submit}
         />
       }
@@ -48,9 +53,7 @@ export function DeletedDoorsScreen(): ReactNode {
         onSubmitEditing={form.submit}
       />
       <Callout tone="bad" text={form.failure} />
-      {jobId && (
-        <JobProgress label={t("company.deleted.searching")} job={job} />
-      )}
+      <JobProgress label={t("company.deleted.searching")} job={job} />
       {doors?.length === 0 && <Callout text={t("company.deleted.none")} />}
       <ListGroup>
         {doors?.map((door) => (

@@ -33,6 +33,12 @@ function PartForm({ deal, part }: PartFormProps): ReactNode {
 export function EditDealScreen({ route }: ScreenProps<"EditDeal">): ReactNode {
   const { deal, isLoading } = useDeal(route.params);
   if (!deal)
-    return <Missing title={t("deals.deal.gone")} isLoading={isLoading} />;
+    return (
+      <Missing
+        table="deals"
+        title={t("deals.deal.gone")}
+        isLoading={isLoading}
+      />
+    );
   return <PartForm deal={deal} part={route.params.part} />;
 }

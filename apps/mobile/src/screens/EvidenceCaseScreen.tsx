@@ -18,7 +18,13 @@ export function EvidenceCaseScreen({
   useFollowDoors(door ? [door] : []);
   if (!door) {
     const isLoading = pin.isLoading || saved.isLoading;
-    return <Missing title={t("evidence.case.gone")} isLoading={isLoading} />;
+    return (
+      <Missing
+        table={caseId ? "evidenceCases" : "pins"}
+        title={t("evidence.case.gone")}
+        isLoading={isLoading}
+      />
+    );
   }
   return (
     <CaseEditor

@@ -5,7 +5,7 @@ import {
   Button,
   EmptyState,
   List,
-  Loading,
+  OnceFetched,
   Screen,
   SearchBox,
   Stack,
@@ -36,12 +36,13 @@ export function EvidenceCasesScreen(): ReactNode {
 
   return (
     <Screen scrolls={isEmpty} footer={add}>
-      {isEmpty && isLoading && <Loading />}
-      {isEmpty && !isLoading && (
-        <EmptyState
-          title={t("evidence.list.empty")}
-          message={t("evidence.list.emptyMessage")}
-        />
+      {isEmpty && (
+        <OnceFetched table="evidenceCases" isLoading={isLoading}>
+          <EmptyState
+            title={t("evidence.list.empty")}
+            message={t("evidence.list.emptyMessage")}
+          />
+        </OnceFetched>
       )}
       {!isEmpty && (
         <>

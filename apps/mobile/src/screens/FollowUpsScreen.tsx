@@ -5,7 +5,13 @@ import { openSettings } from "expo-linking";
 import { useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button, Callout, EmptyState, Loading, Screen } from "../components";
+import {
+  Button,
+  Callout,
+  EmptyState,
+  OnceFetched,
+  Screen,
+} from "../components";
 import { ErrandRow, FollowUpSheet } from "../components/followUps";
 import { WhoseChoice, WorkList } from "../components/routes";
 import { Column, Space } from "../constants";
@@ -78,14 +84,12 @@ export function FollowUpsScreen({
           items: agenda[day],
         }))}
         empty={
-          isLoading ? (
-            <Loading />
-          ) : (
+          <OnceFetched table="followUps" isLoading={isLoading}>
             <EmptyState
               title={t("followUps.empty.title")}
               message={t("followUps.empty.message")}
             />
-          )
+          </OnceFetched>
         }
         renderItem={(errand) => (
           <ErrandRow

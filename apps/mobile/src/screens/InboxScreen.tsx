@@ -8,6 +8,9 @@ import {
   EmptyState,
   List,
   ListRow,
+  ListSetback,
+  Loading,
+  NotLoaded,
   Row,
   Screen,
   Sheet,
@@ -19,9 +22,11 @@ import { useNow } from "../hooks";
 import { useInbox } from "../hooks/inbox/useInbox";
 import { useOpenMessage } from "../hooks/inbox/useOpenMessage";
 import { t } from "../i18n";
+import { isUnreachable } from "../lib/Failure";
 import { formatFromNow } from "../lib/Format";
 import { wordMessage } from "../lib/inbox/Wording";
 import { useSession } from "../stores";
+import { useInboxSetback } from "../stores/Inbox";
 
 const ICONS = {
   storm: "weather-hail",
@@ -58,8 +63,20 @@ function MessageRow({ message }: MessageRowProps): ReactNode {
 }
 
 export function InboxScreen(): ReactNode {
-  const { messages, unread, markRead } = useInbox();
+  const { messages, unread, isKnown, markRead } = useInbox();
+  // A lack of signal is no news once the phone holds the inbox: the strip tells of it.
+  const setback = useInboxSetback(({ setback: last }) =>
+    isKnown && isUnreachable(last?.error) ? undefined : last,
+  );
   const [isSetting, setIsSetting] = useState(false);
+  const none = isKnown ? (
+    <EmptyState
+      title={t("inbox.empty.title")}
+      message={t("inbox.empty.message")}
+    />
+  ) : (
+    <Loading />
+  );
   const footer = (
     <ButtonRow>
       <Button
@@ -74,15 +91,15 @@ export function InboxScreen(): ReactNode {
   );
   return (
     <Screen scrolls={messages.length === 0} footer={footer}>
-      {messages.length === 0 ? (
-        <EmptyState
-          title={t("inbox.empty.title")}
-          message={t("inbox.empty.message")}
-        />
-      ) : (
+      {messages.length === 0 &&
+        (setback ? <NotLoaded setback={setback} /> : none)}
+      {messages.length > 0 && (
         <List
           data={messages}
           keyExtractor={({ id }) => id}
+          ListHeaderComponent={
+            <ListSetback setback={setback} text={t("common.outOfDate")} />
+          }
           renderItem={({ item }) => <MessageRow message={item} />}
         />
       )}

@@ -19,7 +19,13 @@ export function PhotoScreen(props: ScreenProps<"Photo">): ReactNode {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (!photo) {
-    return <Missing title={t("photos.viewer.gone")} isLoading={isLoading} />;
+    return (
+      <Missing
+        table="photos"
+        title={t("photos.viewer.gone")}
+        isLoading={isLoading}
+      />
+    );
   }
   if (isEditing) {
     return <PhotoLabelForm photo={photo} onClose={() => setIsEditing(false)} />;

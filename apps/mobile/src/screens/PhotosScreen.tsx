@@ -1,7 +1,7 @@
 import type { PhotoTag } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { EmptyState, Loading, Screen, Stack, Text } from "../components";
+import { EmptyState, OnceFetched, Screen, Stack, Text } from "../components";
 import {
   AddPhotos,
   PhotoGrid,
@@ -19,7 +19,7 @@ export function PhotosScreen(props: ScreenProps<"Photos">): ReactNode {
   const { pinId } = props.route.params;
   const { row: pin } = useRow("pins", pinId);
   useFollowDoors(pin ? [pin] : []);
-  const { photos, isLoading, error } = usePinPhotos(pinId);
+  const { photos, isLoading, setback } = usePinPhotos(pinId);
   const [tag, setTag] = useState<PhotoTag | null>(null);
   const shown = tag ? photos.filter((photo) => photo.tag === tag) : photos;
 
@@ -27,17 +27,18 @@ export function PhotosScreen(props: ScreenProps<"Photos">): ReactNode {
     <Stack gap="m" style={{ padding: Space.l }}>
       {pin && <Text variant="heading">{formatDoor(pin)}</Text>}
       <TagStrip value={tag} onChange={setTag} />
-      <PhotoTrouble photos={photos} error={error} />
+      <PhotoTrouble photos={photos} setback={setback} />
       {tag && shown.length === 0 && (
         <Text colour="muted">{t("photos.noneTagged")}</Text>
       )}
-      {photos.length === 0 && isLoading && <Loading />}
-      {photos.length === 0 && !isLoading && (
-        <EmptyState
-          icon="camera-outline"
-          title={t("photos.empty.title")}
-          message={t("photos.empty.message")}
-        />
+      {photos.length === 0 && (
+        <OnceFetched table="photos" isLoading={isLoading}>
+          <EmptyState
+            icon="camera-outline"
+            title={t("photos.empty.title")}
+            message={t("photos.empty.message")}
+          />
+        </OnceFetched>
       )}
     </Stack>
   );

@@ -83,7 +83,8 @@ export function RestoreScreen({
             <Section title={t("company.restore.changes")}>
               <JobProgress
                 label={t("company.restore.counting")}
-                job={counting}
+                job={preview.isFetching ? { state: "queued" } : counting}
+                restart={preview.refetch}
               />
               {changes?.length === 0 && (
                 <Text>{t("company.restore.nothing")}</Text>

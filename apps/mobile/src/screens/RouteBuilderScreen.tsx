@@ -1,7 +1,7 @@
 import { MAX_STOPS, MIN_STOPS } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, EmptyState, Loading, Screen } from "../components";
+import { Button, EmptyState, OnceFetched, Screen } from "../components";
 import { RouteBuilder } from "../components/routes";
 import { useRouteDoors } from "../hooks/routes";
 import { t } from "../i18n";
@@ -37,9 +37,7 @@ export function RouteBuilderScreen({
   }
   return (
     <Screen>
-      {isLoading ? (
-        <Loading />
-      ) : (
+      <OnceFetched table="pins" isLoading={isLoading}>
         <EmptyState
           title={t("routes.tooFew.title")}
           message={t("routes.tooFew.message", {
@@ -57,7 +55,7 @@ export function RouteBuilderScreen({
             }
           />
         </EmptyState>
-      )}
+      </OnceFetched>
     </Screen>
   );
 }

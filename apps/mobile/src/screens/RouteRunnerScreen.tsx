@@ -1,6 +1,12 @@
 import { useLayoutEffect, useState } from "react";
 import type { ReactNode } from "react";
-import { Button, EmptyState, IconButton, Loading, Screen } from "../components";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  OnceFetched,
+  Screen,
+} from "../components";
 import { RouteMenu, RouteRunner } from "../components/routes";
 import { useSyncStatus } from "../hooks";
 import { useRouteById } from "../hooks/routes";
@@ -58,12 +64,12 @@ export function RouteRunnerScreen({
 type NoRouteProps = { isLoading: boolean; onBack(): void };
 
 function NoRoute({ isLoading, onBack }: NoRouteProps): ReactNode {
-  const { isCatchingUp, connection } = useSyncStatus();
+  const { isCatchingUp, isRefused, connection } = useSyncStatus();
+  const mayYetCome =
+    isLoading || (isCatchingUp && !isRefused && connection !== "offline");
   return (
     <Screen>
-      {isLoading || (isCatchingUp && connection !== "offline") ? (
-        <Loading />
-      ) : (
+      <OnceFetched table="routes" isLoading={mayYetCome}>
         <EmptyState
           title={t("routes.gone.title")}
           message={t("routes.gone.message")}
@@ -74,7 +80,7 @@ function NoRoute({ isLoading, onBack }: NoRouteProps): ReactNode {
             onPress={onBack}
           />
         </EmptyState>
-      )}
+      </OnceFetched>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import {
   EmptyState,
   IconButton,
   ListRow,
-  Loading,
+  OnceFetched,
   Screen,
 } from "../components";
 import {
@@ -74,14 +74,12 @@ export function RoutesScreen({ navigation }: TabProps<"Routes">): ReactNode {
         groups={groups}
         onEndReached={showRecent}
         empty={
-          isLoading ? (
-            <Loading />
-          ) : (
+          <OnceFetched table="routes" isLoading={isLoading}>
             <EmptyState
               title={t("routes.empty.title")}
               message={t("routes.empty.message")}
             />
-          )
+          </OnceFetched>
         }
         footer={
           isAdmin && workspace.createdAt < since ? (

@@ -31,7 +31,7 @@ export function SignalScreen({
   const [within, setWithin] = useState(NEARBY_MILES);
   const [isFinding, setIsFinding] = useState(false);
   const signal = signals.find(({ id }) => id === signalId);
-  if (!signal) return <NotOnPhone isLoading={isLoading} />;
+  if (!signal) return <NotOnPhone table="stormSignals" isLoading={isLoading} />;
 
   const { place, retired, replacedBy, stormId } = signal;
   const footer = (

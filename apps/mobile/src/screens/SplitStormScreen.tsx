@@ -40,7 +40,8 @@ export function SplitStormScreen({
     () => (band ? sharesOf(band, part, count) : []),
     [band, part, count],
   );
-  if (!storm || !band) return <NotOnPhone isLoading={isLoading} />;
+  if (!storm || !band)
+    return <NotOnPhone table="stormSignals" isLoading={isLoading} />;
 
   if (isDrawing) {
     const onDone = (drawn: Area | null): void => {

@@ -4,7 +4,7 @@ import {
   Button,
   Callout,
   Disclaimer,
-  Loading,
+  OnceFetched,
   Screen,
   Section,
   Stack,
@@ -44,7 +44,8 @@ export function StormScreen({
     if (heirId) navigation.setParams({ stormId: heirId });
   }, [navigation, heirId]);
 
-  if (!storm || heirId) return <NotOnPhone isLoading={isLoading || !!heirId} />;
+  if (!storm || heirId)
+    return <NotOnPhone table="storms" isLoading={isLoading || !!heirId} />;
   const hasSignals = signals.length > 0;
   const pinning = ground && (
     <PinEveryHouse area={ground} name={workName(storm)} />
@@ -82,15 +83,17 @@ export function StormScreen({
           </Section>
           <StormSignals signals={signals} />
         </>
-      ) : areLoading ? (
-        <Loading />
       ) : (
-        <Callout
-          tone="caution"
-          text={t(
-            storm.isRetired ? "weather.storm.gone" : "weather.missing.message",
-          )}
-        />
+        <OnceFetched table="stormSignals" isLoading={areLoading}>
+          <Callout
+            tone="caution"
+            text={t(
+              storm.isRetired
+                ? "weather.storm.gone"
+                : "weather.missing.message",
+            )}
+          />
+        </OnceFetched>
       )}
       <Disclaimer />
       {isCanvassing && (

@@ -8,6 +8,7 @@ import {
   EmptyState,
   List,
   Loading,
+  OnceFetched,
   Row,
   Screen,
   Section,
@@ -70,10 +71,12 @@ export function StormsScreen(): ReactNode {
     </Stack>
   );
   const none = (
-    <EmptyState
-      title={t("weather.storms.none.title")}
-      message={t("weather.storms.none.message")}
-    />
+    <OnceFetched table="storms" isLoading={isLoading}>
+      <EmptyState
+        title={t("weather.storms.none.title")}
+        message={t("weather.storms.none.message")}
+      />
+    </OnceFetched>
   );
 
   return (
@@ -83,7 +86,7 @@ export function StormsScreen(): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StormRow storm={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={isLoading ? <Loading /> : none}
+        ListEmptyComponent={none}
         ListFooterComponent={
           <View style={styles.footer}>
             <Disclaimer />

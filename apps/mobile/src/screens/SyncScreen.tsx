@@ -12,6 +12,7 @@ import { useReplica, useSyncStatus, useSyncSummary } from "../hooks";
 import { usePhotoActions } from "../hooks/photos";
 import { t } from "../i18n";
 import { formatCount } from "../lib/Format";
+import { toastError } from "../stores";
 
 type Group = "failed" | "held" | "notices" | "waiting";
 type Item =
@@ -52,6 +53,7 @@ export function SyncScreen(): ReactNode {
       await replica.retry();
       photos.retry();
     },
+    onError: toastError,
   });
   const hasWork = unsent.length + summary.failed > 0;
 

@@ -6,10 +6,12 @@ import {
   Callout,
   JobProgress,
   List,
-  Loading,
+  OnceFetched,
   Screen,
   SearchBox,
   Section,
+  SetbackNotice,
+  Spinner,
   Stack,
   Text,
 } from "../components";
@@ -21,15 +23,14 @@ import { Space } from "../constants";
 import { useCallQuery, useJob, useMember, useRows } from "../hooks";
 import { usePeople } from "../hooks/team/usePeople";
 import { t } from "../i18n";
-import { describeError, isUnreachable } from "../lib/Failure";
+import { setbackOf } from "../lib/Failure";
 import { FEW, matches } from "../lib/Search";
 import type { ScreenProps } from "../navigation/Routes";
 
 export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
   const { workspaceId } = useMember();
-  const { data, error, isFetching, refetch } = useCallQuery("listTeam", {
-    workspaceId,
-  });
+  const query = useCallQuery("listTeam", { workspaceId });
+  const { data, refetch } = query;
   const [typed, setTyped] = useState("");
   const [opened, setOpened] = useState<Colleague | null>(null);
   const [jobId, setJobId] = useState<string>();
@@ -55,23 +56,19 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
 
   const header = (
     <Stack gap="m" style={{ padding: Space.l, paddingBottom: Space.m }}>
-      {error && (
-        <Callout
-          tone="caution"
-          text={isUnreachable(error) ? t("team.offline") : describeError(error)}
-        >
-          <Button
-            kind="secondary"
-            label={t("common.retry")}
-            busy={isFetching}
-            onPress={refetch}
-          />
-        </Callout>
-      )}
+      <SetbackNotice
+        setback={setbackOf(query)}
+        text={t("team.notLoaded")}
+        offline={t("team.offline")}
+      />
       {data && people.length + invites.length === 1 && (
         <Callout text={t("team.alone")} />
       )}
-      {jobId && <JobProgress label={t("team.remove.handingOver")} job={job} />}
+      <JobProgress
+        label={t("team.remove.handingOver")}
+        job={job}
+        remedy={t("team.remove.notHandedOver")}
+      />
       {(typed !== "" || people.length + invites.length > FEW) && (
         <SearchBox label={t("team.search")} value={typed} onChange={setTyped} />
       )}
@@ -80,7 +77,13 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
       />
       <Section
         title={t("team.members")}
-        aside={<Text variant="strong">{people.length}</Text>}
+        aside={
+          query.isPending ? (
+            <Spinner />
+          ) : (
+            people.length > 0 && <Text variant="strong">{people.length}</Text>
+          )
+        }
       />
     </Stack>
   );
@@ -103,13 +106,11 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          typed ? (
+          <OnceFetched table="teammates" isLoading={people.length === 0}>
             <Text centred colour="muted">
               {t("team.nobodyFound")}
             </Text>
-          ) : (
-            <Loading />
-          )
+          </OnceFetched>
         }
         renderItem={({ item }) => (
           <MemberRow person={item} onPress={() => setOpened(item)} />

@@ -9,7 +9,7 @@ import {
   EmptyState,
   JobProgress,
   List,
-  Loading,
+  OnceFetched,
   Screen,
   SearchBox,
   Stack,
@@ -55,6 +55,13 @@ export function TerritoriesScreen({
   const found = sorted.filter((row) => matches(typed, row.name, repsOf(row)));
   const isSearchable = typed !== "" || rows.length > FEW;
   const isMoving = job !== undefined && job.state !== "done";
+  const moving = (
+    <JobProgress
+      label={t("territories.movingPins")}
+      job={job}
+      remedy={t("territories.pinsNotMoved")}
+    />
+  );
   const open = (territoryId?: string): void =>
     navigation.navigate("Territory", { territoryId });
   const footer = (
@@ -71,14 +78,13 @@ export function TerritoriesScreen({
   if (rows.length === 0) {
     return (
       <Screen footer={footer}>
-        {isLoading ? (
-          <Loading />
-        ) : (
+        {moving}
+        <OnceFetched table="territories" isLoading={isLoading}>
           <EmptyState
             title={t("territories.none")}
             message={t("territories.noneHint")}
           />
-        )}
+        </OnceFetched>
       </Screen>
     );
   }
@@ -86,9 +92,7 @@ export function TerritoriesScreen({
     <>
       {(isSearchable || isMoving) && (
         <Stack gap="m" style={{ padding: Space.l }}>
-          {isMoving && (
-            <JobProgress label={t("territories.movingPins")} job={job} />
-          )}
+          {moving}
           {isSearchable && (
             <SearchBox
               label={t("territories.search")}

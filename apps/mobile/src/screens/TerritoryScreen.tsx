@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { EmptyState, Loading, Screen } from "../components";
+import { EmptyState, OnceFetched, Screen } from "../components";
 import { TerritoryEditor } from "../components/territories/TerritoryEditor";
 import { useRow } from "../hooks";
 import { t } from "../i18n";
@@ -14,14 +14,12 @@ export function TerritoryScreen({
   if (territoryId && !row) {
     return (
       <Screen>
-        {isLoading ? (
-          <Loading />
-        ) : (
+        <OnceFetched table="territories" isLoading={isLoading}>
           <EmptyState
             title={t("territories.gone")}
             message={t("territories.goneHint")}
           />
-        )}
+        </OnceFetched>
       </Screen>
     );
   }

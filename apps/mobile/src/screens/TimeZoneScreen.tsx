@@ -1,7 +1,7 @@
 import { compact, uniq } from "es-toolkit";
 import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
-import { ListGroup, ListRow, Screen, Tag, Text } from "../components";
+import { ListGroup, ListRow, Screen, Spinner, Tag, Text } from "../components";
 import { PausedWork } from "../components/company";
 import { useCallMutation, useMember, useNow } from "../hooks";
 import { t } from "../i18n";
@@ -13,6 +13,7 @@ export function TimeZoneScreen(): ReactNode {
   const { workspaceId, workspace } = useMember();
   const now = useNow();
   const changing = useCallMutation("changeTimeZone");
+  const askedFor = changing.isPending && changing.variables.timeZone;
   const phoneZone = getCalendars()[0]?.timeZone;
   const zones = uniq(compact([...TIME_ZONES, workspace.timeZone, phoneZone]));
 
@@ -41,12 +42,16 @@ export function TimeZoneScreen(): ReactNode {
             title={formatTimeZone(zone)}
             detail={formatTime(now, zone)}
             trailing={
-              zone === workspace.timeZone && (
-                <Tag
-                  tone="chalk"
-                  icon="check"
-                  label={t("company.timeZone.inUse")}
-                />
+              zone === askedFor ? (
+                <Spinner />
+              ) : (
+                zone === workspace.timeZone && (
+                  <Tag
+                    tone="chalk"
+                    icon="check"
+                    label={t("company.timeZone.inUse")}
+                  />
+                )
               )
             }
             onPress={() => change(zone).catch(toastError)}

@@ -5,10 +5,11 @@ import {
   ListGroup,
   ListRow,
   Loading,
+  OnceFetched,
   Screen,
   Text,
 } from "../components";
-import { useCallMutation, useMember } from "../hooks";
+import { useCallMutation, useMember, useRows } from "../hooks";
 import { usePeople } from "../hooks/team/usePeople";
 import type { Person } from "../hooks/team/usePeople";
 import { t } from "../i18n";
@@ -20,6 +21,7 @@ export function TransferScreen({
 }: ScreenProps<"Transfer">): ReactNode {
   const { workspaceId } = useMember();
   const admins = usePeople().filter(({ role }) => role === "admin");
+  const { isLoading } = useRows("teammates");
   const transferring = useCallMutation("transferOwnership");
 
   async function transfer({ id: userId, name }: Person): Promise<void> {
@@ -38,15 +40,17 @@ export function TransferScreen({
   if (admins.length === 0) {
     return (
       <Screen>
-        <EmptyState
-          title={t("company.transfer.none")}
-          message={t("company.transfer.noneHint")}
-        >
-          <Button
-            label={t("company.transfer.openTeam")}
-            onPress={() => navigation.navigate("Team")}
-          />
-        </EmptyState>
+        <OnceFetched table="teammates" isLoading={isLoading}>
+          <EmptyState
+            title={t("company.transfer.none")}
+            message={t("company.transfer.noneHint")}
+          >
+            <Button
+              label={t("company.transfer.openTeam")}
+              onPress={() => navigation.navigate("Team")}
+            />
+          </EmptyState>
+        </OnceFetched>
       </Screen>
     );
   }

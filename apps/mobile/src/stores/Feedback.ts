@@ -46,8 +46,12 @@ export function countSheet(change: 1 | -1): void {
   }));
 }
 
+/** With an action it stays longer, as it may come after a long wait. */
 export function toastError(error: unknown): void {
-  toast(describeError(error));
+  toast(describeError(error), {
+    label: t("common.dismiss"),
+    onPress: hideToast,
+  });
 }
 
 export function offerUndo(text: string, undo: () => Promise<unknown>): void {

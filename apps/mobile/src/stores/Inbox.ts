@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
+import type { Setback } from "../lib/Failure";
 import type { Received } from "../lib/firebase/Inbox";
 import { keptAs } from "./Stored";
 
@@ -16,3 +17,6 @@ export const NO_INBOX: Inbox = { userId: null, messages: [], unsentMarks: [] };
 export const useInboxStore = create<Inbox>()(
   persist(() => NO_INBOX, keptAs<Inbox>("inbox")),
 );
+
+/** Why the inbox is not being kept current, while that is so. */
+export const useInboxSetback = create<{ setback?: Setback }>(() => ({}));

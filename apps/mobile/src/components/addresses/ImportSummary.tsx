@@ -1,7 +1,8 @@
-import type { Import, JobStatus } from "@hailstep/domain";
+import type { Import } from "@hailstep/domain";
 import type { ReactNode } from "react";
 import { Callout, Fact, JobProgress, Panel, ProgressBar, Row, Text } from "..";
 import { useTeam } from "../../hooks";
+import type { WatchedJob } from "../../hooks";
 import { t, tCode } from "../../i18n";
 import { amountOf, importName } from "../../lib/addresses/Wording";
 import { formatCount, formatDateTime } from "../../lib/Format";
@@ -10,7 +11,7 @@ import { ImportTag } from "./ImportTag";
 
 type ImportSummaryProps = {
   record: Import;
-  job?: JobStatus;
+  job?: WatchedJob;
   sending?: Sending;
 };
 

@@ -38,7 +38,7 @@ export function PinEveryHouse({
 
   const hasEnded = isOver(job);
   const end = useEffectEvent(() => {
-    const done = counted("addresses.pinAll.done", job?.progress.done ?? 0);
+    const done = counted("addresses.pinAll.done", job?.progress?.done ?? 0);
     toast(job?.reason ? tCode(job.reason) : done);
     pinning.reset();
     onDone?.();

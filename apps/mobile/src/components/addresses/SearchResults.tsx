@@ -5,11 +5,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { v4 as uuid } from "uuid";
-import { EmptyState, FromServer, IconButton, List, ListRow, Loading } from "..";
+import {
+  EmptyState,
+  IconButton,
+  List,
+  ListRow,
+  ListSetback,
+  Loading,
+  NotLoaded,
+} from "..";
 import { useSave, useSyncStatus } from "../../hooks";
 import { useSearch } from "../../hooks/addresses/useSearch";
 import { useShowOnMap } from "../../hooks/map";
 import { t } from "../../i18n";
+import { setbackOf } from "../../lib/Failure";
 import { formatDoor } from "../../lib/Format";
 import { PinRow } from "../../map";
 import { toastError } from "../../stores";
@@ -60,9 +69,9 @@ export function SearchResults({ query }: SearchResultsProps): ReactNode {
   const found: (Pin | Door)[] = point
     ? [{ ...point, address: null }]
     : [...pins, ...houses];
+  const setback = isOffline || isSearching ? undefined : setbackOf(asking);
   if (found.length === 0) {
-    if (asking.error && !isOffline && !isSearching)
-      return <FromServer query={asking}>{() => null}</FromServer>;
+    if (setback) return <NotLoaded setback={setback} />;
     return isSearching ? (
       <Loading />
     ) : (
@@ -78,6 +87,9 @@ export function SearchResults({ query }: SearchResultsProps): ReactNode {
   return (
     <List
       data={found}
+      ListHeaderComponent={
+        <ListSetback setback={setback} text={t("addresses.search.phoneOnly")} />
+      }
       keyExtractor={(door) =>
         "id" in door ? door.id : `${door.lat},${door.lng},${door.address}`
       }

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { JobProgress, Panel, Text } from "..";
-import { useMember } from "../../hooks";
+import { isUnderWay, useMember } from "../../hooks";
 import { useJobToEnd } from "../../hooks/company/useJobToEnd";
 import { t } from "../../i18n";
 import { toast } from "../../stores";
@@ -17,18 +17,18 @@ export function PausedWork({ jobId }: PausedWorkProps): ReactNode {
   const { pausedBy } = useMember().workspace;
   const queries = useQueryClient();
   const isFocused = useIsFocused();
-  const { job, isUnderWay } = useJobToEnd(jobId ?? pausedBy, ({ kind }) => {
+  const job = useJobToEnd(jobId ?? pausedBy, ({ kind }) => {
     if (!isFocused) return;
     toast(t(`company.paused.${kind === "restore" ? "restored" : "recounted"}`));
     void queries.invalidateQueries();
   });
 
-  if (!job) return null;
+  if (!job?.kind && !job?.setback) return null;
   const label = t(
     `company.paused.${job.kind === "restore" ? "restore" : "recount"}`,
   );
   const progress = <JobProgress label={label} job={job} />;
-  if (!isUnderWay) return progress;
+  if (!isUnderWay(job)) return progress;
   return (
     <Panel>
       {progress}

@@ -6,7 +6,7 @@ import type { Candidate, CaseForm } from "../../hooks/evidence";
 import { t } from "../../i18n";
 import { standingOf } from "../../lib/evidence/Entry";
 import { signalTitle, signalWhen } from "../../lib/weather";
-import { Callout, Loading } from "../feedback";
+import { Callout, OnceFetched } from "../feedback";
 import { Button } from "../forms";
 import { Panel, Row, Section, Stack, Text, Touchable } from "../layout";
 import { Icon } from "../media";
@@ -80,9 +80,10 @@ export function CaseSignals({ form }: CaseSignalsProps): ReactNode {
           onPress={() => setShowsAll(true)}
         />
       )}
-      {shown.length === 0 && isLoading && <Loading />}
-      {shown.length === 0 && !isLoading && (
-        <Text colour="muted">{t("evidence.case.noSignals")}</Text>
+      {shown.length === 0 && (
+        <OnceFetched table="stormSignals" isLoading={isLoading}>
+          <Text colour="muted">{t("evidence.case.noSignals")}</Text>
+        </OnceFetched>
       )}
     </Section>
   );

@@ -19,8 +19,9 @@ export function PinEvidence({ pin }: PinEvidenceProps): ReactNode {
   const { storms, isLoading } = useRoofHistory(pin);
   const { share, isBusy } = useSharePdf();
   const entries = storms.flatMap(({ evidence }) => evidence.slice(0, 1));
-  // Offline, an empty history may only mean that the phone never loaded it.
-  const isOnline = useSyncStatus().connection === "online";
+  // An empty history may only mean that the phone could not load it.
+  const { connection, isRefused } = useSyncStatus();
+  const isCurrent = connection === "online" && !isRefused;
   return (
     <Section title={t("evidence.section")}>
       <Button
@@ -28,7 +29,7 @@ export function PinEvidence({ pin }: PinEvidenceProps): ReactNode {
         icon="share-variant-outline"
         label={t("evidence.shareHistory")}
         busy={isBusy || isLoading}
-        disabled={entries.length === 0 && !isOnline}
+        disabled={entries.length === 0 && !isCurrent}
         onPress={() =>
           share({ title: t("evidence.pdf.history"), door: pin, entries })
         }

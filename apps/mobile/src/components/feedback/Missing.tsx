@@ -1,12 +1,16 @@
 import type { ReactNode } from "react";
 import { tCode } from "../../i18n";
 import { EmptyState } from "./EmptyState";
-import { Loading } from "./Loading";
+import { OnceFetched } from "./OnceFetched";
+import type { Fetching } from "./OnceFetched";
 
-type MissingProps = { title: string; isLoading: boolean };
+type MissingProps = Fetching & { title: string };
 
 /** Stands in for a screen whose row is yet to load, or is gone. */
-export function Missing({ title, isLoading }: MissingProps): ReactNode {
-  if (isLoading) return <Loading />;
-  return <EmptyState title={title} message={tCode("not_found")} />;
+export function Missing({ title, ...fetching }: MissingProps): ReactNode {
+  return (
+    <OnceFetched {...fetching}>
+      <EmptyState title={title} message={tCode("not_found")} />
+    </OnceFetched>
+  );
 }

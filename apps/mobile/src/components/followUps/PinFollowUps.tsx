@@ -2,7 +2,7 @@ import { errandsOf } from "@hailstep/domain";
 import type { Errand } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { IconButton, ListGroup, Section, Text } from "..";
+import { IconButton, ListGroup, NoneLine, Section } from "..";
 import { useNow, useOneAtATime, usePinRows } from "../../hooks";
 import { t } from "../../i18n";
 import { ErrandRow } from "./ErrandRow";
@@ -42,9 +42,11 @@ export function PinFollowUps({ pinId }: PinFollowUpsProps): ReactNode {
           ))}
         </ListGroup>
       ) : (
-        <Text colour="muted">
-          {t(isLoading ? "common.loading" : "followUps.empty.title")}
-        </Text>
+        <NoneLine
+          table="followUps"
+          isLoading={isLoading}
+          text={t("followUps.empty.title")}
+        />
       )}
       {sheet && (
         <FollowUpSheet

@@ -4,10 +4,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useMember, useServices } from "../../hooks";
 import { useOpenMessage } from "../../hooks/inbox/useOpenMessage";
 import { watchInbox } from "../../lib/firebase/Inbox";
+import type { Watch } from "../../lib/firebase/Watching";
 import { sendReadMarks } from "../../lib/inbox/ReadMarks";
 import { receive, unheardRange } from "../../lib/inbox/Receiving";
 import { openStored, useSession } from "../../stores";
-import { NO_INBOX, useInboxStore } from "../../stores/Inbox";
+import { NO_INBOX, useInboxSetback, useInboxStore } from "../../stores/Inbox";
 
 /** Registers the phone, raises new messages, and opens one that is tapped. */
 export function InboxWatcher(): null {
@@ -31,14 +32,19 @@ export function InboxWatcher(): null {
     if (!isRead) return;
     notifier.register().catch(noop);
     sendReadMarks(firebase);
-    const stops = [
-      watchInbox(firebase, unheardRange(userId), (messages) =>
-        receive({ notifier }, userId, messages),
-      ),
-      notifier.onOpen(open),
-    ];
+    const { retry, stop }: Watch = watchInbox(firebase, unheardRange(userId), {
+      onNews(messages) {
+        useInboxSetback.setState({ setback: undefined });
+        void receive({ notifier }, userId, messages);
+      },
+      onFailure: (error) =>
+        useInboxSetback.setState({ setback: { error, retry } }),
+    });
+    const stopOpening = notifier.onOpen(open);
     return () => {
-      stops.forEach((stop) => stop());
+      stop();
+      stopOpening();
+      useInboxSetback.setState({ setback: undefined });
       if (!useSession.getState().user) useInboxStore.setState(NO_INBOX);
     };
   }, [isRead, firebase, notifier, userId]);

@@ -11,7 +11,7 @@ import type { PinLayer, Selecting } from "../../hooks/map";
 import { t } from "../../i18n";
 import { formatMiles } from "../../lib/Format";
 import { countOfPins } from "../../lib/map/PinMarkers";
-import { EmptyState, Loading } from "../feedback";
+import { EmptyState, OnceFetched } from "../feedback";
 import { Button } from "../forms";
 import { List, Row, Text } from "../layout";
 import { FilterButton } from "./FilterButton";
@@ -71,14 +71,12 @@ export function PinList(props: PinListProps): ReactNode {
           />
         )}
         ListEmptyComponent={
-          layer.isLoading ? (
-            <Loading />
-          ) : (
+          <OnceFetched table="pins" isLoading={layer.isLoading}>
             <EmptyState
               title={t(`map.list.${empty}.title`)}
               message={t(`map.list.${empty}.message`)}
             />
-          )
+          </OnceFetched>
         }
       />
     </View>

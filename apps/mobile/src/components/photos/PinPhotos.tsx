@@ -17,7 +17,7 @@ type PinPhotosProps = { pinId: string; dealId?: string };
 export function PinPhotos(props: PinPhotosProps): ReactNode {
   const { pinId } = props;
   const navigation = useNavigation();
-  const { photos, error } = usePinPhotos(pinId, SHOWN);
+  const { photos, setback } = usePinPhotos(pinId, SHOWN);
   const count = photos.length;
   const seeAll = count > 0 && (
     <Button
@@ -42,7 +42,7 @@ export function PinPhotos(props: PinPhotosProps): ReactNode {
           ))}
         </View>
       )}
-      <PhotoTrouble photos={photos} error={error} />
+      <PhotoTrouble photos={photos} setback={setback} />
       <AddPhotos {...props} tag="roof" count={count} />
     </Section>
   );

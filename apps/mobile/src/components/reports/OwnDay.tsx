@@ -6,7 +6,7 @@ import {
   Disclaimer,
   EmptyState,
   IconButton,
-  Loading,
+  OnceFetched,
   Row,
   Screen,
   Text,
@@ -37,13 +37,13 @@ function DayCharts({ day }: DayChartsProps): ReactNode {
   );
 
   if (!report.reps[repId]) {
-    return isLoading ? (
-      <Loading />
-    ) : (
-      <EmptyState
-        title={t("reports.ownDay.none")}
-        message={t("reports.ownDay.noneHint")}
-      />
+    return (
+      <OnceFetched table="visits" isLoading={isLoading}>
+        <EmptyState
+          title={t("reports.ownDay.none")}
+          message={t("reports.ownDay.noneHint")}
+        />
+      </OnceFetched>
     );
   }
   return (

@@ -57,8 +57,12 @@ export function HiddenStops(props: HiddenStopsProps): ReactNode {
         tone="bad"
         text={drawing.error ? describeError(drawing.error) : undefined}
       />
-      {drawing.data?.jobId && job?.state !== "done" ? (
-        <JobProgress label={t("routes.hidden.drawing")} job={job} />
+      {job && job.state !== "done" ? (
+        <JobProgress
+          label={t("routes.hidden.drawing")}
+          job={job}
+          restart={draw}
+        />
       ) : (
         <Button
           kind="secondary"

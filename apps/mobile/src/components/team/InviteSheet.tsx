@@ -18,7 +18,7 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
     mutationFn: () => send({ emails: [email], role, language }),
     onSuccess: (unsent) => unsent.length === 0 && onClose(),
   });
-  const error = resend.error ?? revoke.error;
+  const { error } = revoke.submittedAt > resend.submittedAt ? revoke : resend;
 
   function onSuccess(): void {
     toast(t("team.invite.revoked"));

@@ -3,7 +3,7 @@ import type { Visit } from "@hailstep/domain";
 import { isSameDay } from "date-fns/isSameDay";
 import { compact, orderBy } from "es-toolkit";
 import type { ReactNode } from "react";
-import { IconButton, ListGroup, ListRow, Section, Text } from "..";
+import { IconButton, ListGroup, ListRow, NoneLine, Section, Text } from "..";
 import { useMember, useNow, usePinRows, useSave, useTeam } from "../../hooks";
 import { t } from "../../i18n";
 import { formatDateTime } from "../../lib/Format";
@@ -70,9 +70,11 @@ export function VisitHistory({ pinId }: VisitHistoryProps): ReactNode {
           ))}
         </ListGroup>
       ) : (
-        <Text colour="muted">
-          {t(isLoading ? "common.loading" : "visits.history.empty")}
-        </Text>
+        <NoneLine
+          table="visits"
+          isLoading={isLoading}
+          text={t("visits.history.empty")}
+        />
       )}
     </Section>
   );

@@ -1,22 +1,19 @@
 import type { ReactNode } from "react";
-import { EmptyState, Loading, Screen } from "..";
+import { EmptyState, OnceFetched, Screen } from "..";
+import type { Fetching } from "..";
 import { t } from "../../i18n";
 
-type NotOnPhoneProps = { isLoading: boolean };
-
 /** The screen of a signal or a storm that has not been fetched. */
-export function NotOnPhone({ isLoading }: NotOnPhoneProps): ReactNode {
+export function NotOnPhone(props: Fetching): ReactNode {
   return (
     <Screen>
-      {isLoading ? (
-        <Loading />
-      ) : (
+      <OnceFetched {...props}>
         <EmptyState
           icon="cloud-off-outline"
           title={t("weather.missing.title")}
           message={t("weather.missing.message")}
         />
-      )}
+      </OnceFetched>
     </Screen>
   );
 }

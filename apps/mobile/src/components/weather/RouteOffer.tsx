@@ -4,7 +4,7 @@ import { boundsOfPoints } from "@hailstep/geo";
 import type { Bounds } from "@hailstep/geo";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Button, Loading, Text } from "..";
+import { Button, OnceFetched, Text } from "..";
 import { useShowOnMap } from "../../hooks/map/useShowOnMap";
 import { t } from "../../i18n";
 import { formatCount } from "../../lib/Format";
@@ -41,13 +41,16 @@ export function RouteOffer({
   const showOnMap = useShowOnMap();
   const doors = found.filter(({ pin }) => !pin.doNotKnock);
   const count = doors.length;
-  if (isLoading) return <Loading />;
-  if (count === 0)
+
+  if (isLoading || count === 0) {
     return (
-      <NoPinsYet around={around} onLeave={onLeave}>
-        {pinning}
-      </NoPinsYet>
+      <OnceFetched table="pins" isLoading={isLoading}>
+        <NoPinsYet around={around} onLeave={onLeave}>
+          {pinning}
+        </NoPinsYet>
+      </OnceFetched>
     );
+  }
 
   function select(): Pin[] {
     const best = rankDoors(doors, most);

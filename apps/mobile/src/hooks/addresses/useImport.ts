@@ -1,4 +1,4 @@
-import type { CallOutput, Import, JobStatus } from "@hailstep/domain";
+import type { CallOutput, Import } from "@hailstep/domain";
 import { isOver } from "@hailstep/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { UseQueryResult } from "@tanstack/react-query";
@@ -8,12 +8,13 @@ import { callServer } from "../../lib/firebase/Calls";
 import { useMember } from "../sync";
 import { useCallQuery } from "../useCall";
 import { useJob } from "../useJob";
+import type { WatchedJob } from "../useJob";
 import { useServices } from "../useServices";
 
 /** An import's record, read again whenever its job ends. */
 export function useImport(importId: string): {
   query: UseQueryResult<Import>;
-  job: JobStatus | undefined;
+  job: WatchedJob | undefined;
 } {
   const { workspaceId } = useMember();
   const query = useCallQuery("readImport", { workspaceId, importId });

@@ -1,15 +1,12 @@
-import { isOver } from "@hailstep/domain";
-import type { JobStatus } from "@hailstep/domain";
 import { useEffect, useEffectEvent, useState } from "react";
-import { useJob } from "..";
-
-type Followed = { job: JobStatus | undefined; isUnderWay: boolean };
+import { useJob } from "../useJob";
+import type { WatchedJob } from "../useJob";
 
 /** Follows a job until it ends, even once nothing names it any more. */
 export function useJobToEnd(
   jobId: string | null | undefined,
-  onDone: (job: JobStatus) => void,
-): Followed {
+  onDone: (job: WatchedJob) => void,
+): WatchedJob | undefined {
   const [followedId, setFollowedId] = useState(jobId);
   if (jobId && jobId !== followedId) setFollowedId(jobId);
   const job = useJob(followedId);
@@ -20,5 +17,5 @@ export function useJobToEnd(
     if (doneId) tell();
   }, [doneId]);
 
-  return { job, isUnderWay: Boolean(followedId) && !isOver(job) };
+  return job;
 }

@@ -1,6 +1,7 @@
 import { MAX_PHOTOS_PER_PIN } from "@hailstep/domain";
 import { orderBy, unionBy } from "es-toolkit";
 import { useMemo } from "react";
+import type { Setback } from "../../lib/Failure";
 import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
 import { usePinRows } from "../sync";
 import { useQueuedPhotos } from "./usePhotoQueue";
@@ -10,7 +11,7 @@ type PinPhotos = {
   photos: ShownPhoto[];
   isLoading: boolean;
   /** Why the uploaded ones have no address. */
-  error: Error | null;
+  setback: Setback | undefined;
 };
 
 /** A pin's photos, newest first, with addresses for the first `shown` of them. */
@@ -25,7 +26,7 @@ export function usePinPhotos(pinId: string, shown = Infinity): PinPhotos {
 
   const stored = new Set<ShownPhoto>(rows);
   const wanted = known.slice(0, shown).filter((photo) => stored.has(photo));
-  const { urls, error } = useSignedUrls(
+  const { urls, setback } = useSignedUrls(
     pinId,
     wanted.slice(0, MAX_PHOTOS_PER_PIN).map(({ id }) => id),
   );
@@ -33,5 +34,5 @@ export function usePinPhotos(pinId: string, shown = Infinity): PinPhotos {
     () => known.map((photo) => ({ ...photo, urls: urls?.[photo.id] })),
     [known, urls],
   );
-  return { photos, isLoading, error };
+  return { photos, isLoading, setback };
 }

@@ -3,6 +3,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { difference } from "es-toolkit";
 import { useEffect } from "react";
+import { setbackOf } from "../../lib/Failure";
+import type { Setback } from "../../lib/Failure";
 import { callServer } from "../../lib/firebase/Calls";
 import { useMember } from "../sync";
 import { useServices } from "../useServices";
@@ -19,11 +21,11 @@ type Signed = { urls: Urls; asked: string[]; renewAt: number };
 export function useSignedUrls(
   pinId: string,
   ids: readonly string[],
-): { urls: Urls | undefined; error: Error | null } {
+): { urls: Urls | undefined; setback: Setback | undefined } {
   const { firebase, now } = useServices();
   const { workspaceId } = useMember();
   const isWanted = useIsFocused() && ids.length > 0;
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ["signPhotos", workspaceId, pinId],
     enabled: isWanted,
     refetchInterval: CHECK_EVERY_MS,
@@ -44,9 +46,10 @@ export function useSignedUrls(
     },
   });
 
+  const { data, refetch } = query;
   const isShort = isWanted && data && difference(ids, data.asked).length > 0;
   useEffect(() => {
     if (isShort) void refetch({ cancelRefetch: false });
   }, [isShort, data, refetch]);
-  return { urls: data?.urls, error };
+  return { urls: data?.urls, setback: setbackOf(query) };
 }

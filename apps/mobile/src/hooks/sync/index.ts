@@ -5,3 +5,4 @@ export * from "./useRows";
 export * from "./useTeam";
 export * from "./useStorage";
 export * from "./useSyncSummary";
+export * from "./useUnfetched";

@@ -13,6 +13,7 @@ const LOOKS = {
   offline: { icon: "cloud-off-outline", tone: "caution" },
   queued: { icon: "cloud-off-outline", tone: "caution" },
   paused: { icon: "pause-circle-outline", tone: "caution" },
+  behind: { icon: "cloud-alert-outline", tone: "caution" },
   notices: { icon: "information-outline", tone: "caution" },
   failed: { icon: "alert-circle-outline", tone: "bad" },
   signed_out: { icon: "account-alert-outline", tone: "bad" },
@@ -32,7 +33,7 @@ type Summary = {
 
 /** The one thing most worth saying, and the count that goes with it. */
 function stateOf(
-  { connection, notices, isCatchingUp }: SyncStatus,
+  { connection, notices, isCatchingUp, isRefused }: SyncStatus,
   waiting: number,
   failed: number,
 ): [State, number] {
@@ -45,6 +46,7 @@ function stateOf(
   if (notices.length > 0) return ["notices", notices.length];
   if (waiting > 0) return ["sending", waiting];
   if (connection === "offline") return ["offline", 0];
+  if (isRefused) return ["behind", 0];
   return [isCatchingUp || connection !== "online" ? "updating" : "synced", 0];
 }
 

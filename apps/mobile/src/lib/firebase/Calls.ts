@@ -1,29 +1,11 @@
 import { calls } from "@hailstep/domain";
 import type { CallInput, CallName, CallOutput } from "@hailstep/domain";
 import { httpsCallable } from "firebase/functions";
-import { z } from "zod";
 import { Failure } from "../Failure";
 import type { FirebaseClient } from "./Client";
+import { failureOf } from "./Failures";
 
-const CALL_TIMEOUT_MS = 15_000;
-
-const refusalSchema = z.object({
-  details: z.object({
-    reason: z.string(),
-    values: z.record(z.string(), z.union([z.string(), z.number()])),
-  }),
-});
-
-/** What the Functions runtime itself answers when a handler throws. */
-const crashSchema = z.object({ message: z.string().regex(/^INTERNAL\b/) });
-
-function failureOf(error: unknown): Failure {
-  if (error instanceof Failure) return error;
-  const refusal = refusalSchema.safeParse(error).data?.details;
-  if (refusal) return new Failure(refusal.reason, refusal.values);
-  const hasCrashed = crashSchema.safeParse(error).success;
-  return new Failure(hasCrashed ? "server_error" : "offline");
-}
+export const CALL_TIMEOUT_MS = 15_000;
 
 /** Firebase's own time-outs start late or never, so each wait has one of ours. */
 export function inTime<T>(work: Promise<T>, ms = CALL_TIMEOUT_MS): Promise<T> {
@@ -36,8 +18,8 @@ export function inTime<T>(work: Promise<T>, ms = CALL_TIMEOUT_MS): Promise<T> {
 }
 
 /**
- * Calls the server. It rejects only with a `Failure`: `offline` or `timed_out`
- * where our server did not answer, and otherwise the reason that it gave.
+ * Calls the server. It rejects only with a `Failure`: `offline`, `timed_out` or
+ * `server_down` where our code did not answer, and otherwise its own reason.
  */
 export async function callServer<N extends CallName>(
   { functions }: FirebaseClient,

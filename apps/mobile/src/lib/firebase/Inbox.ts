@@ -1,6 +1,5 @@
 import { messageSchema } from "@hailstep/domain";
 import type { Message } from "@hailstep/domain";
-import { noop } from "es-toolkit";
 import {
   collection,
   doc,
@@ -13,7 +12,10 @@ import {
   where,
 } from "firebase/firestore";
 import type { Query, QuerySnapshot } from "firebase/firestore";
+import { inTime } from "./Calls";
 import type { FirebaseClient } from "./Client";
+import { WITH_METADATA, keepWatching } from "./Watching";
+import type { Watch, Watcher } from "./Watching";
 
 export const MOST_MESSAGES = 50;
 
@@ -44,20 +46,17 @@ export async function fetchInbox(
   firebase: FirebaseClient,
   range: InboxRange,
 ): Promise<Received[]> {
-  return messagesIn(await getDocsFromServer(newest(firebase, range)));
+  return messagesIn(await inTime(getDocsFromServer(newest(firebase, range))));
 }
 
 export function watchInbox(
   firebase: FirebaseClient,
   range: InboxRange,
-  onMessages: (messages: Received[]) => void,
-): () => void {
-  return onSnapshot(
-    newest(firebase, range),
-    { includeMetadataChanges: true },
-    (snapshot) =>
-      snapshot.metadata.fromCache || onMessages(messagesIn(snapshot)),
-    noop,
+  { onNews, onFailure }: Watcher<Received[]>,
+): Watch {
+  return keepWatching<QuerySnapshot>(
+    (observer) => onSnapshot(newest(firebase, range), WITH_METADATA, observer),
+    { onFailure, onNews: (snapshot) => onNews(messagesIn(snapshot)) },
   );
 }
 

@@ -30,8 +30,7 @@ import type {
   QuerySnapshot,
 } from "firebase/firestore";
 import type { Standing } from "../sync/Model";
-
-const WITH_METADATA = { includeMetadataChanges: true };
+import { WITH_METADATA } from "./Watching";
 
 /** Passes on only what the server has confirmed, up to the first break. */
 function confirmed<Snapshot extends DocumentSnapshot | QuerySnapshot>(

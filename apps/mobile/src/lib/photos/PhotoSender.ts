@@ -7,7 +7,13 @@ import { photoFileName } from "./Services";
 
 const FIRST_WAIT_MS = 5000;
 /** These say nothing of the photo, so they cost it no attempt. */
-const PASSING = ["offline", "signed_out", "not_member", "paused"];
+const PASSING = [
+  "offline",
+  "server_down",
+  "signed_out",
+  "not_member",
+  "paused",
+];
 
 /** The server, and the queue of changes that runs beside the photos. */
 export type PhotoLink = {

@@ -11,6 +11,7 @@ export const addresses = {
       "Check the spelling, or type the house number and the whole name of the street.",
     noneOffline:
       "Without a signal, only the pins and houses on this phone are searched.",
+    phoneOnly: "Only the pins and houses on this phone were searched.",
     house: "No pin yet",
     coordinates: "Show on the map",
     pin: "Add a pin at %{place}",

@@ -22,7 +22,14 @@ export const common = {
   noAppToOpen: "No app on this phone can open that.",
   needsSignal: "This needs a connection",
   couldNotLoad: "That didn't load",
+  outOfDate: "This may be out of date.",
+  notLoadedYet: "Not loaded on this phone yet.",
+  slow: "This is taking a while. Check your signal. It loads by itself once Hailstep answers.",
   progress: "%{done} of %{total}",
+  job: {
+    failed: "“%{label}” stopped before it was done.",
+    unheard: "The work goes on, but its progress can't be shown.",
+  },
   crash: {
     title: "This screen stopped working",
     message: "Your saved work is safe on this phone.",
@@ -90,6 +97,8 @@ export const common = {
     timed_out: "Hailstep took too long to answer. Try again.",
     unexpected: "Something went wrong. Try again.",
     server_error: "Something went wrong on our server. Try again.",
+    server_down: "Our server is busy or down. Try again in a few minutes.",
+    denied: "Our server refused this. Try again, or sign out and back in.",
     signed_out: "Your sign-in has ended. Sign in again.",
     not_member: "You are no longer a member of this workspace.",
     admins_only: "Only an admin can do that.",

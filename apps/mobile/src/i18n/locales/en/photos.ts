@@ -34,6 +34,7 @@ export const photos = {
   tile: "Photo: %{name}. %{state}",
   taken: "Taken %{time}",
   undated: "Added %{time}, date taken unknown",
+  notLoaded: "Some photos didn't load.",
   noSignal: "No signal. Photos that you have opened before still show.",
   waiting: { one: "1 photo queued", other: "%{count} photos queued" },
   failed: {

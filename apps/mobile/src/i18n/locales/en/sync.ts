@@ -12,6 +12,7 @@ export const sync = {
       one: "Paused – 1 change queued",
       other: "Paused – %{count} changes queued",
     },
+    behind: "Not up to date",
     notices: { one: "1 change to review", other: "%{count} changes to review" },
     failed: { one: "1 change failed", other: "%{count} changes failed" },
     signed_out: "Sign in again to sync",
@@ -27,6 +28,8 @@ export const sync = {
       "Your work is saved on this phone. It goes out by itself when the signal is back.",
     paused:
       "The workspace is busy with a restore or recount. Your work is saved, and goes out afterward.",
+    behind:
+      "Our server is not sending some of your team's work, so the map and lists may lack it. This phone keeps trying, and your own work is safe.",
     notices: "Your work was sent, but not all of it landed as you entered it.",
     failed:
       "Nothing is lost. A failed change stays on this phone until you retry or discard it.",

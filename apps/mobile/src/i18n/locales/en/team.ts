@@ -5,6 +5,7 @@ export const team = {
   searchAll: "Search all %{total} people",
   nobodyFound: "No member matches",
   offline: "Invites and changes to the team need a connection.",
+  notLoaded: "Invites and e-mail addresses didn't load.",
   unnamed: "New member",
   you: "%{name} (you)",
   alone: "It's just you so far. Invite your reps, then give each a territory.",
@@ -57,6 +58,8 @@ export const team = {
     action: "Remove",
     done: "%{name} was removed",
     handingOver: "Handing over their work",
+    notHandedOver:
+      "Some of their routes, follow-ups and deals may still be theirs. Open each one to give it to someone else.",
   },
   accept: {
     title: "Accept invite",

@@ -13,6 +13,8 @@ export const territories = {
   knocked: "%{share}% knocked",
   size: "%{miles} sq mi",
   movingPins: "Updating its pins",
+  pinsNotMoved:
+    "Reps may not see every pin in the territory. If so, delete it and draw it again.",
   name: "Name",
   defaultName: "Territory %{number}",
   colour: "Color",

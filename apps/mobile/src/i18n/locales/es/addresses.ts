@@ -13,6 +13,7 @@ export const addresses: typeof english = {
       "Revisa la ortografía, o escribe el número y el nombre completo de la calle.",
     noneOffline:
       "Sin señal, solo se busca entre los pines y las casas de este teléfono.",
+    phoneOnly: "Solo se buscó en los pines y las casas de este teléfono.",
     house: "Aún sin pin",
     coordinates: "Ver en el mapa",
     pin: "Agregar un pin en %{place}",

@@ -24,7 +24,14 @@ export const common: typeof english = {
   noAppToOpen: "Ninguna app de este teléfono puede abrirlo.",
   needsSignal: "Esto necesita conexión",
   couldNotLoad: "No se pudo cargar",
+  outOfDate: "Puede que esto no esté al día.",
+  notLoadedYet: "Aún no se ha cargado en este teléfono.",
+  slow: "Esto está tardando. Revisa tu señal. Se cargará solo cuando Hailstep responda.",
   progress: "%{done} de %{total}",
+  job: {
+    failed: "“%{label}” se detuvo antes de terminar.",
+    unheard: "El trabajo sigue, pero no se puede mostrar su avance.",
+  },
   crash: {
     title: "Esta pantalla dejó de funcionar",
     message: "Tu trabajo guardado está a salvo en este teléfono.",
@@ -92,6 +99,10 @@ export const common: typeof english = {
     timed_out: "Hailstep tardó demasiado en responder. Reintenta.",
     unexpected: "Algo salió mal. Reintenta.",
     server_error: "Algo salió mal en nuestro servidor. Reintenta.",
+    server_down:
+      "Nuestro servidor está ocupado o caído. Reintenta en unos minutos.",
+    denied:
+      "Nuestro servidor lo rechazó. Reintenta, o cierra la sesión y vuelve a entrar.",
     signed_out: "Tu sesión terminó. Vuelve a entrar.",
     not_member: "Ya no formas parte de este espacio.",
     admins_only: "Solo un admin puede hacerlo.",

@@ -36,6 +36,7 @@ export const photos: typeof english = {
   tile: "Foto: %{name}. %{state}",
   taken: "Tomada el %{time}",
   undated: "Agregada el %{time}, sin fecha de captura",
+  notLoaded: "Algunas fotos no se cargaron.",
   noSignal: "Sin señal. Las fotos que ya abriste se siguen viendo.",
   waiting: { one: "1 foto en cola", other: "%{count} fotos en cola" },
   failed: {

@@ -14,6 +14,7 @@ export const sync: typeof english = {
       one: "En pausa – 1 cambio en cola",
       other: "En pausa – %{count} cambios en cola",
     },
+    behind: "Sin actualizar",
     notices: {
       one: "1 cambio por revisar",
       other: "%{count} cambios por revisar",
@@ -32,6 +33,8 @@ export const sync: typeof english = {
       "Tu trabajo está guardado en este teléfono. Se envía solo cuando vuelva la señal.",
     paused:
       "Hay una restauración o un recuento en curso. Tu trabajo está guardado y se enviará después.",
+    behind:
+      "Nuestro servidor no está enviando parte del trabajo de tu equipo, y puede faltar en el mapa y las listas. El teléfono sigue intentándolo, y tu trabajo está a salvo.",
     notices: "Tu trabajo se envió, pero no todo quedó como lo anotaste.",
     failed:
       "No se pierde nada. Un cambio fallido queda en este teléfono hasta que lo reintentes o descartes.",

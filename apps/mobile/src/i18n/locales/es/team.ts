@@ -7,6 +7,7 @@ export const team: typeof english = {
   searchAll: "Buscar entre %{total} personas",
   nobodyFound: "Ningún miembro coincide",
   offline: "Las invitaciones y los cambios al equipo necesitan conexión.",
+  notLoaded: "No se cargaron las invitaciones ni los correos.",
   unnamed: "Miembro nuevo",
   you: "%{name} (tú)",
   alone:
@@ -64,6 +65,8 @@ export const team: typeof english = {
     action: "Quitar",
     done: "Se quitó a %{name}",
     handingOver: "Traspasando su trabajo",
+    notHandedOver:
+      "Puede que conserve algunas rutas, pendientes y tratos. Abre cada uno para asignarlo a otra persona.",
   },
   accept: {
     title: "Aceptar invitación",

@@ -15,6 +15,8 @@ export const territories: typeof english = {
   knocked: "%{share}% visitado",
   size: "%{miles} mi²",
   movingPins: "Actualizando sus pines",
+  pinsNotMoved:
+    "Puede que los representantes no vean todos los pines del territorio. En ese caso, elimínalo y dibújalo de nuevo.",
   name: "Nombre",
   defaultName: "Territorio %{number}",
   colour: "Color",

@@ -95,19 +95,23 @@ test("five refusals, spaced apart, fail a photo until Retry", async () => {
   expect(states()).toEqual(["uploaded"]);
 });
 
-test.each(["offline", "timed_out", "signed_out", "not_member", "paused"])(
-  "%s with the server out of reach costs no attempt",
-  async (reason) => {
-    await add("a");
-    link.upload.mockRejectedValue(new Failure(reason));
-    link.probe.mockRejectedValue(new Failure(reason));
-    await drain(9);
-    expect(queue.find("a")).toMatchObject({
-      uploadState: "queued",
-      attempts: 0,
-    });
-  },
-);
+test.each([
+  "offline",
+  "timed_out",
+  "server_down",
+  "signed_out",
+  "not_member",
+  "paused",
+])("%s with the server out of reach costs no attempt", async (reason) => {
+  await add("a");
+  link.upload.mockRejectedValue(new Failure(reason));
+  link.probe.mockRejectedValue(new Failure(reason));
+  await drain(9);
+  expect(queue.find("a")).toMatchObject({
+    uploadState: "queued",
+    attempts: 0,
+  });
+});
 
 test("time-outs count while the server otherwise answers", async () => {
   await add("a");
