@@ -7,7 +7,6 @@ import {
   Disclaimer,
   EmptyState,
   List,
-  Loading,
   OnceFetched,
   Row,
   Screen,
@@ -18,7 +17,7 @@ import { StaleNotice } from "../components/weather";
 import { StormRow } from "../components/weather/StormRow";
 import { WatchAreaSummary } from "../components/weather/WatchAreaSummary";
 import { Space } from "../constants";
-import { useRows } from "../hooks";
+import { useIsLacking, useRows } from "../hooks";
 import { useStorms } from "../hooks/weather";
 import { t } from "../i18n";
 
@@ -35,7 +34,14 @@ export function StormsScreen(): ReactNode {
   const longest = isWatched ? HISTORY_DAYS : NATIONAL_DAYS;
   const days = Math.min(period, longest);
   const { storms, isLoading } = useStorms(isWatched ? areas.rows : null, days);
-  if (areas.isLoading && !hasAreas) return <Loading />;
+  const lacksAreas = useIsLacking("watchAreas") || areas.isLoading;
+  if (lacksAreas && !hasAreas) {
+    return (
+      <Screen>
+        <OnceFetched isLoading table="watchAreas" />
+      </Screen>
+    );
+  }
 
   const header = (
     <Stack style={[styles.header, !hasAreas && { paddingTop: Space.s }]}>

@@ -10,13 +10,14 @@ export type Fetching = { table: DeviceTable; isLoading: boolean };
 
 type OnceFetchedProps = Fetching & {
   /** What says that there are no such rows. */
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** Lets "there are none" be said only once the phone has heard so. */
 export function OnceFetched(props: OnceFetchedProps): ReactNode {
   const setback = useUnfetched(props.table);
-  if (setback) return <NotLoaded setback={setback} />;
+  if (setback)
+    return <NotLoaded setback={setback} offline={t("common.notLoadedYet")} />;
   return props.isLoading ? <Loading /> : props.children;
 }
 

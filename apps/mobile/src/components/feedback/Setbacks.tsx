@@ -57,15 +57,22 @@ export function ListSetback(props: SetbackNoticeProps): ReactNode {
   );
 }
 
-type NotLoadedProps = { setback: Setback };
+type NotLoadedProps = {
+  setback: Setback;
+  /** The title where the cause is a lack of signal. */
+  offline?: string;
+};
 
 /** Takes the place of what did not load. */
-export function NotLoaded({ setback }: NotLoadedProps): ReactNode {
+export function NotLoaded({
+  setback,
+  offline = t("common.needsSignal"),
+}: NotLoadedProps): ReactNode {
   const isOffline = isUnreachable(setback.error);
   return (
     <EmptyState
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
-      title={t(isOffline ? "common.needsSignal" : "common.couldNotLoad")}
+      title={isOffline ? offline : t("common.couldNotLoad")}
       message={describeError(setback.error)}
     >
       <RetryButton {...setback} />

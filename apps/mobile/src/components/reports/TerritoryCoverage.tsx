@@ -3,7 +3,7 @@ import type { Report } from "@hailstep/domain";
 import { compact, sortBy } from "es-toolkit";
 import { useMemo } from "react";
 import type { ReactNode } from "react";
-import { useRows } from "../../hooks";
+import { useIsLacking, useRows } from "../../hooks";
 import { t } from "../../i18n";
 import { formatCount } from "../../lib/Format";
 import { formatShare, summaryOf } from "../../lib/reports/Wording";
@@ -23,7 +23,8 @@ export function TerritoryCoverage({
     useRows("territories").rows.filter(({ id }) => id === (territoryId ?? id)),
     [({ id }) => -(report.territories[id]?.doors ?? 0), "name"],
   );
-  if (territories.length === 0) return null;
+  const isUncounted = useIsLacking("cellTotals");
+  if (territories.length === 0 || isUncounted) return null;
 
   return (
     <ListChart lines={territories} title={t("reports.coverage.title")}>

@@ -3,6 +3,7 @@ import { percentKnocked } from "@hailstep/domain";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { ListRow, Row, Swatch, Tag, Text } from "..";
+import { useIsLacking } from "../../hooks";
 import { t } from "../../i18n";
 import { formatPins, formatSquareMiles } from "../../lib/territories/Wording";
 
@@ -16,9 +17,10 @@ type TerritoryRowProps = {
 export function TerritoryRow(props: TerritoryRowProps): ReactNode {
   const { territory, reps } = props;
   const { pins = 0, unknocked = 0 } = props.coverage ?? {};
+  const isUncounted = useIsLacking("cellTotals");
   const share = percentKnocked({ pins, unknocked });
   const facts = [
-    formatPins(pins),
+    !isUncounted && formatPins(pins),
     pins > 0 && t("territories.knocked", { share }),
     formatSquareMiles(territory.squareMiles),
   ];

@@ -26,6 +26,7 @@ export function StormTags({ storm }: StormProps): ReactNode {
 }
 
 function describe(doors: StormDoors): string {
+  if (doors.isUnknown) return t("weather.storms.doors.unknown");
   if (doors.pins === 0) return t("weather.storms.doors.none");
   const counts = (["pins", "unknocked", "customers"] as const)
     .map((name) =>

@@ -14,12 +14,13 @@ export function useTeam(): Team {
   const { rows, isLoading } = useRows("teammates");
   return useMemo(() => {
     const names = new Map(rows.map((row) => [row.id, row.displayName]));
+    const isUnknown = isLoading || rows.length === 0;
     return {
       members: rows
         .filter(({ active }) => active)
         .sort((a, b) => a.displayName.localeCompare(b.displayName)),
       nameOf: (userId) =>
-        names.get(userId) || (isLoading ? "" : t("common.formerMember")),
+        names.get(userId) || (isUnknown ? "" : t("common.formerMember")),
     };
   }, [rows, isLoading]);
 }

@@ -4,7 +4,12 @@ import type { Setback } from "../../lib/Failure";
 import type { DeviceTable } from "../../lib/sync/Model";
 import { useReplica, useReplicaState } from "./useReplica";
 
-/** Why rows that are wanted of this table have never come, and are not on their way. */
+/** Whether rows of this table have yet to come, so that no count of them holds. */
+export function useIsLacking(table: DeviceTable): boolean {
+  return useReplicaState((replica) => replica.lacks(table, []));
+}
+
+/** Why they have not come, unless they are on their way. */
 export function useUnfetched(table: DeviceTable): Setback | undefined {
   const replica = useReplica();
   const reason = useReplicaState(({ status: { connection } }) => {

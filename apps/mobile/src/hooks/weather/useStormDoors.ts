@@ -7,13 +7,17 @@ import { useMemo } from "react";
 import { countsIn } from "../../lib/pins/PinsIn";
 import { isSmallCompany } from "../../lib/sync/Following";
 import { usePinsIn } from "../pins";
-import { useCellRows, useMember, useRows } from "../sync";
+import { useCellRows, useIsLacking, useMember, useRows } from "../sync";
 import { useStormSignals } from "./useSignals";
 
 /** With more pins than this along a storm's edge, they are not fetched to count. */
 const MOST_EDGE_PINS = 1000;
 
-export type StormDoors = DoorCounts & { isRough: boolean };
+export type StormDoors = DoorCounts & {
+  isRough: boolean;
+  /** The storm's records or the pins did not load, so the counts mean nothing. */
+  isUnknown: boolean;
+};
 
 /**
  * The team's doors under a storm, or null while they load. A rep's phone holds
@@ -22,7 +26,8 @@ export type StormDoors = DoorCounts & { isRough: boolean };
  */
 export function useStormDoors({ id, bounds }: Storm): StormDoors | null {
   const box = useMemo(() => padBounds(bounds, REPORT_REACH_MILES), [bounds]);
-  const own = usePinsIn(useMember().isAdmin ? null : box);
+  const { isAdmin } = useMember();
+  const own = usePinsIn(isAdmin ? null : box);
   const { rows: totals } = useRows("cellTotals");
   const cells = useMemo(() => countsIn(totals, box), [totals, box]);
   const hasPins = cells.length + own.rows.length > 0;
@@ -48,7 +53,10 @@ export function useStormDoors({ id, bounds }: Storm): StormDoors | null {
           ),
     [isRough, signals, whole, edge, own.rows, onEdge.rows],
   );
+  const isUnknown =
+    useIsLacking(isAdmin ? "cellTotals" : "pins") ||
+    (hasPins && signals.length === 0);
   return isLoading || own.isLoading || onEdge.isLoading
     ? null
-    : { ...counts, isRough };
+    : { ...counts, isRough, isUnknown };
 }

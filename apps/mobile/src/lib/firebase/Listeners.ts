@@ -119,7 +119,8 @@ function watchStanding(
       stopWorkspace = workspace = undefined;
       return listener.onNews(null);
     }
-    membership = membershipSchema.parse(stored.data());
+    membership = membershipSchema.safeParse(stored.data()).data;
+    if (!membership) return listener.onBreak("refused");
     stopWorkspace ??= onSnapshot(home, WITH_METADATA, onWorkspace);
     report();
   });

@@ -1,3 +1,4 @@
+import { FORMAT, WHOLE_TOKEN } from "@hailstep/domain";
 import { assumedStanding } from "../../lib/sync/Model";
 
 export const WORKSPACE = {
@@ -46,7 +47,7 @@ function answer(listener) {
     metadata: { fromCache: false },
     data: () => documents[path],
     get: (field) => documents[path]?.[field],
-    docs: [],
+    docs: documents[path]?.docs ?? [],
     docChanges: () => [],
   });
 }
@@ -75,6 +76,16 @@ export const server = {
   store(path, data) {
     documents[path] = data;
     tell(path);
+  },
+  storeRows(table, rows) {
+    const sync = {
+      format: FORMAT,
+      revision: 1,
+      scopes: [WHOLE_TOKEN],
+      syncedAt: { toMillis: Date.now },
+    };
+    const docs = rows.map((row) => ({ data: () => ({ ...row, ...sync }) }));
+    server.store(`workspaces/company/${table}`, { docs });
   },
   async fetch(url) {
     const name = url.split("/").at(-1);

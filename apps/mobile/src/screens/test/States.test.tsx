@@ -1,4 +1,4 @@
-import { reportFromRows } from "@hailstep/domain";
+import { outlineFields, reportFromRows } from "@hailstep/domain";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { en } from "../../i18n/locales/en";
@@ -230,6 +230,7 @@ test.each([
 
 test.each([
   ["Storms", "storms", en.weather.storms.none.title],
+  ["Storms", "watchAreas", en.weather.watch.here],
   ["Signal", "stormSignals", en.weather.missing.title],
   ["Routes", "routes", en.routes.empty.title],
   ["RouteRunner", "routes", en.routes.gone.title],
@@ -258,7 +259,7 @@ test.each([
     server.setFault(source, "offline");
     server.setFault("pushChanges", "offline");
     await tap(common.retry);
-    sees(codes.offline);
+    sees(common.notLoadedYet);
     misses(empty);
 
     server.setFault(source, null);
@@ -268,6 +269,34 @@ test.each([
     sees(en.sync.headline.synced);
   },
 );
+
+test("a territory is given no count of pins while the totals are refused", async () => {
+  const corners = [
+    [-97, 35],
+    [-96, 35],
+    [-96, 36],
+    [-97, 35],
+  ];
+  const outline = outlineFields({ type: "Polygon", coordinates: [corners] });
+  const row = {
+    ...outline,
+    id: "north",
+    name: "North",
+    colour: "#4338CA",
+    repIds: [],
+  };
+  server.reset();
+  server.storeRows("territories", [row]);
+  server.setFault("cellTotals", "refusal");
+  await open("Territories");
+  await wait(100);
+  sees("North");
+  misses(/0 pins/);
+
+  server.setFault("cellTotals", null);
+  await wait(1000);
+  sees(/0 pins/);
+});
 
 test("what failed for lack of signal loads by itself when the phone has one again", async () => {
   const tell = (isConnected) =>

@@ -23,7 +23,7 @@ export const common = {
   needsSignal: "This needs a connection",
   couldNotLoad: "That didn't load",
   outOfDate: "This may be out of date.",
-  notLoadedYet: "Not loaded on this phone yet.",
+  notLoadedYet: "Not on this phone yet",
   slow: "This is taking a while. Check your signal. It loads by itself once Hailstep answers.",
   progress: "%{done} of %{total}",
   job: {

@@ -140,6 +140,7 @@ export const weather = {
       reports: { one: "1 ground report", other: "%{count} ground reports" },
     },
     doors: {
+      unknown: "Your pins are not counted yet",
       counting: "Counting our pins…",
       none: "None of our pins",
       about: "About %{counts}",

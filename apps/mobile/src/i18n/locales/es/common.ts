@@ -25,7 +25,7 @@ export const common: typeof english = {
   needsSignal: "Esto necesita conexión",
   couldNotLoad: "No se pudo cargar",
   outOfDate: "Puede que esto no esté al día.",
-  notLoadedYet: "Aún no se ha cargado en este teléfono.",
+  notLoadedYet: "Aún no está en este teléfono",
   slow: "Esto está tardando. Revisa tu señal. Se cargará solo cuando Hailstep responda.",
   progress: "%{done} de %{total}",
   job: {

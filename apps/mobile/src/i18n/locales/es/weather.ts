@@ -147,6 +147,7 @@ export const weather: typeof english = {
       },
     },
     doors: {
+      unknown: "Tus pines aún no se han contado",
       counting: "Contando nuestros pines…",
       none: "Ningún pin nuestro",
       about: "Aprox. %{counts}",
