@@ -114,7 +114,8 @@ test("a rep gets their territory's houses, and knocks and searches with no signa
   await company.addTerritory(box(35.485, -97.55, 35.495, -97.54), [rep.id]);
   const [early, , tapped] = SAMPLE_HOUSES;
   const unlisted = SAMPLE_HOUSES[40];
-  const page = await openApp({ as: rep, company });
+  const geolocation = { latitude: early.lat + 4e-5, longitude: early.lng };
+  const page = await openApp({ as: rep, company, geolocation });
   const map = mapOn(page);
   await expect
     .poll(async () => (await map.drawn()).shapes.length)
@@ -128,6 +129,13 @@ test("a rep gets their territory's houses, and knocks and searches with no signa
   await map.press(tapped);
   await page.getByRole("dialog").getByText(en.common.outcome.no_answer).click();
   await expect(map.marker(tapped.address)).toBeVisible();
+
+  await test.step("Knock here at a pinned house makes no second pin", async () => {
+    await button(page, en.map.knock.action).click();
+    const sheet = page.getByRole("dialog", { name: early.address });
+    await button(sheet, en.common.outcome.not_interested).click();
+    await expect(sheet).toBeHidden();
+  });
 
   await button(page, en.common.search).click();
   const search = page.getByLabel(texts.search.label);
@@ -149,11 +157,11 @@ test("a rep gets their territory's houses, and knocks and searches with no signa
         .sort(),
     )
     .toEqual([
-      `${early.address}: new`,
+      `${early.address}: not_interested`,
       `${tapped.address}: no_answer`,
       "99 Gable St: new",
     ]);
-  expect(await company.rows("visits")).toHaveLength(1);
+  expect(await company.rows("visits")).toHaveLength(2);
 });
 
 test("a customer list is corrected, resumed after a restart, placed by hand and taken back", async ({
@@ -198,6 +206,7 @@ test("a customer list is corrected, resumed after a restart, placed by hand and 
   await row(page, /^customers.csv/).click();
   await pickFile(page, list, en.common.continue);
   await expect(shown(page, "Added 1 pin")).toBeVisible();
+  await expect(shown(page, texts.import.next.unplaced)).toBeVisible();
   const downloading = page.waitForEvent("download");
   await button(page, texts.import.download.skipped).click();
   expect(await readFile(await (await downloading).path(), "utf8")).toContain(

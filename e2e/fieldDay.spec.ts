@@ -45,6 +45,17 @@ test("a rep works a route through every outcome", async ({
     await page.getByRole("button", { name: /^Options for/ }).click();
     await sheet.getByRole("button", { name }).click();
   }
+  await test.step("opening the route reads its message, and the next stop opens its pin", async () => {
+    const bell = page.getByRole("button", { name: en.inbox.unread.one });
+    await bell.waitFor();
+    await openRoute(page);
+    await shown(page, en.routes.next.noVisit).click();
+    await button(page, en.pins.createAppointment).waitFor();
+    await button(page, en.common.back).click();
+    await button(page, en.common.back).click();
+    await button(page, en.routes.new).waitFor();
+    await expect(bell).toBeHidden();
+  });
   await openRoute(page);
 
   await test.step("F23: No answer on stop 3 takes two taps, and stop 4 is next", async () => {

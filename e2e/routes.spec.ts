@@ -132,6 +132,10 @@ test("an admin shares 130 doors between two reps, one of whom cannot see them", 
   await button(page, "Options for Elm (1/4)").click();
   await choice(page, "Sample newcomer").click();
   await expect.poll(stopsFor(newcomer)).not.toHaveLength(65);
+  await button(page, en.common.close).click();
+  await page.getByRole("button", { name: /^Elm \(1\/4\)/ }).click();
+  await expect(shown(page, "Assigned to Sample newcomer")).toBeVisible();
+  await button(page, "Options for Elm (1/4)").click();
   await button(page, en.routes.menu.delete).click();
   await button(page, en.common.delete).click();
   await expect.poll(() => company.rows("routes")).toHaveLength(3);
@@ -166,7 +170,8 @@ test("follow-ups are grouped by local day, reminded of, moved, done and routed",
   }
 
   await test.step("F25: tomorrow's are upcoming until local midnight", async () => {
-    await expect(rows).toHaveCount(3);
+    await expect(rows).toHaveCount(4);
+    await expect(row(101)).toContainText("Tomorrow, 12:30 AM");
     await expect(heading("Upcoming")).toBeVisible();
     await expect(heading("Today")).toBeHidden();
     await page.clock.fastForward("02:35:00");

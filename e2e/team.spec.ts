@@ -82,6 +82,9 @@ test("Acceptance 8: a revoked invite is no longer valid, and a pending one opens
     invitee.getByRole("tab", { name: common.tabs.Map }),
   ).toBeVisible();
   await expect(row(admin, "Sample Invitee")).toContainText(typed);
+  await row(admin, "Sample Invitee").click();
+  await button(admin, team.giveTerritory).click();
+  await expect(shown(admin, en.territories.none)).toBeVisible();
 
   await openLink(admin, await codeFor(linked, 2));
   await button(admin, team.accept.action).click();

@@ -99,7 +99,7 @@ async function handOutRoute({ page, texts, button, text, see }) {
   await see("RouteBuilder", button(texts.map.next.firstRoute));
   await see("Assigning", page.getByRole("checkbox", { name: "Sample rep" }));
   await button(texts.routes.save.one).click();
-  await text(texts.routes.next.number).waitFor();
+  await text(texts.routes.assignedTo).waitFor();
   await see("Route handed out");
 }
 

@@ -131,14 +131,20 @@ describe("the agenda", () => {
     ).toEqual(["upcoming", "upcoming", "today", "today", "overdue"]);
   });
 
-  test("has today's appointments among today's follow-ups, by time", () => {
+  test("has the appointments from today on among the follow-ups, by time", () => {
     log("come_back", { followUpAt: "2026-05-09T20:00:00.000Z" });
-    for (const appointmentAt of [DUE, "2026-05-10T15:00:00.000Z", null]) {
+    for (const appointmentAt of [
+      "2026-05-08T15:00:00.000Z",
+      DUE,
+      "2026-05-10T15:00:00.000Z",
+      null,
+    ]) {
       log("appointment", { appointmentAt });
     }
     expect(agendaOf(errands(), inChicago(DUE))).toMatchObject({
+      overdue: [],
       today: [{ kind: "appointment" }, { kind: "followUp" }],
-      upcoming: [],
+      upcoming: [{ kind: "appointment" }],
     });
   });
 

@@ -88,6 +88,11 @@ export function formatDollars(dollars: number): string {
   return DOLLARS.format(dollars).replace(/\.00$/, "");
 }
 
+/** Ten bare digits as a US number, and anything else as it was typed. */
+export function formatPhone(typed = ""): string {
+  return typed.replace(/^(?:\+?1)?(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3");
+}
+
 export function formatMiles(miles: number, decimals = 2): string {
   return `${miles.toFixed(decimals)} mi`;
 }

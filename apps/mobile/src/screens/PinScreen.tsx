@@ -31,6 +31,8 @@ export function PinScreen({
   const { pin, isLoading } = usePin(pinId);
   const [logging, setLogging] = useState<{ outcome?: Outcome } | null>(null);
   if (!pin) return <MissingPin isLoading={isLoading} />;
+  // At a door that has been knocked, what was said matters more than the weather.
+  const isNew = pin.status === "new";
 
   return (
     <Screen
@@ -67,9 +69,10 @@ export function PinScreen({
       </Row>
       <PinDeals pinId={pinId} />
       <PinContact pin={pin} />
-      <RoofHistory point={pin} />
+      {isNew && <RoofHistory point={pin} />}
       <PinFollowUps pinId={pinId} />
       <VisitHistory pinId={pinId} />
+      {!isNew && <RoofHistory point={pin} />}
       <PinPhotos pinId={pinId} />
       <PinEvidence pin={pin} />
       <PinUpkeep pin={pin} />

@@ -9,6 +9,7 @@ import {
 } from "../components";
 import { RouteMenu, RouteRunner } from "../components/routes";
 import { useSyncStatus } from "../hooks";
+import { useRouteSeen } from "../hooks/inbox/useRouteSeen";
 import { useRouteById } from "../hooks/routes";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
@@ -21,6 +22,7 @@ export function RouteRunnerScreen({
   const [showsMap, setShowsMap] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
   const title = route?.name;
+  useRouteSeen(params.routeId);
 
   useLayoutEffect(() => {
     navigation.setOptions({

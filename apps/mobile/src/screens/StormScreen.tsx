@@ -47,8 +47,9 @@ export function StormScreen({
   if (!storm || heirId)
     return <NotOnPhone table="storms" isLoading={isLoading || !!heirId} />;
   const hasSignals = signals.length > 0;
+  const closeSheet = (): void => setIsCanvassing(false);
   const pinning = ground && (
-    <PinEveryHouse area={ground} name={workName(storm)} />
+    <PinEveryHouse area={ground} name={workName(storm)} onLeave={closeSheet} />
   );
   return (
     <Screen
@@ -101,7 +102,7 @@ export function StormScreen({
           storm={storm}
           signals={signals}
           pinning={pinning}
-          onClose={() => setIsCanvassing(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

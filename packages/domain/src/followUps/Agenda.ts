@@ -44,7 +44,7 @@ export function errandsOf(
 
 export type Agenda = Record<"overdue" | "today" | "upcoming", Errand[]>;
 
-/** Follow-ups by their day, with today's appointments among today's. */
+/** Follow-ups by their day, with the appointments from today on. */
 export function agendaOf(errands: readonly Errand[], now: Date): Agenda {
   const today = startOfDay(now);
   const tomorrow = addDays(today, 1);
@@ -52,7 +52,8 @@ export function agendaOf(errands: readonly Errand[], now: Date): Agenda {
   for (const errand of errands) {
     const at = new Date(errand.at);
     const day = at < today ? "overdue" : at < tomorrow ? "today" : "upcoming";
-    if (errand.kind === "followUp" || day === "today") agenda[day].push(errand);
+    if (errand.kind === "followUp" || day !== "overdue")
+      agenda[day].push(errand);
   }
   return agenda;
 }

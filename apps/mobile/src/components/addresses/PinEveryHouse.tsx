@@ -19,6 +19,8 @@ type PinEveryHouseProps = {
   /** The territory's or the storm's, for the list of imports. */
   name?: string;
   onDone?(): void;
+  /** Called before it goes to another screen. */
+  onLeave?(): void;
 };
 
 /** For an admin: counts an area's houses, asks, and pins those that have no pin. */
@@ -26,6 +28,7 @@ export function PinEveryHouse({
   area,
   name = "",
   onDone,
+  onLeave,
 }: PinEveryHouseProps): ReactNode {
   const navigation = useNavigation();
   const { workspaceId, isAdmin } = useMember();
@@ -53,7 +56,10 @@ export function PinEveryHouse({
     if (houses === 0) {
       return toast(t("addresses.pinAll.noHouses"), {
         label: t("addresses.imports.title"),
-        onPress: () => navigation.navigate("Imports"),
+        onPress() {
+          onLeave?.();
+          navigation.navigate("Imports");
+        },
       });
     }
     if (unpinned === 0) return toast(t("addresses.pinAll.allPinned"));

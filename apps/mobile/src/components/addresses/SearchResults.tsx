@@ -5,15 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { v4 as uuid } from "uuid";
-import {
-  EmptyState,
-  IconButton,
-  List,
-  ListRow,
-  ListSetback,
-  Loading,
-  NotLoaded,
-} from "..";
+import { IconButton, List, ListRow, ListSetback, Loading, NotLoaded } from "..";
 import { useSave, useSyncStatus } from "../../hooks";
 import { useSearch } from "../../hooks/addresses/useSearch";
 import { useShowOnMap } from "../../hooks/map";
@@ -22,6 +14,7 @@ import { setbackOf } from "../../lib/Failure";
 import { formatDoor } from "../../lib/Format";
 import { PinRow } from "../../map";
 import { toastError } from "../../stores";
+import { NoDoorFound } from "./NoDoorFound";
 
 /** Shows a roof with its neighbours. */
 const AROUND_MILES = 0.025;
@@ -75,13 +68,7 @@ export function SearchResults({ query }: SearchResultsProps): ReactNode {
     return isSearching ? (
       <Loading />
     ) : (
-      <EmptyState
-        icon="home-search-outline"
-        title={t("addresses.search.none")}
-        message={t(
-          `addresses.search.${isOffline ? "noneOffline" : "noneHint"}`,
-        )}
-      />
+      <NoDoorFound query={query} isOffline={isOffline} />
     );
   }
   return (

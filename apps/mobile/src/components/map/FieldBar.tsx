@@ -1,8 +1,9 @@
+import { openSettings } from "expo-linking";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { t } from "../../i18n";
 import type { Fix } from "../../lib/Location";
-import { toast } from "../../stores";
+import { toast, toastError } from "../../stores";
 import { Button, IconButton } from "../forms";
 import { Row } from "../layout";
 
@@ -21,8 +22,11 @@ export function FieldBar(props: FieldBarProps): ReactNode {
     setIsLocating(true);
     const position = await props.locate();
     setIsLocating(false);
-    if (position) act(position);
-    else toast(t("map.noPosition"));
+    if (position) return act(position);
+    toast(t("map.noPosition"), {
+      label: t("account.menu.Settings"),
+      onPress: () => openSettings().catch(toastError),
+    });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { nearestWithin, roofBounds } from "@hailstep/domain";
+import { doorOf, nearestWithin, roofBounds } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
@@ -20,7 +20,7 @@ const MAX_NUMBER_LENGTH = 10;
 
 type KnockSheetProps = { position: Fix; onClose(): void };
 
-/** Logs a door where the phone is. Its outcome makes the pin. */
+/** Logs a door where the phone is. Unless the house has a pin, that makes one. */
 export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
   const navigation = useNavigation();
   const [pinId] = useState(() => newId());
@@ -30,16 +30,18 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
   const house = houseOfDoor(useHousesIn(around), typed);
   const { address } = house ?? typed;
   const others = usePinsIn(around).rows.filter(({ id }) => id !== pinId);
+  const pinned = house && others.find((pin) => pin.address === address);
   const near =
     others.find(({ doNotKnock }) => doNotKnock) ??
+    pinned ??
     nearestWithin(others, position, 1);
 
   return (
     <OutcomeSheet
       title={house ? undefined : t("map.knock.action")}
       hasUnsaved={number !== ""}
-      pinId={pinId}
-      door={{ ...position, address }}
+      pinId={pinned?.id ?? pinId}
+      door={pinned ? doorOf(pinned) : { ...position, address }}
       onClose={onClose}
     >
       {(leave) => (

@@ -2,6 +2,7 @@ import type { Pin } from "@hailstep/domain";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { t } from "../../i18n";
+import { formatPhone } from "../../lib/Format";
 import { callPhone, writeMail } from "../../lib/Links";
 import { IconButton } from "../forms";
 import { ListGroup, ListRow, Section, Text } from "../layout";
@@ -14,7 +15,7 @@ export function PinContact({
 }: PinContactProps): ReactNode {
   const [title, ...details] = compact([
     contact?.name,
-    contact?.phone,
+    formatPhone(contact?.phone),
     lead?.email,
   ]);
   if (!title && !lead?.note) return null;

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button, Callout, Fact, Panel, Sheet, Text } from "..";
@@ -22,6 +23,7 @@ export function MemberSheet({
   onClose,
 }: MemberSheetProps): ReactNode {
   const { id: userId, name, email, territories } = person;
+  const navigation = useNavigation();
   const { workspaceId } = useMember();
   const change = useCallMutation("changeRole", { refreshes: ["listTeam"] });
   const [isRemoving, setIsRemoving] = useState(false);
@@ -70,6 +72,16 @@ export function MemberSheet({
       <Text colour="muted">{t(`team.role.${person.role}`)}</Text>
       {change.error && (
         <Callout tone="bad" text={describeError(change.error)} />
+      )}
+      {person.role === "rep" && territories.length === 0 && (
+        <Button
+          icon="vector-polygon"
+          label={t("team.giveTerritory")}
+          onPress={() => {
+            onClose();
+            navigation.navigate("Territories");
+          }}
+        />
       )}
       {person.role !== "owner" && !person.isMe && (
         <>

@@ -74,9 +74,16 @@ export function PeopleChoice({
   except,
   ...props
 }: PeopleChoiceProps): ReactNode {
+  const isAlone = usePeople().length === 1;
   return (
     <Offer except={except} chosen={props.values}>
-      {(options) => <MultiChoice {...props} options={options} />}
+      {(options) => (
+        <MultiChoice
+          {...props}
+          hint={isAlone ? t("team.noneJoined") : props.hint}
+          options={options}
+        />
+      )}
     </Offer>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { IconButton, ListGroup, ListRow, NoneLine, Section, Text } from "..";
 import { useMember, useNow, usePinRows, useSave, useTeam } from "../../hooks";
 import { t } from "../../i18n";
-import { formatDateTime } from "../../lib/Format";
+import { formatDateTime, formatPhone } from "../../lib/Format";
 import { StatusMark } from "../../map";
 import { confirm, toastError } from "../../stores";
 
@@ -18,7 +18,7 @@ function VisitRow({ visit, isLatest }: VisitRowProps): ReactNode {
   const { nameOf } = useTeam();
   const now = useNow();
   const save = useSave();
-  const who = compact([contact?.name, contact?.phone]).join(" · ");
+  const who = compact([contact?.name, formatPhone(contact?.phone)]).join(" · ");
 
   async function undo(): Promise<void> {
     const isSure = await confirm({

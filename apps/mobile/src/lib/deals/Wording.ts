@@ -6,6 +6,7 @@ import {
   formatDollars,
   formatDoor,
   formatMeeting,
+  formatPhone,
 } from "../Format";
 
 export type DetailName = keyof DealDetails;
@@ -17,6 +18,7 @@ export function dealName(deal: Deal): string {
 const WORDS: {
   [Name in DetailName]?: (value: NonNullable<DealDetails[Name]>) => string;
 } = {
+  contactPhone: formatPhone,
   value: formatDollars,
   appointmentAt: formatMeeting,
   adjusterAt: formatMeeting,

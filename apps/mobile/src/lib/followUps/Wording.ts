@@ -1,4 +1,5 @@
 import { quickDates } from "@hailstep/domain";
+import { addDays } from "date-fns/addDays";
 import { isSameDay } from "date-fns/isSameDay";
 import { t } from "../../i18n";
 import { formatMeeting, formatTime } from "../Format";
@@ -14,5 +15,8 @@ export function quickDateOptions(
 
 /** The time alone on today's date, and with its day on any other. */
 export function formatDue(at: string, now: Date): string {
-  return isSameDay(at, now) ? formatTime(at) : formatMeeting(at);
+  if (isSameDay(at, now)) return formatTime(at);
+  return isSameDay(at, addDays(now, 1))
+    ? `${t("followUps.quick.tomorrow")}, ${formatTime(at)}`
+    : formatMeeting(at);
 }

@@ -10,7 +10,7 @@ const LONGEST_NAME = 60;
 /** Feet to a door that is in sight, and miles to any other. */
 export function formatWalk(miles: number): string {
   return miles < 0.1
-    ? `${Math.round((miles * FEET_PER_MILE) / 10) * 10} ft`
+    ? t("routes.feet", { feet: Math.round((miles * FEET_PER_MILE) / 10) * 10 })
     : formatMiles(miles, 1);
 }
 

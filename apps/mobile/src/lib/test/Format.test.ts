@@ -1,5 +1,5 @@
 import { useSettings } from "../../stores";
-import { formatDateTime } from "../Format";
+import { formatDateTime, formatPhone } from "../Format";
 
 // As on a phone, whose engine gives no offsets and lacks some zones.
 beforeAll(() => {
@@ -17,6 +17,15 @@ test.each([
   ["2026-05-07T02:30:00Z", "Etc/GMT+5", "May 7, 2026, 2:30 AM UTC"],
 ])("on a phone, %s in %s reads %s", (time, zone, shown) => {
   expect(formatDateTime(time, zone)).toBe(shown);
+});
+
+test.each([
+  ["4055550100", "(405) 555-0100"],
+  ["+14055550100", "(405) 555-0100"],
+  ["405-555-0100 x12", "405-555-0100 x12"],
+  ["+525555501000", "+525555501000"],
+])("the phone number %s reads %s", (typed, shown) => {
+  expect(formatPhone(typed)).toBe(shown);
 });
 
 test("Spanish tells the time by the 12-hour clock, as in the US", () => {

@@ -109,9 +109,6 @@ export function RouteBuilder({
         ) : (
           <Callout tone="caution" text={t("routes.tooFew.left")} />
         )}
-        <OrderChoice plan={plan} isTimed={props.isTimed} />
-        <StartChoice start={start} />
-        {!props.isTimed && <DoorsChoice choice={choice} />}
         {isAdmin && (
           <Walkers
             assigneeIds={walkers}
@@ -121,6 +118,9 @@ export function RouteBuilder({
             onChange={setWalkers}
           />
         )}
+        <OrderChoice plan={plan} isTimed={props.isTimed} />
+        <StartChoice start={start} />
+        {!props.isTimed && <DoorsChoice choice={choice} />}
         <TextField
           control={form.control}
           name="name"

@@ -1,10 +1,11 @@
 import { stopsOf } from "@hailstep/domain";
-import type { Route, Stop } from "@hailstep/domain";
+import type { Pin, Route, Stop } from "@hailstep/domain";
 import { haversineMiles } from "@hailstep/geo";
 import type { LatLng } from "@hailstep/geo";
+import { useNavigation } from "@react-navigation/native";
 import { compact, maxBy } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Panel, Row, Text } from "../..";
+import { Icon, Panel, Row, Stack, Text, Touchable } from "../..";
 import { Space } from "../../../constants";
 import { useNow, usePinRows, useRow, useTeam } from "../../../hooks";
 import { t } from "../../../i18n";
@@ -20,9 +21,8 @@ function distanceTo({ route, stop, position }: NextStopProps): string {
   return t(`routes.next.${from}`, { distance: formatWalk(miles) });
 }
 
-function useLastVisit(pinId: string): string {
+function useLastVisit(pinId: string, pin: Pin | undefined): string {
   const { rows } = usePinRows("visits", pinId);
-  const pin = useRow("pins", pinId).row;
   const { nameOf } = useTeam();
   const now = useNow();
   const visit = maxBy(rows, ({ at }) => Date.parse(at));
@@ -42,7 +42,20 @@ type NextStopProps = { route: Route; stop: Stop; position: LatLng | null };
 /** What a rep reads on the way up the path. */
 export function NextStop(props: NextStopProps): ReactNode {
   const { route, stop } = props;
-  const lastVisit = useLastVisit(stop.id);
+  const navigation = useNavigation();
+  const pin = useRow("pins", stop.id).row;
+  const lastVisit = useLastVisit(stop.id, pin);
+  const known = (
+    <Row>
+      <Stack fill gap="xs">
+        <Text variant="caption" numberOfLines={3}>
+          {compact([pin?.contact?.name, lastVisit]).join(" · ")}
+        </Text>
+        <StormLine point={stop} />
+      </Stack>
+      {pin && <Icon name="chevron-right" colour="muted" />}
+    </Row>
+  );
   return (
     <Panel
       role="region"
@@ -64,10 +77,17 @@ export function NextStop(props: NextStopProps): ReactNode {
       >
         {shortDoor(stop)}
       </Text>
-      <Text variant="caption" numberOfLines={3}>
-        {lastVisit}
-      </Text>
-      <StormLine point={stop} />
+      {pin ? (
+        <Touchable
+          accessibilityHint={t("sync.openPin")}
+          style={{ justifyContent: "center" }}
+          onPress={() => navigation.navigate("Pin", { pinId: pin.id })}
+        >
+          {known}
+        </Touchable>
+      ) : (
+        known
+      )}
     </Panel>
   );
 }

@@ -3,11 +3,18 @@ import type { Route, Stop } from "@hailstep/domain";
 import { asyncNoop } from "es-toolkit";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { List, Screen, Stack } from "../..";
+import { List, Row, Screen, Stack, Tag } from "../..";
 import { CREDITS_HEIGHT, Space } from "../../../constants";
-import { useFollowDoors, useOneAtATime, useRowsById } from "../../../hooks";
+import {
+  useFollowDoors,
+  useMember,
+  useOneAtATime,
+  useRowsById,
+  useTeam,
+} from "../../../hooks";
 import { usePosition } from "../../../hooks/map";
 import { useToastLift } from "../../../hooks/useToastClearance";
+import { t } from "../../../i18n";
 import { pinMarker } from "../../../map";
 import { OutcomeSheet } from "../../visits";
 import { RouteMap } from "../RouteMap";
@@ -23,6 +30,8 @@ const ADDRESS_BOTTOM = 130;
 type RouteRunnerProps = { route: Route; showsMap: boolean };
 
 export function RouteRunner({ route, showsMap }: RouteRunnerProps): ReactNode {
+  const { userId } = useMember();
+  const { nameOf } = useTeam();
   const stops = stopsOf(route);
   const ahead = stopsAhead(route);
   const [next] = ahead;
@@ -69,6 +78,16 @@ export function RouteRunner({ route, showsMap }: RouteRunnerProps): ReactNode {
           }
           ListHeaderComponent={
             <Stack gap="m" style={{ padding: Space.l, paddingTop: Space.m }}>
+              {route.assigneeId !== userId && (
+                <Row>
+                  <Tag
+                    icon="account"
+                    label={t("routes.assignedTo", {
+                      name: nameOf(route.assigneeId),
+                    })}
+                  />
+                </Row>
+              )}
               <RouteProgress route={route} />
               {next ? (
                 <NextStop route={route} stop={next} position={position} />

@@ -5,10 +5,10 @@ export const addresses = {
     label: "Address, name, phone or coordinates",
     start: "Find a door",
     startHint:
-      "Try “123 n main”, a homeowner's name or phone, or paste coordinates. It works without a signal too.",
+      "Try “123 n main”, a homeowner's name or phone, coordinates or a town. Doors are found without a signal too.",
     none: "Nothing found",
     noneHint:
-      "Check the spelling, or type the house number and the whole name of the street.",
+      "Only towns, pins and imported houses are searched. Check the spelling, or type the house number and the street's whole name.",
     noneOffline:
       "Without a signal, only the pins and houses on this phone are searched.",
     phoneOnly: "Only the pins and houses on this phone were searched.",

@@ -9,7 +9,7 @@ export const deals = {
     filter: "Filter by rep",
     everyone: "Show everyone's deals",
     column: { one: "%{stage}, 1 deal", other: "%{stage}, %{count} deals" },
-    emptyColumn: "Hold a card and drag it here.",
+    emptyColumn: "No deals at this stage. Hold a card to drag it here.",
     noMatch: "No deal here matches.",
     closedSince: "Closed since %{month}",
     older: "Load older deals",

@@ -68,6 +68,7 @@ export const evidence = {
   },
   codes: {
     case_title_invalid: "Give the case a title of up to 120 characters.",
+    case_empty: "Choose a storm record or a photo for the PDF.",
     case_too_large: "These records are too large for one case. Choose fewer.",
     case_signals_full: "A case holds up to 30 records",
     case_photos_full: "A case holds up to 60 photos",

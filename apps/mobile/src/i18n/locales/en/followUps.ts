@@ -1,7 +1,8 @@
 export const followUps = {
   empty: {
     title: "No follow-ups",
-    message: "Log “Come back” at a door to add one.",
+    message:
+      "Log “Come back” at a door to add one. Appointments show here too.",
   },
   groups: { overdue: "Overdue", today: "Today", upcoming: "Upcoming" },
   quick: {

@@ -32,7 +32,7 @@ export const pins = {
   },
   mark: {
     action: "Mark do not knock",
-    title: "Do not knock here again?",
+    title: "Mark as “Do not knock”?",
     message:
       "This door leaves every route, and only an admin can clear the mark.",
     confirm: "Mark it",

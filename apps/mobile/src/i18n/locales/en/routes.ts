@@ -54,6 +54,8 @@ export const routes = {
       "You selected %{total} doors. Up to %{most} can be routed at once, so the best are taken.",
   },
   assignTo: "Assign to",
+  assignedTo: "Assigned to %{name}",
+  feet: "%{feet} ft",
   reassign: "Reassign",
   shareHint: "Several people get even shares. With nobody chosen, it is yours.",
   hidden: {

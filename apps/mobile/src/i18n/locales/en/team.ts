@@ -9,8 +9,11 @@ export const team = {
   unnamed: "New member",
   you: "%{name} (you)",
   alone: "It's just you so far. Invite your reps, then give each a territory.",
+  noneJoined:
+    "Your reps show here once they accept an invite from Menu → Team.",
   territories: { one: "1 territory", other: "%{count} territories" },
   noTerritory: "No territory yet",
+  giveTerritory: "Give a territory",
   role: {
     label: "Role",
     rep: "A rep sees the pins in their territories, and those that they add.",

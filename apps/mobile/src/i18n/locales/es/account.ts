@@ -21,10 +21,10 @@ export const account: typeof english = {
     hint: "Tu equipo lo ve junto a tus visitas y rutas.",
   },
   workspaces: {
-    title: "Espacios",
+    title: "Espacios de trabajo",
     yours: "Tus espacios",
     open: "Abierto",
-    none: "Aún no tienes un espacio",
+    none: "Aún no tienes un espacio de trabajo",
     noneHint: "Crea uno para tu empresa o únete con un código de invitación.",
     new: "Nuevo espacio",
     name: "Nombre de la empresa",

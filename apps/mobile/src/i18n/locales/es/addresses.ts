@@ -7,10 +7,10 @@ export const addresses: typeof english = {
     label: "Dirección, nombre, teléfono o GPS",
     start: "Encuentra una puerta",
     startHint:
-      "Prueba con “123 n main”, el nombre o teléfono de un propietario, o pega unas coordenadas. También funciona sin señal.",
+      "Prueba con “123 n main”, el nombre o teléfono de un propietario, unas coordenadas o una localidad. Las puertas se encuentran también sin señal.",
     none: "Sin resultados",
     noneHint:
-      "Revisa la ortografía, o escribe el número y el nombre completo de la calle.",
+      "Solo se buscan localidades, pines y casas importadas. Revisa la ortografía, o escribe el número y el nombre completo de la calle.",
     noneOffline:
       "Sin señal, solo se busca entre los pines y las casas de este teléfono.",
     phoneOnly: "Solo se buscó en los pines y las casas de este teléfono.",

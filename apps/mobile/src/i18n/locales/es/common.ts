@@ -18,7 +18,7 @@ export const common: typeof english = {
   call: "Llamar",
   everyone: "Todos",
   me: "Yo",
-  formerMember: "Exintegrante",
+  formerMember: "Exmiembro",
   loading: "Cargando",
   justNow: "ahora mismo",
   noAppToOpen: "Ninguna app de este teléfono puede abrirlo.",
@@ -49,7 +49,7 @@ export const common: typeof english = {
     time: "Hora",
   },
   disclaimer: {
-    title: "Los registros del tiempo no prueban daños",
+    title: "Los registros del clima no prueban daños",
     archives:
       "Los archivos meteorológicos públicos pueden estar incompletos, ser preliminares o estimados, llegar tarde, corregirse o no estar disponibles.",
     proof:
@@ -122,7 +122,7 @@ export const common: typeof english = {
     late_work:
       "Esta puerta ya no es tuya y su estado se mantiene. Tu visita y tu nota se conservan.",
     visit_only:
-      "Esta puerta dejó de ser tuya hace más de 30 días. Tu visita y tu nota se conservan, pero no se fijó estado, seguimiento ni cita. Avisa a un admin si hace falta.",
+      "Esta puerta dejó de ser tuya hace más de 30 días. Tu visita y tu nota se conservan, pero no se fijó estado, pendiente ni cita. Avisa a un admin si hace falta.",
     visit_on_record:
       "La visita llevaba más de 3 días registrada, así que no se deshizo.",
     deal_joined:
@@ -133,7 +133,7 @@ export const common: typeof english = {
     note_too_long: "Una nota admite hasta 1,000 caracteres",
     email_invalid: "Escribe un correo, como nombre@empresa.com",
     phone_invalid: "Escribe un teléfono completo",
-    follow_up_date_required: "Elige una fecha de seguimiento",
+    follow_up_date_required: "Elige una fecha para volver",
     workspace_name_length: "Usa de 3 a 60 caracteres",
     time_zone_unknown: "Elige una zona horaria",
   },

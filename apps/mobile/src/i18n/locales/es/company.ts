@@ -67,7 +67,7 @@ export const company: typeof english = {
       safety:
         "Antes se hace un respaldo de seguridad, para que puedas volver a hoy.",
       people:
-        "Integrantes, invitaciones, datos borrados y marcas de no tocar quedan como están.",
+        "Miembros, invitaciones, datos borrados y marcas de no tocar quedan como están.",
       phones: "El trabajo que aún espera en un teléfono llega después.",
     },
     action: "Restaurar este respaldo",
@@ -86,7 +86,7 @@ export const company: typeof english = {
     routes: "Rutas",
     territories: "Territorios",
     visits: "Visitas",
-    watchAreas: "Zonas vigiladas",
+    watchAreas: "Zonas de vigilancia",
   },
   transfer: {
     title: "Transferir la titularidad",
@@ -159,7 +159,7 @@ export const company: typeof english = {
       backed_up: "%{actor} inició un respaldo",
       deleted: "%{actor} eliminó el espacio",
       taken_back: "%{actor} recuperó el espacio",
-      account_deleted: "Un integrante eliminó sus propios datos",
+      account_deleted: "Un miembro eliminó sus propios datos",
       invited: "%{actor} invitó a %{what}",
       invite_revoked: "%{actor} revocó la invitación a %{what}",
       removed: "%{actor} quitó a %{person}",
@@ -185,7 +185,7 @@ export const company: typeof english = {
     },
     homeowners: {
       title: "Sobre los propietarios",
-      text: "Las direcciones, los nombres, los teléfonos, las notas y las fotos son del espacio, y solo sus integrantes pueden verlos. Un admin puede borrar los datos y las fotos de un propietario que lo pida, desde el pin de su puerta.",
+      text: "Las direcciones, los nombres, los teléfonos, las notas y las fotos son del espacio, y solo sus miembros pueden verlos. Un admin puede borrar los datos y las fotos de un propietario que lo pida, desde el pin de su puerta.",
     },
     storage: {
       title: "Dónde se guarda",

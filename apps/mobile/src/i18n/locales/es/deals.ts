@@ -11,7 +11,8 @@ export const deals: typeof english = {
     filter: "Filtrar por representante",
     everyone: "Ver los tratos de todos",
     column: { one: "%{stage}, 1 trato", other: "%{stage}, %{count} tratos" },
-    emptyColumn: "Mantén presionada una tarjeta y arrástrala aquí.",
+    emptyColumn:
+      "No hay tratos en esta etapa. Mantén presionada una tarjeta para arrastrarla aquí.",
     noMatch: "Ningún trato coincide aquí.",
     closedSince: "Cerrados desde %{month}",
     older: "Cargar tratos anteriores",

@@ -3,7 +3,8 @@ import type { followUps as english } from "../en/followUps";
 export const followUps: typeof english = {
   empty: {
     title: "No hay pendientes",
-    message: "Registra “Volver después” en una puerta para agregar uno.",
+    message:
+      "Anota “Volver después” en una puerta para agregar uno. Las citas también aparecen aquí.",
   },
   groups: { overdue: "Atrasados", today: "Hoy", upcoming: "Próximos" },
   quick: { evening: "Esta tarde", tomorrow: "Mañana", saturday: "El sábado" },
@@ -13,8 +14,8 @@ export const followUps: typeof english = {
   routeName: "Pendientes, %{date}",
   reminder: {
     channel: "Pendientes y citas",
-    followUp: "Pendiente a las %{time}",
-    appointment: "Cita a las %{time}",
+    followUp: "Pendiente: %{time}",
+    appointment: "Cita: %{time}",
     blocked: "Este teléfono bloquea los recordatorios de Hailstep.",
     allow: "Permitir en ajustes",
   },

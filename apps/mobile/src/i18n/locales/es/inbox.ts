@@ -29,7 +29,7 @@ export const inbox: typeof english = {
     mail: "También por correo",
     mailHint: "El correo te llega pronto aunque la app esté cerrada.",
     blocked:
-      "Este teléfono bloquea las notificaciones de Hailstep. Los mensajes siguen llegando a la bandeja.",
+      "Este teléfono bloquea las notificaciones de Hailstep. Los avisos siguen llegando a Mensajes.",
     unblock: "Abrir los ajustes del teléfono",
   },
 };

@@ -5,7 +5,7 @@ export const pins: typeof english = {
   title: "Pin",
   noAddress: "Aún sin dirección",
   pastCustomer: "Cliente anterior",
-  followUp: "Con pendiente",
+  followUp: "Visita pendiente",
   createAppointment: "Crear cita",
   addedBy: "Agregado por %{name}, %{date}.",
   notYours: "Solo esa persona o un administrador puede moverlo o eliminarlo.",
@@ -34,7 +34,7 @@ export const pins: typeof english = {
   },
   mark: {
     action: "Marcar como no tocar",
-    title: "¿No volver a tocar aquí?",
+    title: "¿Marcar como “No tocar”?",
     message:
       "Esta puerta sale de todas las rutas y solo un administrador puede quitar la marca.",
     confirm: "Marcar",

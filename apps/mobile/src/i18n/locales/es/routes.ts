@@ -55,6 +55,8 @@ export const routes: typeof english = {
       "Seleccionaste %{total} puertas. Caben hasta %{most} a la vez, así que se toman las mejores.",
   },
   assignTo: "Asignar a",
+  assignedTo: "Asignada a %{name}",
+  feet: "%{feet} pies",
   reassign: "Reasignar",
   shareHint:
     "Si son varios, se reparte por igual. Si no eliges a nadie, es tuya.",
@@ -79,7 +81,7 @@ export const routes: typeof english = {
     leaveOut: "Dejar fuera",
     skipped: "Omitida",
     navigate: "Cómo llegar a %{door}",
-    log: "Registrar resultado en %{door}",
+    log: "Anotar visita en %{door}",
   },
   next: {
     label: "Siguiente parada",

@@ -30,7 +30,7 @@ export const sync: typeof english = {
     offline:
       "Sigue trabajando. Lo que guardes queda en este teléfono y se envía cuando vuelva la señal.",
     queued:
-      "Tu trabajo está guardado en este teléfono. Se envía solo cuando vuelva la señal.",
+      "Tu trabajo está guardado en este teléfono. Se enviará automáticamente cuando vuelva la señal.",
     paused:
       "Hay una restauración o un recuento en curso. Tu trabajo está guardado y se enviará después.",
     behind:

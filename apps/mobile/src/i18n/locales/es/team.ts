@@ -12,8 +12,11 @@ export const team: typeof english = {
   you: "%{name} (tú)",
   alone:
     "Por ahora solo estás tú. Invita a tus representantes y dale a cada uno un territorio.",
+  noneJoined:
+    "Tus representantes aparecerán aquí cuando acepten una invitación de Menú → Equipo.",
   territories: { one: "1 territorio", other: "%{count} territorios" },
   noTerritory: "Aún sin territorio",
+  giveTerritory: "Asignar un territorio",
   role: {
     label: "Rol",
     rep: "Un representante ve los pines de sus territorios y los que agrega.",

@@ -1,7 +1,7 @@
 import type { visits as english } from "../en/visits";
 
 export const visits: typeof english = {
-  log: "Registrar resultado",
+  log: "Anotar visita",
   chooseAgain: "Otro resultado",
   fields: {
     followUpAt: "Fecha para volver",
@@ -10,7 +10,7 @@ export const visits: typeof english = {
     phone: "Teléfono",
     note: "Nota",
   },
-  clash: "Coincide con tu cita de las %{time} en %{door}",
+  clash: "Coincide con tu cita en %{door} (%{time})",
   history: { title: "Visitas", empty: "Nadie ha tocado aquí todavía." },
   undo: {
     label: "Deshacer esta visita",

@@ -9,7 +9,7 @@ export const weather: typeof english = {
     radar: "Estimación de radar",
     warning: "Aviso (pronóstico)",
   },
-  status: { preliminary: "Preliminar", final: "Final", revised: "Revisado" },
+  status: { preliminary: "Preliminar", final: "Final", revised: "Corregido" },
   retired: { replaced: "Reemplazado", withdrawn: "Retirado" },
   sample: "Ejemplo",
   dayPattern: "d MMM",
@@ -29,9 +29,9 @@ export const weather: typeof english = {
     warnings: "avisos",
   },
   stale:
-    "Los datos del tiempo pueden estar atrasados, última actualización %{when} (%{sources}).",
+    "Los datos del clima pueden estar atrasados, última actualización %{when} (%{sources}).",
   unreached:
-    "Los datos del tiempo pueden estar atrasados, aún sin actualizar (%{sources}).",
+    "Los datos del clima pueden estar atrasados, aún sin actualizar (%{sources}).",
   missing: {
     title: "Este registro no está en tu teléfono",
     message: "Si no tienes señal, se cargará cuando te conectes.",
@@ -54,11 +54,11 @@ export const weather: typeof english = {
       "Tormentas a menos de %{miles} millas. Un registro cercano no prueba lo que llegó a este techo.",
   },
   signal: {
-    title: "Señal",
+    title: "Registro",
     sample: "Este es un ejemplo inventado, no un registro de NOAA.",
     replaced: "Un registro posterior ocupa el lugar de este en el mapa.",
     withdrawn:
-      "Su fuente retiró este registro o lo revisó a menos del tamaño mínimo. Ya no está en el mapa.",
+      "Su fuente retiró este registro o lo corrigió a menos del tamaño mínimo. Ya no está en el mapa.",
     caution: "No prueba daños. Verifica e inspecciona.",
     wholeStorm: "Ver toda la tormenta",
     openNewer: "Abrir el registro posterior",
@@ -114,7 +114,7 @@ export const weather: typeof english = {
   },
   find: {
     more: "Buscar más pines",
-    title: "Pines cerca de esta señal",
+    title: "Pines cerca de este registro",
     within: "A menos de",
     count: { one: "1 pin por visitar", other: "%{pins} pines por visitar" },
     none: "Aún no hay pines por visitar aquí. Mantén presionado un techo en el mapa para agregarlo.",
