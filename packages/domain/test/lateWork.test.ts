@@ -1,6 +1,6 @@
 import { millisecondsInDay as DAY } from "date-fns/constants";
 import { randomUUID as newId } from "node:crypto";
-import { holding, withRole } from "../src";
+import { holding, housePinId, maySee, pins, withRole } from "../src";
 import { ROOF, testWorkspace } from "./TestWorkspace";
 
 const LATER = "2026-09-09T15:00:00.000Z";
@@ -151,6 +151,40 @@ test.each([
     );
   },
 );
+
+describe("a year after losing the territory, a rep's appointment is kept whole, and reads and overrules nothing", () => {
+  const house = { ...ROOF, address: "1 Sample St" };
+
+  test.each([
+    [
+      "at a stop of their finished route",
+      () => {
+        send(rep);
+        rep.save("skipStops", { routeId, pinIds: [pinId, otherId] });
+        return { pinId };
+      },
+    ],
+    [
+      "at an address-book house, as any member's is",
+      () => ({ pinId: housePinId(house), door: house }),
+    ],
+  ])("%s", (_, findDoor) => {
+    const at = findDoor();
+    const knock = (member, form) =>
+      member.save("logOutcome", { ...at, ...form, visitId: newId() });
+    knock(admin, { outcome: "interested", contact: SAM });
+    work.unassign(rep);
+    work.advance(365 * DAY);
+
+    const form = { outcome: "appointment", followUpAt: LATER };
+    expect(knock(rep, form).notices).toEqual(["late_work"]);
+    expect(work.rows("deals")).toMatchObject([{ contactName: "" }]);
+    expect(work.rows("followUps")).toMatchObject([{ contact: null }]);
+    const pin = work.row("pins", at.pinId);
+    expect(pin).toMatchObject({ status: "interested", contact: SAM });
+    expect(maySee(rep.actor, pins.scopes(pin))).toBe(false);
+  });
+});
 
 describe("a rep's history", () => {
   test("is past undoing or deleting 3 days after it arrived, whatever the phone's clock says", () => {
