@@ -10,6 +10,7 @@ export const listWorkspaces: Handler<"listWorkspaces"> = async (_, context) => {
   const listed = await Promise.all(
     docs.map(async (stored) => {
       const { workspaceId, role, active } = stored.data() as Membership;
+      // Up to release 1.1.0, a deletion ended its owner's Membership too.
       if (!active && role !== "owner") return [];
       const workspace = await readWorkspace(db, workspaceId);
       const isShown = workspace && (!workspace.deletedAt || role === "owner");

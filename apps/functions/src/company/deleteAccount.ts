@@ -1,8 +1,7 @@
 import { isTypedName } from "@hailstep/domain";
-import type { Membership, User, Workspace } from "@hailstep/domain";
-import type { DocumentReference } from "firebase-admin/firestore";
+import type { User, Workspace } from "@hailstep/domain";
 import { accountRef } from "../accounts/Users";
-import { Refusal, codeOf, readWorkspace, userRef, workspaceRef } from "../core";
+import { Refusal, codeOf, readStanding, readWorkspace, userRef } from "../core";
 import type { Handler, UserContext } from "../core";
 import { membershipsOf } from "../team/Memberships";
 import { NO_HEIR, takeOffTeam } from "../team/Removal";
@@ -16,16 +15,11 @@ function refuseOwner(userId: string, workspace: Workspace | undefined): void {
   }
 }
 
-async function leave(
-  context: UserContext,
-  ref: DocumentReference,
-  workspaceId: string,
-): Promise<void> {
+async function leave(context: UserContext, workspaceId: string): Promise<void> {
   const { db, userId } = context;
   await db.runTransaction(async (transaction) => {
-    const held = await transaction.getAll(workspaceRef(db, workspaceId), ref);
-    const workspace = held[0]?.data() as Workspace | undefined;
-    const member = held[1]?.data() as Membership | undefined;
+    const held = await readStanding(db, { workspaceId, userId }, transaction);
+    const { workspace, membership: member } = held;
     if (!workspace || !member) return;
     refuseOwner(userId, workspace);
     const there = { ...context, workspace };
@@ -70,7 +64,7 @@ export const deleteAccount: Handler<"deleteAccount"> = async (
   await profile.update({ displayName: "" });
   await deleteInvites(context, email);
   for (const held of docs) {
-    await leave(context, held.ref, held.get("workspaceId"));
+    await leave(context, held.get("workspaceId"));
   }
 
   await db.recursiveDelete(profile.collection("inbox"));

@@ -9,9 +9,10 @@ import type {
 } from "@hailstep/domain";
 import type { CallableRequest } from "firebase-functions/v2/https";
 import type { z } from "zod";
-import { membershipRef, userRef, workspaceRef } from "./Paths";
+import { userRef } from "./Paths";
 import { Refusal } from "./Refusal";
 import type { Server } from "./Server";
+import { readStanding } from "./Workspaces";
 
 type Caller = { userId: string | null; address: string };
 
@@ -61,16 +62,12 @@ export async function admitMember(
   workspaceId: string,
   userId: string,
 ): Promise<Standing> {
-  const held = await db.getAll(
-    membershipRef(db, workspaceId, userId),
-    workspaceRef(db, workspaceId),
-  );
-  const membership = held[0]?.data() as Membership | undefined;
-  const workspace = held[1]?.data() as Workspace | undefined;
-  if (!held[0] || !membership?.active || !workspace || workspace.deletedAt) {
+  const ids = { workspaceId, userId };
+  const { membership, workspace, readAt } = await readStanding(db, ids);
+  if (!membership?.active || !workspace || workspace.deletedAt) {
     throw new Refusal("not_member");
   }
-  return { membership, workspace, admittedAt: held[0].readTime.toMillis() };
+  return { membership, workspace, admittedAt: readAt };
 }
 
 async function admit(

@@ -1,15 +1,10 @@
-import type { Membership, Workspace, WorkspaceSummary } from "@hailstep/domain";
+import type { WorkspaceSummary } from "@hailstep/domain";
 import { subMinutes } from "date-fns/subMinutes";
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { v4 as uuid } from "uuid";
 import { accountRef, signIn, userFor } from "../accounts/Users";
 import { stageActivity } from "../company/Activity";
-import {
-  Refusal,
-  membershipRef,
-  refuseWhilePaused,
-  workspaceRef,
-} from "../core";
+import { Refusal, readStanding, refuseWhilePaused } from "../core";
 import type { Handler, Server } from "../core";
 import { hashOfCode, statusAt } from "./Invites";
 import type { StoredInvite } from "./Invites";
@@ -45,12 +40,9 @@ async function join(
   const stored = (await transaction.get(ref)).data() as
     StoredInvite | undefined;
   const { workspaceId, role, status } = usable(stored, hashes, now());
-  const held = await transaction.getAll(
-    workspaceRef(db, workspaceId),
-    membershipRef(db, workspaceId, userId),
-  );
-  const workspace = held[0]?.data() as Workspace | undefined;
-  let membership = held[1]?.data() as Membership | undefined;
+  const held = await readStanding(db, { workspaceId, userId }, transaction);
+  const { workspace } = held;
+  let { membership } = held;
   if (!workspace || workspace.deletedAt) throw new Refusal("invite_invalid");
 
   if (status === "pending") {

@@ -1,5 +1,5 @@
-import type { Membership, Workspace } from "@hailstep/domain";
-import { workspaceRef } from "../core";
+import type { Membership } from "@hailstep/domain";
+import { readStanding } from "../core";
 import type { Trigger } from "../core";
 import { membershipsOf, saveMemberships } from "./Memberships";
 
@@ -12,11 +12,10 @@ export const copyName: Trigger = {
     if (!name || name === before.get("displayName")) return;
 
     for (const found of (await membershipsOf(db, after.id).get()).docs) {
+      const ids = found.data() as Membership;
       await db.runTransaction(async (transaction) => {
-        const home = workspaceRef(db, found.get("workspaceId"));
-        const held = await transaction.getAll(found.ref, home);
-        const membership = held[0]?.data() as Membership | undefined;
-        const workspace = held[1]?.data() as Workspace | undefined;
+        const held = await readStanding(db, ids, transaction);
+        const { membership, workspace } = held;
         // A former member's work stays under the name that they had then.
         if (!membership?.active || !workspace) return;
         await saveMemberships(transaction, { db, workspace }, [membership]);
