@@ -44,12 +44,12 @@ async function end(
 export const recount: Job<Params, PhaseCursor<LiveState>> = {
   kind: "recount",
   givesUpSoon: isUnaltered,
-  step: inPhases<Params, LiveState>(
+  step: inPhases<Params, LiveState>({
     waitForPushes,
     ...COPY_LIVE_ROWS,
     count,
-    (context, params) => end(context, params, true).then(() => ({})),
-  ),
+    end: (context, params) => end(context, params, true).then(() => ({})),
+  }),
   abandon: (params, _, context) => end(context, params, false),
 };
 

@@ -1,5 +1,5 @@
 import { FORMAT } from "@hailstep/domain";
-import type { JobStatus } from "@hailstep/domain";
+import type { JobStatus, Reason } from "@hailstep/domain";
 import type {
   DocumentReference,
   Firestore,
@@ -21,6 +21,7 @@ type Stepped<Cursor> = Partial<Pick<JobStatus, "progress" | "result">> & {
 /**
  * Work too long for one call. A step takes under four minutes and is safe to
  * repeat. A thrown `Refusal` ends the job; after any other error it is retried.
+ * A job can outlive a deployment, so a step must take the last release's cursors.
  */
 export type Job<Params = unknown, Cursor = unknown> = {
   kind: string;
@@ -31,12 +32,12 @@ export type Job<Params = unknown, Cursor = unknown> = {
   ): Promise<Stepped<Cursor>>;
   /** Whether people wait on this step, and lose nothing if the job ends there. */
   givesUpSoon?(cursor: Cursor | null): boolean;
-  /** Tidies up before the job is marked as failed. */
+  /** Tidies up before the job is marked as failed, and may give a better reason. */
   abandon?(
     params: Params,
     cursor: Cursor | null,
     context: JobContext,
-  ): Promise<void>;
+  ): Promise<Reason> | Promise<void>;
 };
 
 export type StoredJob = JobStatus & {
@@ -86,6 +87,7 @@ function queuedJob(
     progress: { done: 0, total: null },
     reason: null,
     result: null,
+    failingSince: null,
     tries: 0,
     leaseUntil: now.getTime() + LEASE_MS,
     createdAt: now.toISOString(),

@@ -15,20 +15,32 @@ export type Phase<Params, State = object> = (
   state: Partial<State>,
 ) => Promise<Turn<State>>;
 
-export type PhaseCursor<State> = { phase: number; state: Partial<State> };
+export type PhaseCursor<State> = {
+  /** Lacking up to release 1.1.0. Every phase then runs again, on `state`. */
+  finished?: string[];
+  state: Partial<State>;
+};
 
-/** A job's `step` that goes through these in order. */
+/**
+ * A job's `step` that goes through these in order. The cursor holds their names,
+ * so a release that adds or moves a phase skips none in a job under way.
+ */
 export function inPhases<Params, State>(
-  ...phases: Phase<Params, State>[]
+  phases: Record<string, Phase<Params, State>>,
 ): Job<Params, PhaseCursor<State>>["step"] {
   return async (params, cursor, context) => {
-    const { phase, state } = cursor ?? { phase: 0, state: {} };
-    const turn = await phases[phase]?.(context, params, state);
+    const { finished = [], state = {} } = cursor ?? {};
+    const [current, ...later] = Object.entries(phases).filter(
+      ([name]) => !finished.includes(name),
+    );
+    if (!current) return { cursor: null };
+
+    const [name, phase] = current;
+    const { again, progress, ...turn } = await phase(context, params, state);
     const next = {
-      phase: turn?.again ? phase : phase + 1,
-      state: { ...state, ...turn?.state },
+      finished: again ? finished : [...finished, name],
+      state: { ...state, ...turn.state },
     };
-    const isDone = next.phase >= phases.length;
-    return { cursor: isDone ? null : next, progress: turn?.progress };
+    return { cursor: again || later.length > 0 ? next : null, progress };
   };
 }

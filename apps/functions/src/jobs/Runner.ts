@@ -1,5 +1,6 @@
 import type { Reason } from "@hailstep/domain";
 import { addDays } from "date-fns/addDays";
+import { millisecondsInHour } from "date-fns/constants";
 import { Timestamp } from "firebase-admin/firestore";
 import { Refusal, isContention, logFault } from "../core";
 import type { Server } from "../core";
@@ -8,9 +9,9 @@ import type { Job, JobContext, StoredJob } from "./Job";
 
 /** A run takes no new step after this long, and hands over to a fresh one. */
 const RUN_MS = 240_000;
-/** With the waits between them, about an hour and about two minutes. */
-const TRIES = { usual: 8, few: 3 };
-const FIRST_RETRY_MS = 30_000;
+/** It does not grow, so that a pause ends soon after the outage that caused it. */
+const RETRY_MS = 30_000;
+const FEWEST_TRIES = 3;
 const KEPT_DAYS = 7;
 
 /** What a job was given may name a person, so that is not kept at all. */
@@ -18,6 +19,12 @@ function ended({ now }: Server): Partial<StoredJob> {
   const expiresAt = Timestamp.fromDate(addDays(now(), KEPT_DAYS));
   return { params: "null", cursor: "null", leaseUntil: null, expiresAt };
 }
+
+/** Stands for a kind that a deployment under way is yet to bring, or has taken. */
+const UNKNOWN: Job = {
+  kind: "unknown",
+  step: () => Promise.reject(new Error("No job is of this kind")),
+};
 
 /** Takes one step, and gives what to store of it. */
 async function advance(
@@ -28,26 +35,34 @@ async function advance(
   const params: unknown = JSON.parse(stored.params);
   const from: unknown = JSON.parse(stored.cursor);
   const tries = Math.max(1, stored.tries);
-  const most = job.givesUpSoon?.(from) ? TRIES.few : TRIES.usual;
-  async function fail(reason: Reason): Promise<Partial<StoredJob>> {
-    await job.abandon?.(params, from, context);
+  const now = context.now().getTime();
+  const failingSince = stored.failingSince ?? now;
+  const mayGiveUp =
+    job.givesUpSoon?.(from) || now - failingSince >= millisecondsInHour;
+  async function fail(cause: Reason): Promise<Partial<StoredJob>> {
+    const reason = (await job.abandon?.(params, from, context)) ?? cause;
     return { ...ended(context), state: "failed", reason };
   }
 
-  if (tries > most) return fail("server_error");
+  if (mayGiveUp && tries > FEWEST_TRIES) return fail("server_error");
   try {
     const stepped = await job.step(params, from, context);
     const { cursor, progress = stored.progress, result = null } = stepped;
     return cursor === null
       ? { ...ended(context), state: "done", progress, result }
-      : { cursor: JSON.stringify(cursor), progress, tries: 0 };
+      : {
+          cursor: JSON.stringify(cursor),
+          progress,
+          tries: 0,
+          failingSince: null,
+        };
   } catch (error) {
     if (error instanceof Refusal) return fail(error.reason);
     const { id: jobId, kind } = stored;
     logFault("A job's step failed", error, { jobId, kind });
-    if (tries === most) return fail("server_error");
-    const wait = FIRST_RETRY_MS * 2 ** (tries - 1);
-    return { tries, leaseUntil: context.now().getTime() + wait };
+    if (mayGiveUp && tries === FEWEST_TRIES) return fail("server_error");
+    const leaseUntil = context.now().getTime() + RETRY_MS;
+    return { tries, failingSince, leaseUntil };
   }
 }
 
@@ -62,8 +77,8 @@ export async function runJob(
   const held = await ref.get();
   let stored = held.data() as StoredJob;
   let lastUpdateTime = held.updateTime;
-  const job = kinds.find(({ kind }) => kind === held.get("kind"));
-  if (!job || stored.state !== "queued") return;
+  if (held.get("state") !== "queued") return;
+  const job = kinds.find(({ kind }) => kind === stored.kind) ?? UNKNOWN;
 
   // A write is refused once another run has claimed the job, which ends this one.
   const save = async (fields: Partial<StoredJob>): Promise<void> => {
@@ -72,8 +87,13 @@ export async function runJob(
   };
   const start = server.now().getTime();
   try {
-    const tries = stored.tries + 1;
-    await save({ state: "running", tries, leaseUntil: start + LEASE_MS });
+    await save({
+      state: "running",
+      tries: stored.tries + 1,
+      // A run that died could not note that it had failed.
+      failingSince: stored.tries > 0 ? (stored.failingSince ?? start) : null,
+      leaseUntil: start + LEASE_MS,
+    });
     do {
       const stepped = await advance(job, stored, { ...server, jobId });
       await save(stepped);

@@ -32,6 +32,7 @@ const ICONS = {
   storm: "weather-hail",
   route_assigned: "map-marker-path",
   territory_assigned: "vector-polygon",
+  restore_unfinished: "backup-restore",
 } as const;
 
 type MessageRowProps = { message: Message };

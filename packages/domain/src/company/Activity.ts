@@ -33,7 +33,7 @@ const deedSchema = z.discriminatedUnion("kind", [
   }),
   z.object({ kind: z.literal("exported"), what: exportKindSchema }),
   z.object({
-    kind: z.enum(["backup_downloaded", "restored"]),
+    kind: z.enum(["backup_downloaded", "restored", "restore_unfinished"]),
     backupAt: timeSchema,
   }),
   z.object({ kind: z.enum(["renamed", "time_zone_changed"]), to: z.string() }),

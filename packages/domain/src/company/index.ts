@@ -11,6 +11,7 @@ export type CompanyReason =
   | "backup_foreign"
   | "backup_being_erased"
   | "storage_down"
+  | "restore_unfinished"
   | "search_too_wide"
   | "workspace_busy"
   | "heir_not_admin"

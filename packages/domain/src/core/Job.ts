@@ -8,6 +8,8 @@ export const jobStatusSchema = z.object({
   state: z.enum(["queued", "running", "done", "failed"]),
   /** `total` is null while it is not known. */
   progress: z.object({ done: z.number(), total: z.number().nullable() }),
+  /** In ms, while a step that has failed is being tried again. */
+  failingSince: z.number().nullish(),
   /** Why it failed, as a reason code. */
   reason: z.string().nullable(),
   /** What it found, once it is done. The call that starts it names the shape. */

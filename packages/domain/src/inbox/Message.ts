@@ -29,6 +29,7 @@ const contentSchema = z.discriminatedUnion("kind", [
     territoryId: idSchema,
     name: z.string(),
   }),
+  z.object({ kind: z.literal("restore_unfinished"), backupAt: timeSchema }),
 ]);
 export type MessageContent = z.infer<typeof contentSchema>;
 

@@ -12,9 +12,13 @@ import { startTidying } from "./TidyBackups";
 export const backUp: Job<CopyParams, PhaseCursor<CopyState>> = {
   kind: "backUp",
   givesUpSoon: () => true,
-  step: inPhases(copyTables, joinParts, async (context, { workspaceId }) => {
-    await startTidying(context, { workspaceId });
-    return {};
+  step: inPhases({
+    copyTables,
+    joinParts,
+    async tidy(context, { workspaceId }) {
+      await startTidying(context, { workspaceId });
+      return {};
+    },
   }),
   async abandon({ workspaceId }, _, context) {
     await discardBackup(context.db, { workspaceId, backupId: context.jobId });

@@ -16,7 +16,7 @@ const checkCopy: Phase<CopyParams, LiveState> = async (context, params) => {
 };
 
 /** Back a paused workspace up and check the file. Only later phases alter it. */
-export const COPY_LIVE_ROWS = [copyTables, joinParts, checkCopy];
+export const COPY_LIVE_ROWS = { copyTables, joinParts, checkCopy };
 
 export function isUnaltered(cursor: PhaseCursor<LiveState> | null): boolean {
   return cursor?.state.live === undefined;

@@ -1,25 +1,24 @@
 import { anyTable } from "@hailstep/domain";
 import type { TableName } from "@hailstep/domain";
-import { FieldValue } from "firebase-admin/firestore";
+import { mapValues } from "es-toolkit";
 import type { Handler, Server } from "../../core";
 import type { Job, Phase, PhaseCursor } from "../../jobs";
 import { inPhases } from "../../jobs";
 import type { RowTarget } from "../../rows";
-import { stageActivity } from "../Activity";
 import {
   backedUpTables,
   collectionsThat,
-  discardBackup,
   readyBackup,
 } from "../backups/Backups";
 import { checkFile } from "../backups/CheckFile";
 import type { CheckedFile } from "../backups/CheckFile";
 import { refuseUnlessReachable } from "../backups/ReadFile";
-import { eraseFrom, startTidying } from "../backups/TidyBackups";
+import { eraseFrom } from "../backups/TidyBackups";
+import { breakOff, callOff, reopen } from "./Endings";
 import { COPY_LIVE_ROWS, checked, isUnaltered } from "./LiveCopy";
 import type { LiveState } from "./LiveCopy";
 import type { Files, Position } from "./Pairs";
-import { resume, startPaused, waitForPushes } from "./Pause";
+import { startPaused, waitForPushes } from "./Pause";
 import type { Paused } from "./Pause";
 import { putBackSome } from "./PutBack";
 import { replaceTotals } from "./ReplaceTotals";
@@ -29,9 +28,8 @@ type Given = { sourceId: string; purpose: "safety"; timeZone: string };
 type Params = Given & Paused;
 type State = LiveState & {
   saved: CheckedFile;
-  /** An index into `WRITTEN`, and the place within that table. */
-  table: number;
-  position: Position;
+  /** The place within the table that is being put back. */
+  positions: Partial<Record<TableName, Position>>;
   done: number;
   total: number;
 };
@@ -41,7 +39,6 @@ const WRITTEN = [
   ...collectionsThat("restore"),
   "doNotKnockMarks",
 ] as TableName[];
-const NEXT_EPOCH = { epoch: FieldValue.increment(1) };
 
 function filesOf(server: Server, { saved, live }: Partial<State>): Files {
   return { server, saved: checked(saved), live: checked(live) };
@@ -66,20 +63,32 @@ const checkSource: Phase<Params, State> = async (context, params) => {
   return { state: { saved, total } };
 };
 
-const putBack: Phase<Params, State> = async (context, params, state) => {
-  const { table = 0, position, total = 0 } = state;
-  const name = WRITTEN[table];
-  if (!name) return {};
-  const [files, target] = [filesOf(context, state), targetOf(context, params)];
-  const { compared, next } = await putBackSome(files, target, name, position);
-  const done = (state.done ?? 0) + compared;
-  const copied = state.copying?.done ?? 0;
-  return {
-    state: { table: next ? table : table + 1, position: next, done },
-    again: true,
-    progress: { done: copied + done, total: copied + total },
+/** Once rows may have changed, a second run of these would spoil both files. */
+const PREPARE = mapValues(
+  // The wait is first, since an erasure under way must reach the source too.
+  { waitForPushes, checkSource, ...COPY_LIVE_ROWS },
+  (phase): Phase<Params, State> =>
+    async (context, params, state) =>
+      state.live ? {} : phase(context, params, state),
+);
+
+function putBack(name: TableName): Phase<Params, State> {
+  return async (context, params, state) => {
+    const { compared, next } = await putBackSome(
+      filesOf(context, state),
+      targetOf(context, params),
+      name,
+      state.positions?.[name],
+    );
+    const done = (state.done ?? 0) + compared;
+    const copied = state.copying?.done ?? 0;
+    return {
+      state: { positions: { [name]: next }, done },
+      again: next !== undefined,
+      progress: { done: copied + done, total: copied + (state.total ?? 0) },
+    };
   };
-};
+}
 
 const recompute: Phase<Params, State> = async (context, params, state) => {
   const [files, target] = [filesOf(context, state), targetOf(context, params)];
@@ -89,38 +98,23 @@ const recompute: Phase<Params, State> = async (context, params, state) => {
   return {};
 };
 
-const reopen: Phase<Params, State> = async (context, params, state) => {
-  const { workspaceId, userId, sourceId } = params;
-  const backupAt = checked(state.saved).header.createdAt;
-  await resume(context, workspaceId, (transaction) => {
-    const doer = { ...context, userId, workspace: { id: workspaceId } };
-    stageActivity(transaction, doer, { kind: "restored", backupAt });
-    return NEXT_EPOCH;
-  });
-  await startTidying(context, { workspaceId, spared: sourceId });
-  return {};
-};
-
 export const restore: Job<Params, PhaseCursor<State>> = {
   kind: "restore",
   givesUpSoon: isUnaltered,
-  step: inPhases<Params, State>(
-    // First, since an erasure that was under way must reach the source too.
-    waitForPushes,
-    checkSource,
-    ...COPY_LIVE_ROWS,
-    putBack,
+  step: inPhases<Params, State>({
+    ...PREPARE,
+    ...Object.fromEntries(WRITTEN.map((t) => [`putBack ${t}`, putBack(t)])),
     recompute,
-    reopen,
-  ),
-  /** Once rows may have changed, both backups stay for the owner to choose from. */
-  async abandon({ workspaceId, sourceId }, cursor, context) {
-    const hasWritten = !isUnaltered(cursor);
-    if (!hasWritten) {
-      await discardBackup(context.db, { workspaceId, backupId: context.jobId });
-    }
-    await resume(context, workspaceId, () => (hasWritten ? NEXT_EPOCH : {}));
-    await startTidying(context, { workspaceId, spared: sourceId });
+    async end(context, params, { saved }) {
+      const backupAt = checked(saved).header.createdAt;
+      await reopen(context, params, { kind: "restored", backupAt });
+      return {};
+    },
+  }),
+  abandon(params, cursor, context) {
+    if (isUnaltered(cursor)) return callOff(context, params);
+    const { header } = checked(cursor?.state.saved);
+    return breakOff(context, params, header.createdAt);
   },
 };
 

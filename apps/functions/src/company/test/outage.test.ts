@@ -60,21 +60,55 @@ test.each([
   },
 );
 
-test("a restore that has begun to alter rows outwaits the store, and then finishes", async () => {
+/** Leaves a restore with its pins put back, and its visits not yet. */
+async function stallRestore() {
+  await office.knock(office.owner);
   const { jobId } = await office.owner.call("restoreBackup", {
     backupId: backup.id,
   });
   server.advance(31_000);
-  while (!(await office.job(jobId)).cursor.includes('"live"')) {
+  while (!(await office.job(jobId)).cursor.includes("putBack pins")) {
     await server.runJobs(1);
   }
   takeStoreDown();
-  await pass(5);
+  await pass(10);
+  return jobId;
+}
+
+test("a restore that has begun to alter rows says that it waits, and finishes within a minute of the store's return", async () => {
+  const jobId = await stallRestore();
   expect((await office.workspace()).pausedBy).toBe(jobId);
+  expect((await office.job(jobId)).failingSince).toEqual(expect.any(Number));
 
   jest.restoreAllMocks();
-  await pass(5);
+  await pass(1);
   expect(await office.job(jobId)).toMatchObject({ state: "done" });
+});
+
+test("after an hour it ends and tells the admins, and either backup mends the workspace", async () => {
+  const [admin, rep] = [
+    await office.addMember("admin"),
+    await office.addMember(),
+  ];
+  const jobId = await stallRestore();
+  server.advance(3_600_000);
+  await pass(1);
+
+  const kind = "restore_unfinished";
+  expect(await office.job(jobId)).toMatchObject({ reason: kind });
+  expect((await office.deeds())[0]).toBe(kind);
+  const told = server.pushes.filter((p) => p.message.content.kind === kind);
+  expect(told.map(({ userId }) => userId).sort()).toEqual(
+    [office.owner.id, admin.id].sort(),
+  );
+  await office.knock(rep);
+
+  jest.restoreAllMocks();
+  await pass(1);
+  await office.restore({ id: jobId });
+  expect((await office.checkedReport()).totals.doors).toBe(2);
+  await office.restore(backup);
+  expect((await office.checkedReport()).totals.doors).toBe(1);
 });
 
 test("an erasure whose photos cannot be removed is not recorded as done", async () => {

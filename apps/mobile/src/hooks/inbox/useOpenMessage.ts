@@ -1,3 +1,4 @@
+import { isAdmin } from "@hailstep/domain";
 import type { Message, Territory } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { delay } from "es-toolkit";
@@ -46,6 +47,11 @@ export function useOpenMessage(): (message: Message) => Promise<void> {
     }
     if (content.kind === "route_assigned") {
       return navigation.navigate("RouteRunner", { routeId: content.routeId });
+    }
+    if (content.kind === "restore_unfinished") {
+      return isAdmin(replica.standing.membership)
+        ? navigation.navigate("Backups")
+        : toast(tCode("admins_only"));
     }
     const territory = await territoryOnceIn(replica, content.territoryId);
     return territory ? showOnMap(territory.bounds) : toast(tCode("not_found"));

@@ -1,6 +1,7 @@
 import type { MessageContent } from "@hailstep/domain";
 import { compact } from "es-toolkit";
 import { t } from "../../i18n";
+import { formatDateTime } from "../Format";
 import { localDate, strengthOf, upTo } from "../weather";
 
 export function wordMessage(content: MessageContent): {
@@ -17,6 +18,13 @@ export function wordMessage(content: MessageContent): {
       return {
         title: t("inbox.territory", { name: content.name }),
         body: t("inbox.territoryBody"),
+      };
+    case "restore_unfinished":
+      return {
+        title: t("inbox.restore"),
+        body: t("inbox.restoreBody", {
+          time: formatDateTime(content.backupAt),
+        }),
       };
     case "storm": {
       const { hailInches, windMph, place, touched, name } = content;

@@ -16,6 +16,8 @@ export const company = {
     restore: "Restoring a backup",
     recount: "Counting the reports again",
     hint: "Phones keep working, and send their changes when this is done. You can leave this screen.",
+    stalled:
+      "The server has run into trouble, and tries again every minute for up to an hour. Phones keep working meanwhile, and send their changes afterward.",
     restored: "Backup restored",
     recounted: "Time zone changed",
   },
@@ -164,6 +166,8 @@ export const company = {
       exported: "%{actor} exported: %{what}",
       backup_downloaded: "%{actor} downloaded the backup of %{what}",
       restored: "%{actor} restored the backup of %{what}",
+      restore_unfinished:
+        "%{actor}'s restore of the backup of %{what} stopped partway",
       renamed: "%{actor} renamed the workspace to %{what}",
       time_zone_changed: "%{actor} changed the time zone to %{what}",
       homeowner_erased: "%{actor} erased a homeowner's details",
@@ -203,6 +207,8 @@ export const company = {
     backup_foreign: "This backup belongs to another workspace.",
     backup_being_erased:
       "Erased details are being taken out of this backup. Try again in a minute.",
+    restore_unfinished:
+      "The restore stopped partway, so old and new data are mixed and reports may be wrong. The owner should soon restore that backup again, or the one made just before the restore.",
     storage_down:
       "The backups' storage can't be reached, so nothing was changed. Try again later.",
     search_too_wide: "Too many doors match. Type more of the address or name.",

@@ -13,6 +13,9 @@ export const inbox = {
   stops: { one: "1 stop", other: "%{count} stops" },
   territory: "New territory: %{name}",
   territoryBody: "It is on your map, with its pins.",
+  restore: "A restore stopped partway",
+  restoreBody:
+    "Old and new data are mixed until the owner restores the backup of %{time} again, or the one made just before the restore.",
   storm: "%{storm} near %{place}",
   touched: {
     customer: "Over a past customer",

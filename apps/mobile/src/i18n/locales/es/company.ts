@@ -18,6 +18,8 @@ export const company: typeof english = {
     restore: "Restaurando un respaldo",
     recount: "Recontando los informes",
     hint: "Los teléfonos siguen funcionando y envían sus cambios al terminar. Puedes salir de esta pantalla.",
+    stalled:
+      "El servidor tuvo un problema y reintenta cada minuto, hasta por una hora. Mientras tanto, los teléfonos siguen funcionando y envían sus cambios después.",
     restored: "Respaldo restaurado",
     recounted: "Zona horaria cambiada",
   },
@@ -168,6 +170,8 @@ export const company: typeof english = {
       exported: "%{actor} exportó: %{what}",
       backup_downloaded: "%{actor} descargó el respaldo del %{what}",
       restored: "%{actor} restauró el respaldo del %{what}",
+      restore_unfinished:
+        "La restauración del respaldo del %{what}, pedida por %{actor}, quedó a medias",
       renamed: "%{actor} cambió el nombre del espacio a %{what}",
       time_zone_changed: "%{actor} cambió la zona horaria a %{what}",
       homeowner_erased: "%{actor} borró los datos de un propietario",
@@ -208,6 +212,8 @@ export const company: typeof english = {
     backup_foreign: "Este respaldo es de otro espacio.",
     backup_being_erased:
       "Se están quitando datos borrados de este respaldo. Reintenta en un minuto.",
+    restore_unfinished:
+      "La restauración quedó a medias: hay datos viejos y nuevos mezclados, y los informes pueden estar mal. Quien sea titular debe restaurar pronto ese respaldo otra vez, o el que se hizo justo antes de restaurar.",
     storage_down:
       "No se puede acceder al almacenamiento de los respaldos, así que nada cambió. Reintenta más tarde.",
     search_too_wide:

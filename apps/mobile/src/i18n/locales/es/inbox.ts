@@ -15,6 +15,9 @@ export const inbox: typeof english = {
   stops: { one: "1 parada", other: "%{count} paradas" },
   territory: "Territorio nuevo: %{name}",
   territoryBody: "Ya está en tu mapa, con sus pines.",
+  restore: "Una restauración quedó a medias",
+  restoreBody:
+    "Hay datos viejos y nuevos mezclados hasta que quien sea titular restaure otra vez el respaldo del %{time}, o el que se hizo justo antes de restaurar.",
   storm: "%{storm} cerca de %{place}",
   touched: {
     customer: "Sobre un cliente anterior",
