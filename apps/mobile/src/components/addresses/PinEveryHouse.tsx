@@ -1,4 +1,3 @@
-import { isOver } from "@hailstep/domain";
 import type { Area } from "@hailstep/geo";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
@@ -6,7 +5,7 @@ import type { ReactNode } from "react";
 import { v4 as uuid } from "uuid";
 import { Button, JobProgress } from "..";
 import { useCallMutation, useJob, useMember } from "../../hooks";
-import { t, tCode } from "../../i18n";
+import { t } from "../../i18n";
 import { counted } from "../../lib/addresses/Wording";
 import { formatCount } from "../../lib/Format";
 import { confirm, toast, toastError } from "../../stores";
@@ -39,16 +38,16 @@ export function PinEveryHouse({
   });
   const job = useJob(pinning.data?.jobId);
 
-  const hasEnded = isOver(job);
+  const isDone = job?.state === "done";
   const end = useEffectEvent(() => {
-    const done = counted("addresses.pinAll.done", job?.progress?.done ?? 0);
-    toast(job?.reason ? tCode(job.reason) : done);
+    toast(counted("addresses.pinAll.done", job?.progress?.done ?? 0));
     pinning.reset();
     onDone?.();
   });
-  useEffect(() => void (hasEnded && end()), [hasEnded]);
+  useEffect(() => void (isDone && end()), [isDone]);
 
   async function ask(): Promise<void> {
+    pinning.reset();
     const { houses, unpinned } = await counting.mutateAsync({
       workspaceId,
       area,
@@ -75,16 +74,23 @@ export function PinEveryHouse({
       await pinning.mutateAsync({ workspaceId, importId: uuid(), area, name });
   }
 
+  const start = (): void => void ask().catch(toastError);
   if (!isAdmin) return null;
   if (pinning.data)
-    return <JobProgress label={t("addresses.pinAll.working")} job={job} />;
+    return (
+      <JobProgress
+        label={t("addresses.pinAll.working")}
+        job={job}
+        restart={start}
+      />
+    );
   return (
     <Button
       kind="secondary"
       icon="home-group-plus"
       label={t("addresses.pinAll.title")}
       busy={counting.isPending || pinning.isPending}
-      onPress={() => ask().catch(toastError)}
+      onPress={start}
     />
   );
 }

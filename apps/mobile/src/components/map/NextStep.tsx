@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column, Shingle, Space } from "../../constants";
-import { useMember, usePalette, useRows } from "../../hooks";
+import { useMember, usePalette, useRows, useUnfetched } from "../../hooks";
 import { useShowOnMap } from "../../hooks/map";
 import type { PinLayer } from "../../hooks/map";
 import { t } from "../../i18n";
@@ -32,6 +32,7 @@ function useNextStep({ layer, ...props }: NextStepProps): Step | null {
   const routes = useRows("routes");
   const { rows: totals } = useRows("cellTotals");
   const { rows: territories } = useRows("territories");
+  const setback = useUnfetched(isAdmin ? "cellTotals" : "pins");
   const { marks, onlyUnknocked } = useFilters(({ pins }) => pins);
 
   const route = currentRoute(routes.rows, userId);
@@ -45,6 +46,15 @@ function useNextStep({ layer, ...props }: NextStepProps): Step | null {
       title: route.name,
       detail: t("map.next.walk", progress),
       onPress: () => navigation.navigate("RouteRunner", { routeId: route.id }),
+    };
+  }
+
+  if (setback) {
+    return {
+      key: "unfetched",
+      title: t("map.next.notLoaded"),
+      detail: `${t("common.retry")} ›`,
+      onPress: () => setback.retry(),
     };
   }
 

@@ -31,6 +31,15 @@ export function HiddenStops(props: HiddenStopsProps): ReactNode {
   const isRep = members.some((m) => m.id === assigneeId && m.role === "rep");
   const hidden = hiddenFrom(assigneeId, pins, territories.rows);
   const [first] = hidden;
+  const progress = (
+    <JobProgress
+      label={t("routes.hidden.drawing")}
+      job={job}
+      remedy={t("territories.pinsNotMoved")}
+    />
+  );
+  // The territory is there by then, so no stop counts as hidden any more.
+  if (job?.reason) return progress;
   if (!isRep || territories.isLoading || !first) return null;
 
   const draw = (): void => {
@@ -58,11 +67,7 @@ export function HiddenStops(props: HiddenStopsProps): ReactNode {
         text={drawing.error ? describeError(drawing.error) : undefined}
       />
       {job && job.state !== "done" ? (
-        <JobProgress
-          label={t("routes.hidden.drawing")}
-          job={job}
-          restart={draw}
-        />
+        progress
       ) : (
         <Button
           kind="secondary"

@@ -298,6 +298,18 @@ test("a territory is given no count of pins while the totals are refused", async
   sees(/0 pins/);
 });
 
+test("a map whose pins did not load says so, and a tap loads them", async () => {
+  server.reset();
+  server.setFault("cellTotals", "refusal");
+  await open("Map");
+  sees(en.map.next.notLoaded);
+
+  server.setFault("cellTotals", null);
+  await tap(en.map.next.notLoaded);
+  misses(en.map.next.notLoaded);
+  sees(en.sync.headline.synced);
+});
+
 test("what failed for lack of signal loads by itself when the phone has one again", async () => {
   const tell = (isConnected) =>
     NetInfo.addEventListener.mock.calls.forEach(([hear]) =>

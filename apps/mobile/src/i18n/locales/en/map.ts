@@ -22,6 +22,7 @@ export const map = {
     noneToSelect: "No pins in view. Move the map, or long-press a roof.",
   },
   next: {
+    notLoaded: "Your team's pins didn't load",
     storm: "Or start from a storm near you ›",
     wait: "Your routes and territory show here once an admin assigns them.",
     knock: "Or stand at a door and tap Knock here.",

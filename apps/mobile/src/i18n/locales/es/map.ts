@@ -24,6 +24,7 @@ export const map: typeof english = {
       "No hay pines a la vista. Mueve el mapa o mantén presionado un techo.",
   },
   next: {
+    notLoaded: "No se cargaron los pines de tu equipo",
     storm: "O empieza por una tormenta cercana ›",
     wait: "Tus rutas y tu territorio aparecerán aquí cuando un administrador los asigne.",
     knock: "O párate en una puerta y elige Tocar la puerta.",
