@@ -8,6 +8,8 @@ export type PreviewSettings = {
   basemapAddress: string;
   /** The address template of map imagery, from `--tiles`. */
   tiles: string | null;
+  /** The phone's text size that a journey plays. */
+  fontScale?: number;
 };
 
 // `npm run dev` hands them to Metro. The journeys share one exported build, and

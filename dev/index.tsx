@@ -8,12 +8,15 @@ import { indexedDBLocalPersistence } from "firebase/auth";
 import { TextInput } from "react-native";
 import { previewNow, previewSettings } from "./PreviewSettings";
 import { createBrowserServices } from "./standIns/browser";
+import { reportFontScale } from "./standIns/browser/FontScale";
 import { connectEmulators } from "./standIns/Emulated";
 
 // The bottom sheet's text box calls this, and react-native-web lacks it.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+reportFontScale(previewSettings.fontScale ?? 1);
 
 const firebase = connectEmulators(previewSettings, (options) =>
   connectFirebase(options, indexedDBLocalPersistence),

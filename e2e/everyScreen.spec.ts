@@ -13,7 +13,7 @@ import {
   signIn,
   test,
 } from "./support";
-import { doubleText, faultsOn } from "./support/access";
+import { faultsOn, growText } from "./support/access";
 import { firstDay } from "./support/firstDay";
 import { expectRoomToType } from "./support/keyboard";
 
@@ -22,8 +22,9 @@ const LOOKS = {
   "small-dark-es": { viewport: SMALL, colorScheme: "dark", locale: "es-US" },
   large: { viewport: { width: 430, height: 932 } },
   tablet: { viewport: { width: 820, height: 1180 } },
-  "big-text": { viewport: SMALL },
-  "big-text-es": { viewport: SMALL, locale: "es-US" },
+  "mid-text-es": { viewport: SMALL, fontScale: 1.3, locale: "es-US" },
+  "big-text": { viewport: SMALL, fontScale: 2 },
+  "big-text-es": { viewport: SMALL, fontScale: 2, locale: "es-US" },
 };
 
 // LOOKS=large,tablet takes those looks, and saves a picture of every stop. It
@@ -39,7 +40,7 @@ async function inspected(openApp, look, options = {}, seen = []) {
     ...options,
     reducedMotion: "reduce",
   });
-  if (look.startsWith("big-text")) await doubleText(page);
+  if (LOOKS[look].fontScale) await growText(page, LOOKS[look].fontScale);
   async function visit({ name }, arrive) {
     await test.step(name, arrive);
     seen.push(name);

@@ -10,13 +10,15 @@ export type Site = Stack & { site: string };
 export type PhoneOptions = BrowserContextOptions & {
   /** Sets the app's clock, which then runs on. */
   today?: string;
+  /** The text size that the app is told of. The letters are the caller's to grow. */
+  fontScale?: number;
 };
 
 /** Opens the preview as a phone of its own. Location is denied unless given. */
 export async function openPreview(
   browser: Browser,
   { site, preview }: Site,
-  { today, ...options }: PhoneOptions = {},
+  { today, fontScale, ...options }: PhoneOptions = {},
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
@@ -34,10 +36,12 @@ export async function openPreview(
     (route) => route.abort(),
   );
   const clockOffsetMs = today ? Date.parse(today) - Date.now() : 0;
-  const settings = JSON.stringify({ ...preview, clockOffsetMs });
+  const settings = JSON.stringify({ ...preview, clockOffsetMs, fontScale });
   await context.addInitScript(`globalThis.previewSettings = ${settings}`);
   // The headless shell reports no change here, so NetInfo must use "online" events.
   await context.addInitScript("delete Navigator.prototype.connection");
+  // Nor is it ever idle after a scroll, so lists must draw on by timer, as on a phone.
+  await context.addInitScript("delete window.requestIdleCallback");
 
   const server = await listen(serveSite(site));
   context.on("close", server.stop);

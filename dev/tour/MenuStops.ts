@@ -87,7 +87,7 @@ function adminStops({ page, texts, button, text, field }: Finders): Stop[] {
         {
           name: "Territory: draw",
           by: button(territories.draw),
-          shows: text(territories.editor.trace),
+          shows: field(territories.editor.trace),
         },
       ],
     },

@@ -16,10 +16,17 @@ function personOn({ page, texts, visit }, role) {
       const loading = page.getByRole("progressbar", { name: common.loading });
       await expect(loading).toHaveCount(0);
     });
+  const tip = (name) => page.getByRole("button", { name });
   return {
     ...find,
     back,
     see,
+    tip,
+    async takeTip(title) {
+      const isFolded = !(await tip(title).innerText()).includes(title);
+      await tip(title).click();
+      if (isFolded) await page.getByRole("dialog").getByText("›").click();
+    },
     async giveName() {
       await find.field(account.name.label).fill(`Sample ${role}`);
       await find.button(common.continue).click();
@@ -52,7 +59,7 @@ async function found(owner) {
   await see("Workspaces");
   await field(workspaces.name).fill("First Day Roofing");
   await button(workspaces.create).click();
-  await text(texts.map.empty).waitFor();
+  await owner.tip(texts.map.empty).waitFor();
   await owner.seeTabs("empty");
   await owner.seeMenu("empty", [...PERSONAL, ...OFFICE]);
 }
@@ -80,23 +87,24 @@ async function invite(owner, rep) {
 }
 
 /** The map's own advice has to end somewhere, though there is no pin yet. */
-async function startFromStorm({ texts, button, see }) {
-  await button(texts.map.empty).click();
+async function startFromStorm({ texts, button, see, takeTip }) {
+  await takeTip(texts.map.empty);
   await see("Storm, no pins", button(/^2″ Oklahoma City/));
   await see("Canvass, no pins", button(texts.weather.storm.canvass));
   await see("Map, at the storm", button(texts.weather.find.toMap));
 }
 
-async function handOutRoute({ page, texts, button, text, see }) {
+async function handOutRoute({ page, texts, button, text, see, tip, takeTip }) {
   const roofs = SAMPLE_HOUSES.slice(50, 53);
   const map = mapOn(page);
   for (const roof of roofs) {
     await map.show(roof, 17);
     await map.longPress(roof);
   }
-  await button(texts.map.next.firstRoute).waitFor();
+  await tip(texts.map.next.firstRoute).waitFor();
   await see("Map, first pins");
-  await see("RouteBuilder", button(texts.map.next.firstRoute));
+  await takeTip(texts.map.next.firstRoute);
+  await see("RouteBuilder");
   await see("Assigning", page.getByRole("checkbox", { name: "Sample rep" }));
   await button(texts.routes.save.one).click();
   await text(texts.routes.assignedTo).waitFor();

@@ -61,10 +61,10 @@ export const TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 52;
 /** A map's logo and credits lie along its bottom, and must stay in sight. */
 export const CREDITS_HEIGHT = 36;
-/** Bars and toasts do not scroll, and must leave room for the content. */
+/** Bars, toasts and what lies over a map or a photo must leave room for the rest. */
 export const BAR_TEXT_GROWTH = 2;
-/** What lies over a map or a photo, or shares a row of tools, has less room. */
-export const MARK_TEXT_GROWTH = 1.4;
+/** An icon whose words have given way in large text. */
+export const LONE_ICON_SIZE = 32;
 export const PRESSED_OPACITY = 0.65;
 
 export const Fonts = {

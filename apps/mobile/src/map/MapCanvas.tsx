@@ -24,6 +24,8 @@ type Passed = Omit<SurfaceProps, "camera" | "onBoundsChange" | "onPress">;
 type MapCanvasProps = Partial<Passed> & {
   /** Shown with a margin at first, and again whenever its values change. */
   fit: Bounds;
+  /** How much of its top lies under controls, which what it shows stays clear of. */
+  covered?: number;
   ref?: Ref<MapHandle>;
   /** Without one, it takes the room that its parent has left. */
   height?: number;
@@ -46,7 +48,7 @@ function positionMarker({ lat, lng }: Fix): MapMarker {
 /** Every map in the app: the entry point's surface, and all that is decided. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { shapes = [], circles = [], dots = [], markers = [] } = props;
-  const { height, position, onTrace } = props;
+  const { height, covered, position, onTrace } = props;
   const { MapSurface } = useServices();
   const { placed, show, setSize, setBounds } = useCamera(props.fit);
   const viewport = placed?.viewport;
@@ -60,7 +62,9 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   return (
     <View
       style={[styles.frame, height ? { height } : { flex: 1 }]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) =>
+        setSize({ ...nativeEvent.layout, covered })
+      }
     >
       {viewport && (
         <MapSurface

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import type { ViewStyle } from "react-native";
-import { Fonts, Shingle, TOUCH_SIZE } from "../constants";
+import { BAR_TEXT_GROWTH, Fonts, Shingle, TOUCH_SIZE } from "../constants";
 import { MARK_SIZE, MapColours, SMALL_MARK_SIZE } from "../lib/map/Marks";
 import type { LabelLook, MarkerLook } from "../lib/map/Surface";
 import { StatusMark } from "./StatusMark";
 
 const { chalk, white } = MapColours;
+/** Labels on neighbouring roofs would hide one another. A list repeats them. */
+const UNSPACED_GROWTH = 1.3;
 
 function disc(size: number, fill: string, rim: string): ViewStyle {
   return {
@@ -22,13 +24,17 @@ function disc(size: number, fill: string, rim: string): ViewStyle {
 
 function Label(props: LabelLook): ReactNode {
   const { text, colour, ink = white, shape = "round", note } = props;
+  const growth = props.isSpaced ? BAR_TEXT_GROWTH : UNSPACED_GROWTH;
   return (
     <View style={[styles[shape], styles.label, { backgroundColor: colour }]}>
-      <Text maxFontSizeMultiplier={1.3} style={[styles.text, { color: ink }]}>
+      <Text
+        maxFontSizeMultiplier={growth}
+        style={[styles.text, { color: ink }]}
+      >
         {text}
       </Text>
       {note ? (
-        <Text maxFontSizeMultiplier={1.3} style={[styles.text, styles.note]}>
+        <Text maxFontSizeMultiplier={growth} style={[styles.text, styles.note]}>
           {note}
         </Text>
       ) : null}
@@ -82,13 +88,15 @@ const styles = StyleSheet.create({
   text: {
     fontFamily: Fonts.bold,
     fontSize: 15,
-    lineHeight: 26,
+    lineHeight: 18,
+    paddingVertical: 4,
     paddingHorizontal: 5,
     textAlign: "center",
   },
   note: {
     fontSize: 12,
     lineHeight: 15,
+    paddingVertical: 0,
     paddingHorizontal: 3,
     color: chalk,
     backgroundColor: white,

@@ -55,8 +55,8 @@ export function useCamera(fit: Bounds): Camera {
     placed,
     show,
     // A screen that another covers may be laid out with no size.
-    setSize: ({ width, height }) =>
-      width * height > 0 && alter({ width, height }),
+    setSize: ({ width, height, covered }) =>
+      width * height > 0 && alter({ width, height, covered }),
     setBounds: (bounds) => bounds.east > bounds.west && alter({ bounds }),
   };
 }

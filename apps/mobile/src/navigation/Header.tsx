@@ -5,14 +5,19 @@ import { IconButton, Row, Text, TextGrowthContext } from "../components";
 import { SyncStrip } from "../components/sync";
 import { BAR_TEXT_GROWTH, HEADER_HEIGHT, Space } from "../constants";
 import { usePalette } from "../hooks";
+import { useTextSize } from "../hooks/useTextSize";
 import { t } from "../i18n";
 import { Coverable } from "./Coverable";
+
+/** The margins, and two buttons. */
+const BESIDE_TITLE = 112;
 
 type HeaderProps = { title?: string; onBack?(): void; children?: ReactNode };
 
 export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
+  const { growth } = useTextSize();
   return (
     <View style={{ backgroundColor: palette.slate, paddingTop: top }}>
       <TextGrowthContext value={BAR_TEXT_GROWTH}>
@@ -33,7 +38,9 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
             role="heading"
             variant="title"
             colour="onSlate"
-            numberOfLines={1}
+            numberOfLines={growth > 1 ? 2 : 1}
+            unbroken
+            beside={BESIDE_TITLE}
             style={!onBack && { paddingLeft: Space.m }}
           >
             {title}

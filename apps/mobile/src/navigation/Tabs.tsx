@@ -1,10 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, IconButton } from "../components";
 import type { IconName } from "../components";
 import { InboxButton } from "../components/inbox";
-import { TabLabel } from "../constants";
 import { usePalette } from "../hooks";
 import { t } from "../i18n";
 import { DealsScreen } from "../screens/DealsScreen";
@@ -15,6 +13,7 @@ import { StormsScreen } from "../screens/StormsScreen";
 import { screenLayout } from "./Coverable";
 import { Header } from "./Header";
 import type { TabParams } from "./Routes";
+import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -28,10 +27,10 @@ const ICONS: Record<keyof TabParams, IconName> = {
 
 export function Tabs(): ReactNode {
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route: { name } }) => ({
         title: t(`common.tabs.${name}`),
         header: ({ options, navigation }) => (
@@ -46,17 +45,14 @@ export function Tabs(): ReactNode {
             />
           </Header>
         ),
-        tabBarIcon: ({ focused }) => (
-          <Icon name={ICONS[name]} colour={focused ? "chalk" : "muted"} />
+        tabBarIcon: ({ focused, size }) => (
+          <Icon
+            name={ICONS[name]}
+            colour={focused ? "chalk" : "muted"}
+            size={size}
+          />
         ),
-        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
-        tabBarActiveTintColor: palette.chalk,
-        tabBarInactiveTintColor: palette.muted,
         tabBarActiveBackgroundColor: palette.chalkTint,
-        tabBarAllowFontScaling: false,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: TabLabel,
-        tabBarStyle: { height: 58 + bottom, borderTopWidth: 2 },
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} />

@@ -10,6 +10,7 @@ import {
 import { Space } from "../../constants";
 import { useBoardScroll, useCardDrag, useDealMoves } from "../../hooks/deals";
 import type { Past } from "../../hooks/deals";
+import { useTextSize } from "../../hooks/useTextSize";
 import { boardLayout } from "../../lib/deals/BoardLayout";
 import { CarriedCard } from "./CarriedCard";
 import { DealColumn } from "./DealColumn";
@@ -20,7 +21,8 @@ type BoardProps = { columns: BoardColumn[]; past: Past; isSearched: boolean };
 
 export function Board({ columns, ...shared }: BoardProps): ReactNode {
   const { width } = useWindowDimensions();
-  const layout = useMemo(() => boardLayout(width), [width]);
+  const { growth } = useTextSize();
+  const layout = useMemo(() => boardLayout(width, growth), [width, growth]);
   const scroll = useBoardScroll(layout.stride);
   const [question, moves] = useDealMoves();
   const { board, lifted, aimed, drag } = useCardDrag(layout, scroll, moves);
@@ -37,8 +39,10 @@ export function Board({ columns, ...shared }: BoardProps): ReactNode {
     <View ref={board} collapsable={false} style={styles.board}>
       <StageStrip
         columns={columns}
+        layout={layout}
+        first={scroll.first}
+        end={end}
         aimed={aimed}
-        isInView={(index) => index >= scroll.first && index < end}
         onPress={scroll.show}
       />
       <ScrollView

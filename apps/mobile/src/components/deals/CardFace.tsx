@@ -26,8 +26,13 @@ export function CardFace({ deal, repName }: CardFaceProps): ReactNode {
         </Text>
       ) : null}
       {news ? <Text variant="label">{news}</Text> : null}
-      <Row>
-        <Text fill variant="caption" colour="muted" numberOfLines={1}>
+      <Row wrap style={styles.foot}>
+        <Text
+          variant="caption"
+          colour="muted"
+          numberOfLines={1}
+          style={styles.rep}
+        >
           {repName}
         </Text>
         <Text variant="heading">{wordDetail(deal, "value")}</Text>
@@ -39,4 +44,7 @@ export function CardFace({ deal, repName }: CardFaceProps): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: Space.m, gap: 2 },
   besideButton: { marginRight: 36 },
+  foot: { rowGap: 0 },
+  // In large text the value drops under the name, and leaves it the width.
+  rep: { flexGrow: 1, flexBasis: "60%" },
 });

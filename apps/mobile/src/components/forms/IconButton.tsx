@@ -22,6 +22,8 @@ export function IconButton(props: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={props.label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={props.label}
       disabled={props.disabled}
       onPress={() => props.onPress()}
       style={[

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTextSize } from "../../hooks/useTextSize";
 import { t } from "../../i18n";
 import { Row } from "../layout/Stack";
 import { IconButton } from "./IconButton";
@@ -13,11 +14,12 @@ type SearchBoxProps = {
 
 export function SearchBox(props: SearchBoxProps): ReactNode {
   const { label, value, autoFocus, onChange } = props;
+  const { isCramped } = useTextSize();
   return (
     <Row gap="xs">
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={isCramped ? t("common.search") : label}
         inputMode="search"
         autoCorrect={false}
         autoFocus={autoFocus}

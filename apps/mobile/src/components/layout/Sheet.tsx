@@ -19,7 +19,7 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Column, HEADER_HEIGHT, Space } from "../../constants";
+import { Column, HEADER_HEIGHT, Space, TOUCH_SIZE } from "../../constants";
 import { usePalette } from "../../hooks";
 import { useFieldInView } from "../../hooks/useFieldInView";
 import { t } from "../../i18n";
@@ -27,6 +27,8 @@ import { countSheet, hideToast } from "../../stores";
 import { IconButton } from "../forms/IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
+
+const BESIDE_TITLE = 2 * Space.l + Space.s + TOUCH_SIZE;
 
 /** True under a sheet, whose text fields must tell it of the keyboard. */
 export const InSheetContext = createContext(false);
@@ -117,7 +119,7 @@ export function Sheet(props: SheetProps): ReactNode {
         >
           <Row>
             <View style={styles.words}>
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" beside={BESIDE_TITLE}>
                 {title}
               </Text>
               {detail ? <Text colour="muted">{detail}</Text> : null}

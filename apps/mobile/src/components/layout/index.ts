@@ -1,4 +1,5 @@
 export * from "./Fact";
+export * from "./Folded";
 export * from "./GuardedSheet";
 export * from "./List";
 export * from "./ListRow";

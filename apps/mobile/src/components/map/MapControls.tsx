@@ -2,13 +2,21 @@ import type { Territory } from "@hailstep/domain";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { CREDITS_HEIGHT, MARK_TEXT_GROWTH, Space } from "../../constants";
+import {
+  BAR_TEXT_GROWTH,
+  CREDITS_HEIGHT,
+  Space,
+  TOUCH_SIZE,
+} from "../../constants";
 import { useToastLift } from "../../hooks/useToastClearance";
 import { t } from "../../i18n";
 import { Chip } from "../forms";
 import { Row, Stack, TextGrowthContext } from "../layout";
 import { FilterButton } from "./FilterButton";
 import { LegendSheet } from "./LegendSheet";
+
+/** How far down the map its buttons reach. */
+export const CONTROLS_HEIGHT = Space.s + TOUCH_SIZE;
 
 type MapControlsProps = {
   territories: readonly Territory[];
@@ -27,7 +35,7 @@ export function MapControls(props: MapControlsProps): ReactNode {
     <Stack
       style={props.isHidden ? styles.hidden : [styles.spread, styles.over]}
     >
-      <TextGrowthContext value={MARK_TEXT_GROWTH}>
+      <TextGrowthContext value={BAR_TEXT_GROWTH}>
         <Stack style={styles.spread}>
           <Row style={styles.spread}>
             <FilterButton />

@@ -2,21 +2,37 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Shingle, Space } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useTextSize } from "../../hooks/useTextSize";
 import { t } from "../../i18n";
 import { IconButton } from "../forms";
-import { Row, Text } from "../layout";
+import { Folded, Row, Text } from "../layout";
 
-type MapNoteProps = { text: string; onClose?(): void };
+type MapNoteProps = {
+  text: string;
+  /** A few words that stand for it in large text. */
+  brief?: string;
+  onClose?(): void;
+};
 
-/** A line over the map. Unless it can be closed, a finger passes through it. */
-export function MapNote({ text, onClose }: MapNoteProps): ReactNode {
+/** A line over the map. Unless it can be closed or opened, a finger passes through it. */
+export function MapNote({ text, brief, onClose }: MapNoteProps): ReactNode {
   const { slate: backgroundColor, outline: borderColor } = usePalette();
-  const pointerEvents = onClose ? "auto" : "none";
+  const isFolded = useTextSize().isCramped && brief !== undefined;
+  const pointerEvents = onClose || isFolded ? "auto" : "none";
+  const line = (words: string): ReactNode => (
+    <Text variant="label" colour="onSlate" style={styles.text}>
+      {words}
+    </Text>
+  );
   return (
     <Row style={[styles.note, { backgroundColor, borderColor, pointerEvents }]}>
-      <Text variant="label" colour="onSlate" style={styles.text}>
-        {text}
-      </Text>
+      {isFolded ? (
+        <Folded brief={brief} text={text}>
+          {line}
+        </Folded>
+      ) : (
+        line(text)
+      )}
       {onClose && (
         <IconButton
           icon="close"

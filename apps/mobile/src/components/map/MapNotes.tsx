@@ -14,6 +14,15 @@ type MapNotesProps = {
   selecting: Selecting;
 };
 
+const BRIEFS: Partial<Record<TextKey, TextKey>> = {
+  "map.notes.selectFar": "map.brief.zoom",
+  "map.notes.statusFar": "map.brief.zoom",
+  "map.notes.weatherFar": "map.brief.zoom",
+  "map.notes.lasso": "map.brief.lasso",
+  "map.notes.hand": "map.brief.hand",
+  "map.notes.noneToSelect": "map.brief.noPins",
+};
+
 function noteOn(
   { pins, weather, selecting }: MapNotesProps,
   isByStatus: boolean,
@@ -36,11 +45,19 @@ export function MapNotes(props: MapNotesProps): ReactNode {
   const [closed, setClosed] = useState<string[]>([]);
 
   const note = noteOn(props, isByStatus);
-  if (note) return <MapNote text={t(note)} />;
+  const brief = note && BRIEFS[note];
+  if (note)
+    return <MapNote text={t(note)} brief={brief ? t(brief) : undefined} />;
   const [about, text] =
     isOffline && !closed.includes("offline")
       ? (["offline", t("map.notes.offline")] as const)
       : (["stale", stale] as const);
   if (!text || closed.includes(about)) return null;
-  return <MapNote text={text} onClose={() => setClosed([...closed, about])} />;
+  return (
+    <MapNote
+      text={text}
+      brief={t(`map.brief.${about}`)}
+      onClose={() => setClosed([...closed, about])}
+    />
+  );
 }

@@ -2,8 +2,8 @@ import { cellCountsOf } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Column, Shingle, Space } from "../../constants";
+import { StyleSheet } from "react-native";
+import { Column, Shingle } from "../../constants";
 import { useMember, usePalette, useRows, useUnfetched } from "../../hooks";
 import { useShowOnMap } from "../../hooks/map";
 import type { PinLayer } from "../../hooks/map";
@@ -13,9 +13,9 @@ import type { FirstStep } from "../../lib/map/FirstStep";
 import { currentRoute } from "../../lib/map/Work";
 import { useFilters } from "../../stores/Filters";
 import { IconButton } from "../forms";
-import { Row, Text, Touchable } from "../layout";
-
-type Step = { key: string; title: string; detail: string; onPress?(): void };
+import { Row } from "../layout";
+import { StepWords } from "./StepWords";
+import type { Step } from "./StepWords";
 
 type NextStepProps = {
   layer: PinLayer;
@@ -45,6 +45,7 @@ function useNextStep({ layer, ...props }: NextStepProps): Step | null {
       key: route.id,
       title: route.name,
       detail: t("map.next.walk", progress),
+      brief: t("map.brief.walk", progress),
       onPress: () => navigation.navigate("RouteRunner", { routeId: route.id }),
     };
   }
@@ -54,6 +55,7 @@ function useNextStep({ layer, ...props }: NextStepProps): Step | null {
       key: "unfetched",
       title: t("map.next.notLoaded"),
       detail: `${t("common.retry")} ›`,
+      brief: t("map.brief.notLoaded"),
       onPress: () => setback.retry(),
     };
   }
@@ -97,21 +99,9 @@ export function NextStep(props: NextStepProps): ReactNode {
   const step = useNextStep(props);
   if (!step || props.isHidden || dismissed.includes(step.key)) return null;
 
-  const { onPress } = step;
-  const Words = onPress ? Touchable : View;
   return (
     <Row style={[styles.card, { backgroundColor, borderColor }]}>
-      <Words style={styles.words} onPress={onPress}>
-        <Text variant="strong" numberOfLines={2}>
-          {step.title}
-        </Text>
-        <Text
-          variant={onPress ? "label" : "caption"}
-          colour={onPress ? "chalk" : "muted"}
-        >
-          {step.detail}
-        </Text>
-      </Words>
+      <StepWords step={step} />
       <IconButton
         icon="close"
         colour="muted"
@@ -124,5 +114,4 @@ export function NextStep(props: NextStepProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { ...Column, ...Shingle, gap: 0 },
-  words: { flex: 1, paddingLeft: Space.m, paddingVertical: Space.s },
 });

@@ -30,7 +30,7 @@ import { PinEveryHouse } from "../addresses";
 import { ListGroup, Sheet } from "../layout";
 import { OutcomeSheet } from "../visits";
 import { SignalRow } from "../weather";
-import { MapControls } from "./MapControls";
+import { CONTROLS_HEIGHT, MapControls } from "./MapControls";
 import { MapNotes } from "./MapNotes";
 import { NextStep } from "./NextStep";
 
@@ -104,6 +104,7 @@ export function WorkMap(props: WorkMapProps): ReactNode {
     <MapCanvas
       ref={map}
       fit={opening}
+      covered={CONTROLS_HEIGHT}
       position={position}
       shapes={[
         ...weather.shapes,

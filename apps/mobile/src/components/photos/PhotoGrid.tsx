@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
-import { Column } from "../../constants";
+import { usePhotoColumns } from "../../hooks/photos";
 import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
 import { List } from "../layout";
 import { PhotoTile } from "./PhotoTile";
@@ -16,12 +15,12 @@ type PhotoGridProps = {
 /** Fills the screen, and loads only the thumbnails that are in view. */
 export function PhotoGrid(props: PhotoGridProps): ReactNode {
   const { photos, header, footer, chosenIds, onPress } = props;
-  const { width } = useWindowDimensions();
+  const columns = usePhotoColumns();
   return (
     <List
       data={photos}
       extraData={chosenIds}
-      numColumns={width < Column.maxWidth ? 3 : 5}
+      numColumns={columns}
       drawDistance={1}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MARK_TEXT_GROWTH, Space } from "../../constants";
+import { BAR_TEXT_GROWTH, Space } from "../../constants";
 import { usePalette } from "../../hooks";
 import { t } from "../../i18n";
 import type { ShownPhoto } from "../../lib/photos/ShownPhoto";
@@ -36,7 +36,7 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
       <Icon name="image-outline" colour="outline" size={32} />
       <PhotoImage photo={photo} size="thumbnail" />
       <View style={styles.badge}>
-        <TextGrowthContext value={MARK_TEXT_GROWTH}>
+        <TextGrowthContext value={BAR_TEXT_GROWTH}>
           {photo.uploadState === "uploaded" ? (
             <Tag icon="cloud-check-outline" label={tag} />
           ) : (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePinPhotos } from "../../hooks/photos";
+import { usePhotoColumns, usePinPhotos } from "../../hooks/photos";
 import { t } from "../../i18n";
 import { Button } from "../forms";
 import { Section } from "../layout";
@@ -9,7 +9,7 @@ import { AddPhotos } from "./AddPhotos";
 import { PhotoTile } from "./PhotoTile";
 import { PhotoTrouble } from "./PhotoTrouble";
 
-const SHOWN = 3;
+const MOST_SHOWN = 3;
 
 type PinPhotosProps = { pinId: string; dealId?: string };
 
@@ -17,7 +17,8 @@ type PinPhotosProps = { pinId: string; dealId?: string };
 export function PinPhotos(props: PinPhotosProps): ReactNode {
   const { pinId } = props;
   const navigation = useNavigation();
-  const { photos, setback } = usePinPhotos(pinId, SHOWN);
+  const shown = Math.min(MOST_SHOWN, usePhotoColumns());
+  const { photos, setback } = usePinPhotos(pinId, shown);
   const count = photos.length;
   const seeAll = count > 0 && (
     <Button
@@ -30,8 +31,8 @@ export function PinPhotos(props: PinPhotosProps): ReactNode {
     <Section title={t("photos.title")} aside={seeAll}>
       {count > 0 && (
         <View style={styles.strip}>
-          {photos.slice(0, SHOWN).map((photo) => (
-            <View key={photo.id} style={styles.place}>
+          {photos.slice(0, shown).map((photo) => (
+            <View key={photo.id} style={{ width: `${100 / shown}%` }}>
               <PhotoTile
                 photo={photo}
                 onPress={() =>
@@ -50,5 +51,4 @@ export function PinPhotos(props: PinPhotosProps): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", margin: -2 },
-  place: { width: `${100 / SHOWN}%` },
 });

@@ -5,7 +5,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useMember, useNow, usePinRows, useTeam } from "../../hooks";
 import { usePinActions } from "../../hooks/pins";
-import { t } from "../../i18n";
+import { t, tCode } from "../../i18n";
 import { formatDate } from "../../lib/Format";
 import { ListGroup, ListRow, Section, Text } from "../layout";
 import { AddressSheet } from "./AddressSheet";
@@ -33,6 +33,8 @@ export function PinUpkeep({ pin }: PinUpkeepProps): ReactNode {
     <Section title={t("pins.manage")}>
       <Text variant="caption" colour="muted">
         {t("pins.addedBy", origin)} {!isTheirs && t("pins.notYours")}
+        {isTheirs && isKept && tCode("pin_on_record")}
+        {isTheirs && !isKept && pin.doNotKnock && tCode("pin_marked")}
       </Text>
       <ListGroup>
         {(isTheirs || !pin.address) && (

@@ -1,9 +1,7 @@
-import { useState } from "react";
 import type { ReactNode } from "react";
-import { Choice, SearchBox } from "..";
+import { Choice, FirstFew } from "..";
 import type { Option } from "..";
 import { t } from "../../i18n";
-import { FEW, matches } from "../../lib/Search";
 import { SheetChip } from "./SheetChip";
 import type { SheetChipProps } from "./SheetChip";
 
@@ -16,30 +14,27 @@ type OneOrAllChipProps = Pick<SheetChipProps, "title" | "icon"> & {
 
 export function OneOrAllChip(props: OneOrAllChipProps): ReactNode {
   const { title, icon, allLabel, options, value, onChange } = props;
-  const [typed, setTyped] = useState("");
   const chosen = options.find((option) => option.value === value);
-  const found = options.filter(({ label }) => matches(typed, label));
   return (
     <SheetChip title={title} icon={icon} label={chosen?.label ?? allLabel}>
       {(close) => (
-        <>
-          {options.length > FEW && (
-            <SearchBox
-              label={t("reports.filters.searchAll", { total: options.length })}
-              value={typed}
-              onChange={setTyped}
+        <FirstFew
+          items={options}
+          nameOf={({ label }) => label}
+          isChosen={(option) => option === chosen}
+        >
+          {(offered) => (
+            <Choice<string | null>
+              label={t("reports.filters.show")}
+              options={[{ value: null, label: allLabel }, ...offered]}
+              value={value}
+              onChange={(next) => {
+                onChange(next);
+                close();
+              }}
             />
           )}
-          <Choice<string | null>
-            label={t("reports.filters.show")}
-            options={[{ value: null, label: allLabel }, ...found.slice(0, FEW)]}
-            value={value}
-            onChange={(next) => {
-              onChange(next);
-              close();
-            }}
-          />
-        </>
+        </FirstFew>
       )}
     </SheetChip>
   );

@@ -8,6 +8,9 @@ import { useSession } from "../../stores";
 import { CodeForm } from "../account/CodeForm";
 import { EmailForm } from "../account/EmailForm";
 
+/** The margins, and the icon. */
+const BESIDE_HEADLINE = 110;
+
 /** Signs the same user back in where they are, with all their work in place. */
 function SignInAgain(): ReactNode {
   const email = useSession(({ user }) => user?.email ?? "");
@@ -26,7 +29,7 @@ export function SyncPanel(): ReactNode {
     <Panel>
       <Row gap="m">
         <Icon name={icon} colour={tone} size={32} />
-        <Text fill role="heading" variant="title">
+        <Text fill role="heading" variant="title" beside={BESIDE_HEADLINE}>
           {headline}
         </Text>
       </Row>

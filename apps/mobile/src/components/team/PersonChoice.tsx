@@ -1,10 +1,8 @@
-import { useState } from "react";
 import type { ReactNode } from "react";
-import { Choice, MultiChoice, SearchBox, Stack } from "..";
+import { Choice, FirstFew, MultiChoice } from "..";
 import type { Option } from "..";
 import { usePeople } from "../../hooks/team/usePeople";
 import { t } from "../../i18n";
-import { FEW, matches } from "../../lib/Search";
 
 type PeopleProps = {
   label: string;
@@ -19,28 +17,24 @@ type OfferProps = Pick<PeopleProps, "except"> & {
   children(options: Option<string>[]): ReactNode;
 };
 
-/** Of a large team, those chosen and the first few that a search finds. */
 function Offer({ except, chosen, children }: OfferProps): ReactNode {
-  const [typed, setTyped] = useState("");
   const people = usePeople().filter(({ id }) => id !== except);
-  const found = people.filter(({ name }) => matches(typed, name)).slice(0, FEW);
-  const options = people
-    .filter((person) => found.includes(person) || chosen.includes(person.id))
-    .map(({ id, name, isMe }) => ({
-      value: id,
-      label: isMe ? t("common.me") : name,
-    }));
   return (
-    <Stack>
-      {children(options)}
-      {people.length > FEW && (
-        <SearchBox
-          label={t("team.searchAll", { total: people.length })}
-          value={typed}
-          onChange={setTyped}
-        />
-      )}
-    </Stack>
+    <FirstFew
+      searchesBelow
+      items={people}
+      nameOf={({ name }) => name}
+      isChosen={({ id }) => chosen.includes(id)}
+    >
+      {(offered) =>
+        children(
+          offered.map(({ id, name, isMe }) => ({
+            value: id,
+            label: isMe ? t("common.me") : name,
+          })),
+        )
+      }
+    </FirstFew>
   );
 }
 

@@ -12,14 +12,14 @@ import {
 import type { Area, Bounds, LatLng, Sketch } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Callout, TextGrowthContext } from "..";
-import { MARK_TEXT_GROWTH, Column, Palettes, Space } from "../../constants";
+import { Palettes } from "../../constants";
 import { useSketch } from "../../hooks/territories/useSketch";
 import { t, tCode } from "../../i18n";
 import { handlesOf } from "../../lib/territories/Handles";
 import { MapCanvas, MapColours } from "../../map";
 import type { MapDot, MapHit, MapMarker, MapShape, Viewport } from "../../map";
+import { OutlineHint } from "./OutlineHint";
+import type { Hint } from "./OutlineHint";
 import { OutlineTools } from "./OutlineTools";
 
 function crossingMarkers(area: Area | null): MapMarker[] {
@@ -95,13 +95,11 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
     history.undo();
   }
 
-  function hint(): string {
-    if (isTracing) return t("territories.editor.hint.trace");
-    if (selected) return t("territories.editor.hint.selected");
-    if (isStarting)
-      return t(`territories.editor.hint.${area ? "another" : "start"}`);
-    if (!handles) return t("territories.editor.hint.zoom");
-    return t("territories.editor.hint.adjust");
+  function hint(): Hint {
+    if (isTracing) return "trace";
+    if (selected) return "selected";
+    if (isStarting) return area ? "another" : "start";
+    return handles ? "adjust" : "zoom";
   }
 
   const paint = { colour: fault ? Palettes.dark.bad : colour, width: 3 };
@@ -130,14 +128,7 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
           props.onViewportChange?.(now);
         }}
       >
-        <View style={styles.hint}>
-          <TextGrowthContext value={MARK_TEXT_GROWTH}>
-            <Callout
-              tone={fault ? "bad" : "chalk"}
-              text={fault ? tCode(fault) : hint()}
-            />
-          </TextGrowthContext>
-        </View>
+        <OutlineHint hint={hint()} fault={fault ? tCode(fault) : null} />
       </MapCanvas>
       <OutlineTools
         isTracing={isTracing}
@@ -150,12 +141,3 @@ export function OutlineEditor(props: OutlineEditorProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: {
-    ...Column,
-    position: "absolute",
-    padding: Space.s,
-    pointerEvents: "none",
-  },
-});

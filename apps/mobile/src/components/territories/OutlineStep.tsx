@@ -2,7 +2,7 @@ import { boundsOf } from "@hailstep/geo";
 import type { Area } from "@hailstep/geo";
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Button, Row, Screen } from "..";
+import { Row, Screen, YieldingButton } from "..";
 import { useHouseLayer } from "../../hooks/map/useHouseLayer";
 import { useOpeningAsTab } from "../../hooks/map/useOpening";
 import { useTerritoryLayer } from "../../hooks/map/useTerritoryLayer";
@@ -39,8 +39,9 @@ export function OutlineStep(props: OutlineStepProps): ReactNode {
       footer={
         <Row>
           <OutlineFacts area={area} />
-          <Button
+          <YieldingButton
             icon="check"
+            yieldsTo="check"
             label={t("common.continue")}
             disabled={!area}
             onPress={props.onDone}

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, Text, Touchable } from "..";
 import type { IconName } from "..";
-import { MARK_TEXT_GROWTH, Space } from "../../constants";
+import { BAR_TEXT_GROWTH, LONE_ICON_SIZE, Space } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useTextSize } from "../../hooks/useTextSize";
+import { toast } from "../../stores";
 
 type ToolButtonProps = {
   icon: IconName;
@@ -13,10 +15,12 @@ type ToolButtonProps = {
   onPress: (() => void) | undefined;
 };
 
+/** Where large text leaves a row no room for its words, holding it says them. */
 export function ToolButton(props: ToolButtonProps): ReactNode {
   const { icon, label, isOn, onPress } = props;
   const backgroundColor = usePalette().chalkTint;
   const colour = onPress ? "chalk" : "outline";
+  const { isCramped } = useTextSize();
   return (
     <Touchable
       role={isOn === undefined ? "button" : "switch"}
@@ -25,16 +29,23 @@ export function ToolButton(props: ToolButtonProps): ReactNode {
       disabled={!onPress}
       style={[styles.tool, isOn && { backgroundColor }]}
       onPress={() => onPress?.()}
+      onLongPress={isCramped ? () => toast(label) : undefined}
     >
-      <Icon name={icon} colour={colour} />
-      <Text
-        centred
-        variant="label"
+      <Icon
+        name={icon}
         colour={colour}
-        maxFontSizeMultiplier={MARK_TEXT_GROWTH}
-      >
-        {label}
-      </Text>
+        size={isCramped ? LONE_ICON_SIZE : undefined}
+      />
+      {!isCramped && (
+        <Text
+          centred
+          variant="label"
+          colour={colour}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

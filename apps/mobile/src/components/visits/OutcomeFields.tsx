@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { DateTimeField, Row, Stack, TextField } from "..";
+import { DateTimeField, Stack, TextField } from "..";
 import { useNow } from "../../hooks";
+import { useTextSize } from "../../hooks/useTextSize";
 import type { OutcomeForm } from "../../hooks/visits";
 import { t } from "../../i18n";
 import { quickDateOptions } from "../../lib/followUps/Wording";
@@ -17,6 +18,7 @@ export function OutcomeFields(props: OutcomeFieldsProps): ReactNode {
   const { control, values } = props.form;
   const { isDetailed } = props;
   const now = useNow();
+  const { isCramped } = useTextSize();
   const date =
     values.outcome === "appointment" ? "appointmentAt" : "followUpAt";
   return (
@@ -36,9 +38,9 @@ export function OutcomeFields(props: OutcomeFieldsProps): ReactNode {
         <ClashNotice pinId={props.pinId} at={values.appointmentAt} />
       )}
       {(isDetailed || hasContact(values)) && (
-        <Row style={{ alignItems: "flex-start" }}>
+        <Stack style={!isCramped && { flexDirection: "row" }}>
           {(["name", "phone"] as const).map((part) => (
-            <Stack key={part} fill>
+            <Stack key={part} fill={!isCramped}>
               <TextField
                 control={control}
                 name={`contact.${part}`}
@@ -48,7 +50,7 @@ export function OutcomeFields(props: OutcomeFieldsProps): ReactNode {
               />
             </Stack>
           ))}
-        </Row>
+        </Stack>
       )}
       <TextField
         multiline

@@ -61,7 +61,7 @@ export function useCardDrag(
     const finger = { x: start.x + x, y: start.y + y };
     return {
       aimed: stageAt(finger, offset.get(), layout),
-      pull: pullAt(finger, x, layout.width),
+      pull: pullAt(finger, x, layout),
     };
   });
   useAnimatedReaction(

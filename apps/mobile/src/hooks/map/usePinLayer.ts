@@ -19,6 +19,7 @@ import { useMember } from "../sync/useMember";
 import { useReplica, useReplicaState } from "../sync/useReplica";
 import { useRows } from "../sync/useRows";
 import { useShownStore } from "../useShownStore";
+import { useTextSize } from "../useTextSize";
 
 /** From here out, full-size marks on neighbouring lots would overlap. */
 const CROWDED_METRES_PER_POINT = 0.7;
@@ -61,12 +62,19 @@ export function usePinLayer(
   useEffect(() => void (box && feed.lookAt(box)), [feed, box]);
 
   const weigh = useMemo(() => pinWeigher(filters, chosen), [filters, chosen]);
+  const { growth } = useTextSize();
   const layer = useMemo(() => {
     const cells =
       viewport && far
-        ? clustersIn(indexOfTotals(far), viewport, totalWeigher(filters))
+        ? clustersIn(
+            indexOfTotals(far),
+            viewport,
+            totalWeigher(filters),
+            growth,
+          )
         : [];
-    const pins = viewport && !far ? clustersIn(fed.index, viewport, weigh) : [];
+    const pins =
+      viewport && !far ? clustersIn(fed.index, viewport, weigh, growth) : [];
     const isSmall =
       !viewport || metresPerPoint(viewport) > CROWDED_METRES_PER_POINT;
     return {
@@ -79,7 +87,7 @@ export function usePinLayer(
       isTotals: cells.length > 0,
       pinsIn: (bounds: Bounds) => (far ? [] : fed.index.itemsIn(bounds, weigh)),
     };
-  }, [viewport, far, fed, filters, weigh, chosen]);
+  }, [viewport, far, fed, filters, weigh, chosen, growth]);
 
   const isLoading = totals.isLoading || (!far && (isAwaited || fed.isReading));
   return { ...layer, isLoading };

@@ -7,6 +7,7 @@ import { areaShapes, reportSpots } from "../../lib/map/WeatherLayer";
 import type { ReportSpot } from "../../lib/map/WeatherLayer";
 import { useFilters } from "../../stores/Filters";
 import { useNow } from "../useNow";
+import { useTextSize } from "../useTextSize";
 import { useSignalsIn } from "../weather";
 
 export type WeatherLayer = {
@@ -24,13 +25,14 @@ export function useWeatherLayer(viewport: Viewport | null): WeatherLayer {
     ...periodOf(filters.dates, useNow()),
     warnings: filters.warnings,
   });
+  const { growth } = useTextSize();
   const drawn = useMemo(() => {
     const signals = inView.filter((signal) => showsSignal(filters, signal));
     return {
       signals,
-      spots: viewport ? reportSpots(signals, viewport) : [],
+      spots: viewport ? reportSpots(signals, viewport, growth) : [],
       shapes: viewport ? areaShapes(signals, viewport) : [],
     };
-  }, [inView, filters, viewport]);
+  }, [inView, filters, viewport, growth]);
   return { ...drawn, ...state };
 }

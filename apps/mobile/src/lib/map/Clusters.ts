@@ -8,7 +8,7 @@ import type { Viewport } from "./Viewport";
 
 /** The pins' share of a surface's markers. The rest are for the weather. */
 export const MAX_PIN_MARKERS = 240;
-/** In points: the least side of a cluster's square, and gap between two. */
+/** In points, at the usual text size: a cluster's least square, and the gap. */
 const SQUARE = 68;
 const GAP = 52;
 
@@ -53,15 +53,16 @@ export function clustersIn<Item extends LatLng>(
   index: ClusterIndex<Item>,
   viewport: Viewport,
   weigh: Weigh<Item>,
+  textGrowth = 1,
 ): Group<Item>[] {
   const { bounds } = viewport;
   if (isAtRoofs(viewport)) {
     const pins = index.groupsIn(bounds, Infinity, weigh, MAX_PIN_MARKERS);
     if (sumBy(pins, ({ count }) => count) <= MAX_PIN_MARKERS) return pins;
   }
-  const side = sideFor(MAX_PIN_MARKERS, viewport, SQUARE);
+  const side = sideFor(MAX_PIN_MARKERS, viewport, SQUARE * textGrowth);
   const depth = Math.floor(Math.log2(worldWidth(viewport) / side));
   const groups = index.groupsIn(bounds, depth, weigh);
   groups.sort((a, b) => b.count - a.count);
-  return compact(gather(groups, viewport, GAP).map(joined));
+  return compact(gather(groups, viewport, GAP * textGrowth).map(joined));
 }

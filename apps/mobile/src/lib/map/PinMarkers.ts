@@ -26,6 +26,7 @@ export function clusterLook({ count, flagged }: Weight, flag: Flag): LabelLook {
   return {
     kind: "label",
     shape: "tab",
+    isSpaced: true,
     colour: MapColours.slate,
     text: formatCount(count),
     note: flagged > 0 ? t(`map.cluster.${flag}`, { figure }) : "",

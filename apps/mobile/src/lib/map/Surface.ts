@@ -26,6 +26,8 @@ export type LabelLook = {
   shape?: "round" | "tab";
   /** A second, smaller line. */
   note?: string;
+  /** Its neighbours keep further off as text grows, so it may grow in full. */
+  isSpaced?: boolean;
 };
 
 export type MarkerLook =

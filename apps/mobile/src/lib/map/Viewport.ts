@@ -9,7 +9,8 @@ import type { Bounds, LatLng } from "@hailstep/geo";
 import { clamp } from "es-toolkit";
 
 export type XY = { x: number; y: number };
-export type Size = { width: number; height: number };
+/** `covered` is how much of the top lies under controls. */
+export type Size = { width: number; height: number; covered?: number };
 /** What a map shows, and its size in points. */
 export type Viewport = Size & { bounds: Bounds };
 
@@ -80,14 +81,15 @@ export function isFarOut(viewport: Viewport): boolean {
   return metresPerPoint(viewport) > 12;
 }
 
-/** What a map of this size shows once it holds a box, with a margin. */
-export function framed(box: Bounds, { width, height }: Size): Bounds {
+/** What a map shows once it holds a box in its middle, clear of its controls. */
+export function framed(box: Bounds, size: Size): Bounds {
+  const { width, height, covered = 0 } = size;
   const [from, to] = worldCorners(box);
   const within = (side: number): number =>
     Math.max(side / 2, side - 2 * MARGIN);
   const perPoint = Math.max(
     (to.x - from.x) / within(width),
-    (to.y - from.y) / within(height),
+    (to.y - from.y) / within(Math.max(height / 2, height - 2 * covered)),
     NARROWEST / width,
   );
   return boundsOfPoints(

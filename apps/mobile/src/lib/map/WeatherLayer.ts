@@ -22,23 +22,25 @@ export type ReportSpot = { marker: MapMarker; signals: Signal[] };
 export function reportSpots(
   weakestFirst: readonly Signal[],
   viewport: Viewport,
+  textGrowth = 1,
 ): ReportSpot[] {
+  const gap = GAP * textGrowth;
   const reports = weakestFirst
     .filter(({ geometry }) => geometry.type === "Point")
     .map((signal) => ({ ...centreOf(signal.bounds), signal }))
     .reverse();
-  let heaps = gather(reports, viewport, GAP);
+  let heaps = gather(reports, viewport, gap);
   if (heaps.length > MAX_REPORT_MARKERS) {
     heaps = gather(
       reports,
       viewport,
-      sideFor(MAX_REPORT_MARKERS, viewport, GAP),
+      sideFor(MAX_REPORT_MARKERS, viewport, gap),
     );
   }
   return heaps.flatMap((heap) =>
     reportMarkers([heap[0].signal]).map((marker) => {
       const note = heap.length > 1 ? `+${heap.length - 1}` : "";
-      const look = { ...marker.look, note };
+      const look = { ...marker.look, note, isSpaced: true };
       return {
         marker: {
           ...marker,

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { Marker } from "react-native-maps";
 import type { MapMarkerProps } from "react-native-maps";
+import { useTextSize } from "../../hooks/useTextSize";
 import type { MapMarker, SurfaceProps } from "../../lib/map/Surface";
 import { MarkerFace } from "../MarkerFace";
 import { fromCoordinate, toCoordinate } from "./Coordinates";
@@ -15,12 +16,13 @@ const PAINT_MS = 500;
 
 /** The map copies a tracked face on every frame, so tracking soon stops. */
 function PaintedMarker(props: MapMarkerProps): ReactNode {
-  const [isPainted, setIsPainted] = useState(false);
+  const { growth } = useTextSize();
+  const [paintedAt, setPaintedAt] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setIsPainted(true), PAINT_MS);
+    const timer = setTimeout(() => setPaintedAt(growth), PAINT_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return <Marker {...props} tracksViewChanges={!isPainted} />;
+  }, [growth]);
+  return <Marker {...props} tracksViewChanges={paintedAt !== growth} />;
 }
 
 type PhoneMarkerProps = MapMarker &

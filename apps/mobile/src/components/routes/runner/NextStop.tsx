@@ -71,6 +71,7 @@ export function NextStop(props: NextStopProps): ReactNode {
         <Text variant="label">{distanceTo(props)}</Text>
       </Row>
       <Text
+        unbroken
         role="heading"
         aria-live="polite"
         variant={stop.address ? "display" : "title"}

@@ -2,7 +2,7 @@ import type { Route, Stop } from "@hailstep/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { OneAtATime } from "../../../hooks";
-import { Button, IconButton, Row, Text } from "../..";
+import { Button, IconButton, Row, Text, YieldingButton } from "../..";
 import { useRouteActions } from "../../../hooks/routes";
 import { useLogOutcome } from "../../../hooks/visits";
 import { t } from "../../../i18n";
@@ -55,8 +55,9 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
           label={t("common.navigate")}
           onPress={() => navigateTo(next)}
         />
-        <Button
+        <YieldingButton
           kind="plain"
+          yieldsTo="skip-next-outline"
           label={t("routes.skip")}
           disabled={isResting}
           onPress={() => run(() => actions.skip([next]))}

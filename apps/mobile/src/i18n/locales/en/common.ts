@@ -12,6 +12,8 @@ export const common = {
   saved: "Saved",
   undo: "Undo",
   search: "Search",
+  searchAll: "Search all %{total}",
+  noMatch: "Nothing matches",
   navigate: "Navigate",
   call: "Call",
   everyone: "Everyone",

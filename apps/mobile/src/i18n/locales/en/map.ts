@@ -21,6 +21,17 @@ export const map = {
     hand: "Tap pins to add or remove them",
     noneToSelect: "No pins in view. Move the map, or long-press a roof.",
   },
+  brief: {
+    offline: "Map offline",
+    stale: "Stale weather?",
+    zoom: "Zoom in",
+    lasso: "Circle the doors",
+    hand: "Tap pins",
+    noPins: "No pins in view",
+    notLoaded: "Reload the pins ›",
+    next: "Next step",
+    walk: "Route: %{done} of %{total} ›",
+  },
   next: {
     notLoaded: "Your team's pins didn't load",
     storm: "Or start from a storm near you ›",

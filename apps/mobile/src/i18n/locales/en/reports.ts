@@ -16,7 +16,6 @@ export const reports = {
     rep: "Rep",
     territory: "Territory",
     allTerritories: "All territories",
-    searchAll: "Search all %{total}",
     from: "From %{day}",
     to: "To %{day}",
     custom: "Or choose the days",

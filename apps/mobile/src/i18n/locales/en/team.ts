@@ -2,7 +2,6 @@ export const team = {
   members: "Members",
   invites: "Invites",
   search: "Find a person",
-  searchAll: "Search all %{total} people",
   nobodyFound: "No member matches",
   offline: "Invites and changes to the team need a connection.",
   notLoaded: "Invites and e-mail addresses didn't load.",

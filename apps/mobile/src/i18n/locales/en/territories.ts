@@ -58,6 +58,15 @@ export const territories = {
       selected: "Tap where this corner should go, or remove it.",
       zoom: "Zoom in to move single corners.",
     },
+    brief: {
+      start: "Tap each corner",
+      another: "Draw another",
+      trace: "Draw around it",
+      adjust: "Adjust the corners",
+      selected: "Tap its new place",
+      zoom: "Zoom in",
+      fault: "Fix the outline",
+    },
   },
   codes: {
     outline_crosses: "The outline crosses itself. Move or remove a corner.",

@@ -14,6 +14,8 @@ export const common: typeof english = {
   saved: "Guardado",
   undo: "Deshacer",
   search: "Buscar",
+  searchAll: "Buscar entre %{total}",
+  noMatch: "Nada coincide",
   navigate: "Cómo llegar",
   call: "Llamar",
   everyone: "Todos",

@@ -23,6 +23,17 @@ export const map: typeof english = {
     noneToSelect:
       "No hay pines a la vista. Mueve el mapa o mantén presionado un techo.",
   },
+  brief: {
+    offline: "Mapa sin señal",
+    stale: "¿Clima atrasado?",
+    zoom: "Acerca el mapa",
+    lasso: "Rodea las puertas",
+    hand: "Toca los pines",
+    noPins: "Sin pines a la vista",
+    notLoaded: "Recargar los pines ›",
+    next: "Siguiente paso",
+    walk: "Ruta: %{done} de %{total} ›",
+  },
   next: {
     notLoaded: "No se cargaron los pines de tu equipo",
     storm: "O empieza por una tormenta cercana ›",

@@ -30,7 +30,7 @@ export const photos: typeof english = {
   },
   tag_roof: "Techo",
   tag_gutter: "Canaleta",
-  tag_siding: "Revestimiento",
+  tag_siding: "Fachada",
   tag_other: "Otro",
   states: { queued: "En cola", uploaded: "Subida", failed: "Falló" },
   tile: "Foto: %{name}. %{state}",

@@ -18,7 +18,6 @@ export const reports: typeof english = {
     rep: "Representante",
     territory: "Territorio",
     allTerritories: "Todos los territorios",
-    searchAll: "Buscar entre %{total}",
     from: "Desde %{day}",
     to: "Hasta %{day}",
     custom: "O elige los días",

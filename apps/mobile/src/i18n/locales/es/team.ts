@@ -4,7 +4,6 @@ export const team: typeof english = {
   members: "Miembros",
   invites: "Invitaciones",
   search: "Buscar a una persona",
-  searchAll: "Buscar entre %{total} personas",
   nobodyFound: "Ningún miembro coincide",
   offline: "Las invitaciones y los cambios al equipo necesitan conexión.",
   notLoaded: "No se cargaron las invitaciones ni los correos.",

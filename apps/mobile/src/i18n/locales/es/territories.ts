@@ -60,6 +60,15 @@ export const territories: typeof english = {
       selected: "Toca adonde debe ir esta esquina, o quítala.",
       zoom: "Acerca el mapa para mover cada esquina.",
     },
+    brief: {
+      start: "Toca cada esquina",
+      another: "Dibuja otra zona",
+      trace: "Rodea la zona",
+      adjust: "Ajusta las esquinas",
+      selected: "Toca su destino",
+      zoom: "Acerca el mapa",
+      fault: "Corrige el contorno",
+    },
   },
   codes: {
     outline_crosses: "El contorno se cruza. Mueve o quita una esquina.",

@@ -8,7 +8,7 @@ import { hitAt } from "../Hits";
 import { pinSpot } from "../PinMarkers";
 import { meaningOf } from "../Press";
 import { isForTotals } from "../Totals";
-import { framed } from "../Viewport";
+import { framed, placeAt, pointsBetween } from "../Viewport";
 
 const ROOF = { lat: 35.46756, lng: -97.516428 };
 const PHONE = { width: 360, height: 460 };
@@ -83,6 +83,26 @@ test.each([PHONE, TABLET])(
     }
   },
 );
+
+test("clusters keep twice as far apart when their text is twice the size", () => {
+  const index = indexOf(
+    range(900).map((id) => pinAt(id, (id % 30) * 120 - 1800, id * 4 - 1800)),
+  );
+  const view = viewOf(1.2);
+  const clusters = clustersIn(index, view, everyPin, 2);
+  const gaps = clusters.flatMap((one, at) =>
+    clusters.slice(at + 1).map((other) => pointsBetween(view, one, other)),
+  );
+  expect(gaps).not.toEqual([]);
+  expect(Math.min(...gaps)).toBeGreaterThanOrEqual(104);
+});
+
+test("what a map is sent to lies a marker's height below its controls", () => {
+  const box = { south: 35.4, west: -97.51, north: 35.5, east: -97.5 };
+  const size = { ...PHONE, covered: 56 };
+  const view = { ...size, bounds: framed(box, size) };
+  expect(placeAt(view, { x: 180, y: 56 + 40 }).lat).toBeCloseTo(box.north, 6);
+});
 
 test("after any drops, moves, knocks, deletions and filters, the counts are true", () => {
   const offset = fc.oneof(
