@@ -11,6 +11,7 @@ import {
   field,
   needsShared,
   openFromMenu,
+  openTab,
   setOffline,
   sharedPath,
   shown,
@@ -171,7 +172,7 @@ test("a customer list is corrected, resumed after a restart, placed by hand and 
   const company = await backend.addCompany();
   const [page] = await Promise.all([
     openApp({ as: company.owner, company }),
-    addBook(company, SAMPLE_HOUSES),
+    addBook(company, SAMPLE_HOUSES.slice(0, 60)),
   ]);
   await openFromMenu(page, en.account.menu.Imports);
   await pickFile(
@@ -228,4 +229,23 @@ test("a customer list is corrected, resumed after a restart, placed by hand and 
   await button(page, texts.takeBack.action).click();
   await expect(shown(page, texts.state.takenBack)).toBeVisible();
   expect(await company.rows("pins")).toEqual([]);
+
+  await test.step("a town is found, and its houses lead on to a route", async () => {
+    await page.reload();
+    await button(page, en.common.search).click();
+    await page.getByLabel(texts.search.label).fill("oklahoma c");
+    await button(page, "Oklahoma City, OK").click();
+    await expect
+      .poll(async () => (await mapOn(page).drawn()).bounds.west)
+      .toBeCloseTo(-97.5, 0);
+    await mapOn(page).show(SAMPLE_HOUSES[0], 18);
+    await expect(shown(page, en.map.next.pinHouses)).toBeVisible();
+
+    await openTab(page, en.common.tabs.Storms);
+    await row(page, /^2″ Oklahoma City/).click();
+    await button(page, en.weather.storm.canvass).click();
+    await button(page.getByRole("dialog"), texts.pinAll.title).click();
+    await button(page, texts.pinAll.action).click();
+    await expect(shown(page, "60 pins to knock")).toBeVisible();
+  });
 });

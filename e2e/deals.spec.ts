@@ -68,7 +68,7 @@ test("Acceptance 7: an appointment becomes a deal, gets photos offline, is won a
 
   await button(page, evidence.list.add).click();
   await button(page, evidence.case.share).click();
-  await expect(shown(page, codes.case_empty)).toBeVisible();
+  await expect(shown(page, evidence.case.noneChosen)).toBeVisible();
   await page.getByRole("checkbox", { name: /2.00 in hail.*Ground/ }).click();
   await button(page, evidence.case.all).click();
   const text = (await sharedPdf(page, evidence.case.share, "case")).join(" ");

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Missing, Screen } from "../components";
+import { Callout, Missing, Screen } from "../components";
 import {
   DealLinks,
   DealNotes,
@@ -11,7 +11,7 @@ import {
 import { PinEvidence } from "../components/evidence";
 import { PinPhotos } from "../components/photos";
 import { RoofHistory } from "../components/weather";
-import { useRow } from "../hooks";
+import { useMember, useRow } from "../hooks";
 import { useDeal } from "../hooks/deals";
 import { t } from "../i18n";
 import type { ScreenProps } from "../navigation/Routes";
@@ -20,7 +20,9 @@ export function DealScreen(props: ScreenProps<"Deal">): ReactNode {
   const { navigation, route } = props;
   const { pinId } = route.params;
   const { deal, isLoading, mayEdit } = useDeal(route.params);
-  const { row: pin } = useRow("pins", pinId);
+  const { isAdmin } = useMember();
+  const pin = useRow("pins", pinId);
+  const isHidden = !isAdmin && !pin.row && !pin.isLoading;
   if (!deal)
     return (
       <Missing
@@ -40,7 +42,8 @@ export function DealScreen(props: ScreenProps<"Deal">): ReactNode {
         const onEdit = mayEdit ? edit : undefined;
         return <DealPart key={part} deal={deal} part={part} onEdit={onEdit} />;
       })}
-      {pin && <PinPhotos {...route.params} />}
+      {pin.row && <PinPhotos {...route.params} />}
+      {isHidden && <Callout tone="muted" text={t("deals.deal.noPhotos")} />}
       <DealNotes deal={deal} />
       <RoofHistory point={deal.door} />
       <PinEvidence pin={{ ...deal.door, id: pinId }} />

@@ -23,15 +23,6 @@ export function NoPinsYet({
         {t(`weather.find.${isAdmin ? "noneForAdmin" : "none"}`)}
       </Text>
       {children}
-      <Button
-        kind={isAdmin && children ? "secondary" : "primary"}
-        icon="map-outline"
-        label={t("weather.find.toMap")}
-        onPress={() => {
-          onLeave();
-          showOnMap(around);
-        }}
-      />
       {isAdmin && (
         <Button
           kind="secondary"
@@ -43,6 +34,15 @@ export function NoPinsYet({
           }}
         />
       )}
+      <Button
+        kind={isAdmin ? "plain" : "primary"}
+        icon="map-outline"
+        label={t("weather.find.toMap")}
+        onPress={() => {
+          onLeave();
+          showOnMap(around);
+        }}
+      />
     </>
   );
 }

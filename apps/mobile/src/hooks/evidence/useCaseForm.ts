@@ -45,7 +45,7 @@ export function useCaseForm(start: CaseStart): CaseForm {
   async function submit(chosen: Chosen): Promise<void> {
     const { title, signalIds, photoIds } = chosen;
     if (wantsPdf.current && signalIds.length + photoIds.length === 0) {
-      throw new Failure("case_empty");
+      return toast(t("evidence.case.noneChosen"));
     }
     const entries = signals.candidates.filter(({ signal }) =>
       signalIds.includes(signal.id),

@@ -5,6 +5,7 @@ import { union } from "es-toolkit";
 import { useMemo, useState } from "react";
 import { t } from "../../i18n";
 import { selectPins, toast, togglePin, useSelection } from "../../stores";
+import { useMember } from "../sync";
 
 export type Selecting = {
   /** Null unless pins are being selected. */
@@ -23,6 +24,7 @@ export type Selecting = {
 /** Choosing the doors of a route. A do-not-knock pin is never among them. */
 export function useSelecting(): Selecting {
   const navigation = useNavigation();
+  const { isAdmin } = useMember();
   const { pinIds } = useSelection();
   const [tool, takeUp] = useState<"lasso" | "hand" | null>(null);
   const [loop, setLoop] = useState<Area | null>(null);
@@ -41,7 +43,8 @@ export function useSelecting(): Selecting {
     add(pins, drawn) {
       setLoop(drawn ?? null);
       const allowed = pins.filter(({ doNotKnock }) => !doNotKnock);
-      if (allowed.length === 0) toast(t("map.select.none"));
+      const offersHouses = isAdmin && drawn;
+      if (allowed.length === 0 && !offersHouses) toast(t("map.select.none"));
       selectPins(
         union(
           pinIds,

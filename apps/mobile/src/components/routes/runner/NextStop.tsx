@@ -46,15 +46,15 @@ export function NextStop(props: NextStopProps): ReactNode {
   const pin = useRow("pins", stop.id).row;
   const lastVisit = useLastVisit(stop.id, pin);
   const known = (
-    <Row>
-      <Stack fill gap="xs">
-        <Text variant="caption" numberOfLines={3}>
+    <Stack gap="xs">
+      <Row>
+        <Text fill variant="caption" numberOfLines={3}>
           {compact([pin?.contact?.name, lastVisit]).join(" · ")}
         </Text>
-        <StormLine point={stop} />
-      </Stack>
-      {pin && <Icon name="chevron-right" colour="muted" />}
-    </Row>
+        {pin && <Icon name="chevron-right" colour="chalk" />}
+      </Row>
+      <StormLine point={stop} />
+    </Stack>
   );
   return (
     <Panel

@@ -31,6 +31,8 @@ export const deals = {
     noName: "No name yet",
     text: "Text",
     mail: "E-mail",
+    noPhotos:
+      "To photograph this roof, ask an admin to put it in one of your territories.",
     reassign: "Change rep",
     history: "Stage history",
     years: { one: "1 year", other: "%{count} years" },

@@ -25,6 +25,7 @@ export const evidence = {
     noPhotos: "This pin has no photos yet.",
     all: "Choose all",
     chosen: "%{count} chosen",
+    noneChosen: "Choose a storm record or a photo for the PDF.",
     showAll: "Show all %{count} records",
     share: "Share PDF",
     preparing: "Preparing photos",
@@ -68,7 +69,6 @@ export const evidence = {
   },
   codes: {
     case_title_invalid: "Give the case a title of up to 120 characters.",
-    case_empty: "Choose a storm record or a photo for the PDF.",
     case_too_large: "These records are too large for one case. Choose fewer.",
     case_signals_full: "A case holds up to 30 records",
     case_photos_full: "A case holds up to 60 photos",

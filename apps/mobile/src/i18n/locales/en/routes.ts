@@ -60,9 +60,9 @@ export const routes = {
   shareHint: "Several people get even shares. With nobody chosen, it is yours.",
   hidden: {
     text: {
-      one: "%{name} can't see the pin of 1 stop: it is outside their territories.",
+      one: "%{name} can't see the pin of 1 stop: it is outside their territories. They can log it, but not photograph it.",
       other:
-        "%{name} can't see the pins of %{count} stops: they are outside their territories.",
+        "%{name} can't see the pins of %{count} stops: they are outside their territories. They can log those doors, but not photograph them.",
     },
     draw: "Draw a territory around them",
     drawing: "Drawing the territory",

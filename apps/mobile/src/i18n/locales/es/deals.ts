@@ -34,6 +34,8 @@ export const deals: typeof english = {
     noName: "Aún sin nombre",
     text: "Mensaje",
     mail: "Correo",
+    noPhotos:
+      "Para fotografiar este techo, pide a un admin que lo incluya en uno de tus territorios.",
     reassign: "Cambiar de representante",
     history: "Historial de etapas",
     years: { one: "1 año", other: "%{count} años" },

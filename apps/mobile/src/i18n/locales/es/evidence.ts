@@ -28,6 +28,7 @@ export const evidence: typeof english = {
     noPhotos: "Este pin aún no tiene fotos.",
     all: "Elegir todas",
     chosen: "Incluye %{count}",
+    noneChosen: "Elige un registro de tormenta o una foto para el PDF.",
     showAll: "Ver los %{count} registros",
     share: "Compartir PDF",
     preparing: "Preparando las fotos",
@@ -71,7 +72,6 @@ export const evidence: typeof english = {
   },
   codes: {
     case_title_invalid: "Dale al expediente un título de hasta 120 caracteres.",
-    case_empty: "Elige un registro de tormenta o una foto para el PDF.",
     case_too_large:
       "Estos registros son demasiado grandes para un expediente. Elige menos.",
     case_signals_full: "Un expediente admite hasta 30 registros",

@@ -62,9 +62,9 @@ export const routes: typeof english = {
     "Si son varios, se reparte por igual. Si no eliges a nadie, es tuya.",
   hidden: {
     text: {
-      one: "%{name} no puede ver el pin de 1 parada: está fuera de sus territorios.",
+      one: "%{name} no puede ver el pin de 1 parada: está fuera de sus territorios. Podrá anotar la visita, pero no tomar fotos.",
       other:
-        "%{name} no puede ver los pines de %{count} paradas: están fuera de sus territorios.",
+        "%{name} no puede ver los pines de %{count} paradas: están fuera de sus territorios. Podrá anotar las visitas, pero no tomar fotos.",
     },
     draw: "Trazar un territorio alrededor",
     drawing: "Trazando el territorio",
