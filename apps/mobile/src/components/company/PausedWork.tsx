@@ -33,7 +33,7 @@ export function PausedWork({ jobId }: PausedWorkProps): ReactNode {
     <Panel>
       {progress}
       <Text variant="caption" colour="muted">
-        {t("company.paused.hint")}
+        {t(`company.paused.${job.failingSince ? "stalled" : "hint"}`)}
       </Text>
     </Panel>
   );

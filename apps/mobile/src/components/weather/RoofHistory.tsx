@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button, IconButton, ListGroup, Loading, Section, Text } from "..";
+import { Button, IconButton, ListGroup, NoneLine, Section, Text } from "..";
 import { Space } from "../../constants";
 import { useRoofHistory } from "../../hooks/weather";
 import { t } from "../../i18n";
@@ -65,11 +65,15 @@ export function RoofHistory({ point }: RoofHistoryProps): ReactNode {
           onPress={() => setMost(Infinity)}
         />
       )}
-      {isEmpty && isLoading ? (
-        <Loading />
+      {isEmpty ? (
+        <NoneLine
+          table="stormSignals"
+          isLoading={isLoading}
+          text={t("weather.roof.none", { miles: NEARBY_MILES })}
+        />
       ) : (
         <Text variant="caption" colour="muted">
-          {t(isEmpty ? "weather.roof.none" : "weather.roof.caution", {
+          {t("weather.roof.caution", {
             miles: NEARBY_MILES,
           })}
         </Text>
