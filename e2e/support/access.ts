@@ -95,8 +95,8 @@ export async function growText(page, fontScale) {
     new MutationObserver(grow).observe(document, {
       subtree: true,
       childList: true,
-      characterData: true,
     });
-    grow();
+    // A limit can change while the page does not.
+    setInterval(grow, 200);
   }, fontScale);
 }

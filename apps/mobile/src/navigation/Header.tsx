@@ -1,5 +1,6 @@
+import { useState } from "react";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Row, Text, TextGrowthContext } from "../components";
 import { SyncStrip } from "../components/sync";
@@ -9,15 +10,37 @@ import { useTextSize } from "../hooks/useTextSize";
 import { t } from "../i18n";
 import { Coverable } from "./Coverable";
 
-/** The margins, and two buttons. */
-const BESIDE_TITLE = 112;
+type TitleProps = { title?: string; isFirst: boolean };
+
+/** In large text it takes the size that fits between the header's buttons. */
+function Title({ title, isFirst }: TitleProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const isGrown = useTextSize().growth > 1;
+  const [room, setRoom] = useState(width / 2);
+  return (
+    <Text
+      fill
+      unbroken
+      role="heading"
+      variant="title"
+      colour="onSlate"
+      numberOfLines={isGrown ? 2 : 1}
+      beside={width - room}
+      onLayout={({ nativeEvent: { layout } }) =>
+        isGrown && layout.width > 0 && setRoom(layout.width)
+      }
+      style={isFirst && { marginLeft: Space.m }}
+    >
+      {title}
+    </Text>
+  );
+}
 
 type HeaderProps = { title?: string; onBack?(): void; children?: ReactNode };
 
 export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const { growth } = useTextSize();
   return (
     <View style={{ backgroundColor: palette.slate, paddingTop: top }}>
       <TextGrowthContext value={BAR_TEXT_GROWTH}>
@@ -33,18 +56,7 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
               onPress={onBack}
             />
           )}
-          <Text
-            fill
-            role="heading"
-            variant="title"
-            colour="onSlate"
-            numberOfLines={growth > 1 ? 2 : 1}
-            unbroken
-            beside={BESIDE_TITLE}
-            style={!onBack && { paddingLeft: Space.m }}
-          >
-            {title}
-          </Text>
+          <Title title={title} isFirst={!onBack} />
           {children}
         </Row>
         <Coverable>

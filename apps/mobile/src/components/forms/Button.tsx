@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { Shingle, Space } from "../../constants";
 import type { ColourName } from "../../constants";
 import { usePalette } from "../../hooks";
+import { useTextSize } from "../../hooks/useTextSize";
 import { Text } from "../layout/Text";
 import { Touchable } from "../layout/Touchable";
 import { Icon } from "../media";
@@ -20,6 +21,7 @@ const LOOKS = {
 type ButtonProps = {
   label: string;
   kind?: keyof typeof LOOKS;
+  /** It gives its room to the label in large text. */
   icon?: IconName;
   /** Shows progress, and takes no more taps. */
   busy?: boolean;
@@ -34,6 +36,7 @@ type ButtonProps = {
 export function Button(props: ButtonProps): ReactNode {
   const { label, kind = "primary", icon, busy, disabled } = props;
   const palette = usePalette();
+  const { isCramped } = useTextSize();
   const { text, face, edge }: Look = LOOKS[kind];
   return (
     <Touchable
@@ -51,7 +54,9 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={palette[text]} />}
-      {icon && !busy && <Icon name={icon} colour={text} size={22} />}
+      {icon && !busy && !isCramped && (
+        <Icon name={icon} colour={text} size={22} />
+      )}
       <Text centred variant="strong" colour={text} style={styles.label}>
         {label}
       </Text>

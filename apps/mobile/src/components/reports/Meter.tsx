@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import Svg, { Rect } from "react-native-svg";
 import { Row, Stack, Text } from "..";
 import { usePalette } from "../../hooks";
+import { useTextSize } from "../../hooks/useTextSize";
 
 const THINNEST = 1.5;
 
@@ -21,13 +22,20 @@ type MeterProps = {
 export function Meter(props: MeterProps): ReactNode {
   const { label, value, share, centred, details = [] } = props;
   const palette = usePalette();
+  const { isCramped } = useTextSize();
   const percent = share > 0 ? Math.max(THINNEST, share * 100) : 0;
   const height = centred ? 22 : 10;
   return (
     <Stack gap="xs">
-      <Row>
-        <Text fill>{label}</Text>
-        <Text variant="strong" style={{ maxWidth: "50%", textAlign: "right" }}>
+      <Row
+        wrap={isCramped}
+        style={{ justifyContent: "space-between", rowGap: 0 }}
+      >
+        <Text fill={!isCramped}>{label}</Text>
+        <Text
+          variant="strong"
+          style={!isCramped && { maxWidth: "50%", textAlign: "right" }}
+        >
           {value}
         </Text>
       </Row>

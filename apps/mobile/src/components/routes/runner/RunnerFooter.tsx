@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { OneAtATime } from "../../../hooks";
 import { Button, IconButton, Row, Text, YieldingButton } from "../..";
 import { useRouteActions } from "../../../hooks/routes";
+import { useTextSize } from "../../../hooks/useTextSize";
 import { useLogOutcome } from "../../../hooks/visits";
 import { t } from "../../../i18n";
 import { shortDoor } from "../../../lib/Format";
@@ -26,6 +27,7 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
   const navigation = useNavigation();
   const logOutcome = useLogOutcome();
   const actions = useRouteActions(route);
+  const { isCramped } = useTextSize();
   const count = actions.unanswered.length;
 
   const only = (label: string, act: () => Promise<void>): ReactNode => (
@@ -45,7 +47,9 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
     <>
       {props.namesDoor && (
         <Text variant="heading" numberOfLines={1}>
-          {t("routes.next.named", { door: shortDoor(next) })}
+          {isCramped
+            ? shortDoor(next)
+            : t("routes.next.named", { door: shortDoor(next) })}
         </Text>
       )}
       <Row>
