@@ -208,7 +208,7 @@ export const company = {
     backup_being_erased:
       "Erased details are being taken out of this backup. Try again in a minute.",
     restore_unfinished:
-      "The restore stopped partway, so old and new data are mixed and reports may be wrong. The owner should soon restore that backup again, or the one made just before the restore.",
+      "Old and new data are mixed, and reports may be wrong. The owner should soon restore that backup again, or the one made just before the restore.",
     storage_down:
       "The backups' storage can't be reached, so nothing was changed. Try again later.",
     search_too_wide: "Too many doors match. Type more of the address or name.",

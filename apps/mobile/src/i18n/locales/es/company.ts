@@ -213,7 +213,7 @@ export const company: typeof english = {
     backup_being_erased:
       "Se están quitando datos borrados de este respaldo. Reintenta en un minuto.",
     restore_unfinished:
-      "La restauración quedó a medias: hay datos viejos y nuevos mezclados, y los informes pueden estar mal. Quien sea titular debe restaurar pronto ese respaldo otra vez, o el que se hizo justo antes de restaurar.",
+      "Hay datos viejos y nuevos mezclados, y los informes pueden estar mal. Quien sea titular debe restaurar pronto ese respaldo otra vez, o el que se hizo justo antes de restaurar.",
     storage_down:
       "No se puede acceder al almacenamiento de los respaldos, así que nada cambió. Reintenta más tarde.",
     search_too_wide:
