@@ -6,6 +6,9 @@ import { Platform, View } from "react-native";
 import { Column } from "../../constants";
 import { useFieldInView } from "../../hooks/useFieldInView";
 
+/** The phones' own default. A browser's is twice that. */
+const DRAW_DISTANCE = 250;
+
 /** A long list that fills a screen which does not scroll by itself. */
 export function List<Item>({
   data,
@@ -19,6 +22,7 @@ export function List<Item>({
       <FlashList
         {...scroller}
         tabIndex={0}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={isDrawn ? data : []}
