@@ -57,6 +57,12 @@ test("an admin sees totals from afar, filters the weather, and books a door", as
     .poll(() => company.rows("deals"))
     .toMatchObject([{ stage: "appointment" }]);
 
+  await test.step("once a door is knocked, its visits come before its weather", async () => {
+    const titles = [en.visits.history.title, en.weather.roof.title];
+    const name = new RegExp(titles.join("|"));
+    await expect(page.getByRole("heading", { name })).toHaveText(titles);
+  });
+
   await test.step("a follow-up is added without a knock", async () => {
     await button(page, en.followUps.add).click();
     await choice(page, en.followUps.quick.tomorrow).click();

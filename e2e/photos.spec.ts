@@ -21,9 +21,16 @@ test("F11, F12: photos hold up no other work, and a killed camera loses no note"
   const rep = await company.addMember();
   const { pinId } = await bookDeal(rep, "Pat Example");
   await rep.save("dropPin", { ...ROOF, pinId: "next-door" });
+  const hidden = await bookDeal(company.owner, "Lee Example");
+  await company.owner.save("reassignDeal", { ...hidden, assigneeId: rep.id });
   const geolocation = { latitude: 35.49, longitude: -97.54 };
   const page = await openApp({ as: rep, company, geolocation });
   await openTab(page, common.tabs.Deals);
+  await test.step("a deal outside the rep's territories says why it takes none", async () => {
+    await card(page, "Lee Example").click();
+    await expect(shown(page, deals.deal.noPhotos)).toBeVisible();
+    await button(page, common.back).click();
+  });
   await card(page, "Pat Example").click();
 
   await field(page, deals.notes.label).fill("Soft metal is dented");
