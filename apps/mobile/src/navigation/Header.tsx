@@ -25,7 +25,7 @@ function Title({ title, isFirst }: TitleProps): ReactNode {
       variant="title"
       colour="onSlate"
       numberOfLines={isGrown ? 2 : 1}
-      beside={width - room}
+      beside={width - room + Space.s}
       onLayout={({ nativeEvent: { layout } }) =>
         isGrown && layout.width > 0 && setRoom(layout.width)
       }

@@ -15,11 +15,13 @@ import { Board, RepFilter } from "../components/deals";
 import { BAR_TEXT_GROWTH, Space } from "../constants";
 import { usePalette } from "../hooks";
 import { useBoard } from "../hooks/deals";
+import { useTextSize } from "../hooks/useTextSize";
 import { t } from "../i18n";
 import type { TabProps } from "../navigation/Routes";
 
 export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
   const { surface: backgroundColor } = usePalette();
+  const { isCramped } = useTextSize();
   const [repId, setRepId] = useState<string | null>(null);
   const [typed, setTyped] = useState("");
   const search = useDeferredValue(typed);
@@ -60,7 +62,7 @@ export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
               onChange={setTyped}
             />
           </Stack>
-          <View style={styles.rep}>
+          <View style={{ maxWidth: isCramped ? "55%" : "45%" }}>
             <RepFilter value={repId} onChange={setRepId} />
           </View>
         </Row>
@@ -72,5 +74,4 @@ export function DealsScreen({ navigation }: TabProps<"Deals">): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: Space.l, paddingVertical: Space.s },
-  rep: { maxWidth: "45%" },
 });

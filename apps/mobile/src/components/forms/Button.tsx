@@ -49,6 +49,7 @@ export function Button(props: ButtonProps): ReactNode {
         face && { ...Shingle, backgroundColor: palette[face], minHeight: 52 },
         edge && { borderColor: palette[edge] },
         props.fill && styles.fill,
+        props.fill && isCramped && styles.tight,
         props.tall && styles.tall,
         disabled && styles.disabled,
       ]}
@@ -75,7 +76,8 @@ const styles = StyleSheet.create({
     paddingVertical: Space.xs,
   },
   fill: { flex: 1, alignSelf: "stretch" },
+  tight: { paddingHorizontal: Space.xs },
   tall: { minHeight: 60 },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: Space.m,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -30,6 +30,6 @@ export function Section({ title, aside, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { marginTop: Space.s },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   line: { flex: 1, minWidth: Space.m, height: 2 },
 });
