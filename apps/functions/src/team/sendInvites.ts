@@ -1,5 +1,5 @@
 import { FORMAT, INVITE_DAYS } from "@hailstep/domain";
-import type { InviteResult, Language } from "@hailstep/domain";
+import type { InviteResult } from "@hailstep/domain";
 import { addHours } from "date-fns/addHours";
 import { chunk, uniq } from "es-toolkit";
 import { accountRef } from "../accounts/Users";
@@ -7,7 +7,8 @@ import { stageActivity } from "../company/Activity";
 import { Refusal, membershipRef, refuseWhilePaused, spend } from "../core";
 import type { Handler, Limit, MemberContext } from "../core";
 import { asAdmin } from "./AsAdmin";
-import { inviteMail } from "./InviteMail";
+import { inviteWriter } from "./InviteMail";
+import type { InviteWriter } from "./InviteMail";
 import { hashOfCode, inviteIdOf, inviteRef, newInviteCode } from "./Invites";
 import type { StoredInvite } from "./Invites";
 
@@ -36,7 +37,7 @@ async function isMember(
 async function mailInvite(
   context: MemberContext,
   email: string,
-  language: Language,
+  write: InviteWriter,
 ): Promise<Mailed> {
   const { workspace, mailer } = context;
   const id = inviteIdOf(context, workspace.id, email);
@@ -50,10 +51,7 @@ async function mailInvite(
   if (await isMember(context, email)) return ended("already_member");
   try {
     await spend(context, BY_INVITEE, id);
-    await mailer.send({
-      to: email,
-      ...inviteMail(language, workspace.name, code),
-    });
+    await mailer.send({ to: email, ...write(code) });
     return ended("sent");
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
@@ -68,13 +66,14 @@ export const sendInvites: Handler<"sendInvites"> = async (input, context) => {
   const { workspaceId, role, language } = input;
   const emails = uniq(input.emails);
   refuseWhilePaused(context.workspace);
+  const write = await inviteWriter(context, language);
   await spend(context, BY_SENDER, context.userId, emails.length);
   await spend(context, BY_WORKSPACE, workspaceId, emails.length);
 
   const results: Mailed[] = [];
   for (const some of chunk(emails, MAILS_AT_ONCE)) {
     const mailed = await Promise.all(
-      some.map((email) => mailInvite(context, email, language)),
+      some.map((email) => mailInvite(context, email, write)),
     );
     await asAdmin(context, [], async (transaction) => {
       for (const { id, email, code, outcome } of mailed) {

@@ -6,7 +6,8 @@ import { Refusal, spend, workspaceRef } from "../../core";
 const DAY_MS = 86_400_000;
 const INVALID = refusal("invite_invalid");
 let backend, company, email;
-beforeAll(async () => (backend = await startTestServer()));
+const APP_IOS_URL = "https://apps.example.com/hailstep";
+beforeAll(async () => (backend = await startTestServer({ APP_IOS_URL })));
 beforeEach(async () => {
   company = await backend.addCompany();
   email = `${newId()}@example.com`;
@@ -36,6 +37,14 @@ test("an invite signs its addressee in with the role given, once", async () => {
   await expect(accept(code)).rejects.toMatchObject(INVALID);
   const deeds = (await company.rows("activity")).map(({ deed }) => deed.kind);
   expect(deeds).toEqual(["invited", "joined"]);
+});
+
+test("the mail says who sent it, and where to get the app", async () => {
+  await invite();
+  expect(backend.mail.at(-1).text.split("\n\n").slice(0, 2)).toEqual([
+    expect.stringMatching(/^Sample Owner invites you to join Sample Roofing /),
+    `First install the app:\niPhone: ${APP_IOS_URL}`,
+  ]);
 });
 
 test("a revoked invite is no longer valid", async () => {
