@@ -91,19 +91,21 @@ export function InboxScreen(): ReactNode {
     </ButtonRow>
   );
   return (
-    <Screen scrolls={messages.length === 0} footer={footer}>
-      {messages.length === 0 &&
-        (setback ? <NotLoaded setback={setback} /> : none)}
-      {messages.length > 0 && (
-        <List
-          data={messages}
-          keyExtractor={({ id }) => id}
-          ListHeaderComponent={
-            <ListSetback setback={setback} text={t("common.outOfDate")} />
-          }
-          renderItem={({ item }) => <MessageRow message={item} />}
-        />
-      )}
+    <>
+      <Screen scrolls={messages.length === 0} footer={footer}>
+        {messages.length === 0 &&
+          (setback ? <NotLoaded setback={setback} /> : none)}
+        {messages.length > 0 && (
+          <List
+            data={messages}
+            keyExtractor={({ id }) => id}
+            ListHeaderComponent={
+              <ListSetback setback={setback} text={t("common.outOfDate")} />
+            }
+            renderItem={({ item }) => <MessageRow message={item} />}
+          />
+        )}
+      </Screen>
       {isSetting && (
         <Sheet
           title={t("inbox.alerts.title")}
@@ -112,6 +114,6 @@ export function InboxScreen(): ReactNode {
           <AlertSettings />
         </Sheet>
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Profile } from "@hailstep/domain";
 import { signInWithCustomToken, signOut } from "firebase/auth";
-import { doc, runTransaction } from "firebase/firestore";
+import { doc, getDocFromServer, updateDoc } from "firebase/firestore";
 import { inTime } from "./Calls";
 import type { FirebaseClient } from "./Client";
 
@@ -15,19 +15,16 @@ export function closeAccount({ auth }: FirebaseClient): Promise<void> {
   return signOut(auth);
 }
 
-/** A transaction, since offline a plain write neither lands nor fails. */
-export function writeProfile(
+/**
+ * Offline a write neither lands nor fails, so a read goes first. A transaction
+ * would fail, but while its commit hangs, so does every listener.
+ */
+export async function writeProfile(
   { db }: FirebaseClient,
   userId: string,
   fields: Partial<Profile>,
 ): Promise<void> {
-  return inTime(
-    runTransaction(
-      db,
-      async (transaction) => {
-        transaction.update(doc(db, "users", userId), fields);
-      },
-      { maxAttempts: 1 },
-    ),
-  );
+  const profile = doc(db, "users", userId);
+  await inTime(getDocFromServer(profile));
+  await inTime(updateDoc(profile, fields));
 }

@@ -105,7 +105,7 @@ export const firestore = {
   limit() {},
   Timestamp: { fromMillis() {} },
   async getDocFromServer() {},
-  async runTransaction() {
+  async updateDoc() {
     if (faults.profile)
       await new Promise((_, error) => FAULTS[faults.profile].listen({ error }));
   },
