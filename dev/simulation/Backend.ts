@@ -140,7 +140,8 @@ export class Backend {
         return verdict;
       },
     });
-    if (ran.edits.length > 0) this.db.commit(ran.edits);
+    const { edits, fleeting } = ran;
+    if (edits.length + fleeting.length > 0) this.db.commit(edits, fleeting);
     ran.receipts.forEach((notices, id) => this.receipts.set(id, notices));
     this.applied.push(...changes.filter(({ id }) => ran.receipts.has(id)));
     const held = changes.slice(most).map(({ id }) => ({ id, status: "held" }));

@@ -7,7 +7,6 @@ import {
   traceOf,
 } from "@hailstep/domain";
 import type {
-  AnyEdit,
   Edit,
   Past,
   TableName,
@@ -55,15 +54,15 @@ export class Database {
     this.commit(settle(writes, this.view));
   }
 
-  commit(edits: readonly Edit[]): void {
+  commit(edits: readonly Edit[], fleeting: readonly Trace[] = []): void {
     const at = this.stamp();
+    fleeting.forEach((trace) => this.bury(trace, at));
     for (const edit of edits) {
       const { table, id, after } = edit;
       const scopes = after ? anyTable(table).scopes(after) : [];
-      const trace = this.remember(edit, at);
+      const trace = traceOf(edit);
       if (trace) {
-        const tombstone = { id: String(this.revision), table, rowId: id };
-        this.put("tombstones", tombstone, trace.scopes, at);
+        this.bury(trace, at);
         // A tombstone has the revision of the write that left it.
         if (after) this.revision--;
       }
@@ -77,7 +76,8 @@ export class Database {
   replace(table: TableName, rows: readonly Row[]): void {
     for (const before of this.rows(table)) {
       const after = rows.find(({ id }) => id === before.id) ?? null;
-      this.remember({ table, before, after }, this.stamp());
+      const [trace, at] = [traceOf({ table, before, after }), this.stamp()];
+      if (trace) this.traces.push({ ...trace, at });
     }
     this.tableOf(table).clear();
     rows.forEach((row) => this.put(table, row, anyTable(table).scopes(row)));
@@ -100,10 +100,11 @@ export class Database {
     return docs.sort(compare).slice(0, limit);
   }
 
-  private remember(edit: AnyEdit, at: number): Trace | null {
-    const trace = traceOf(edit);
-    if (trace) this.traces.push({ ...trace, at });
-    return trace;
+  private bury(trace: Trace, at: number): void {
+    const { table, rowId, scopes } = trace;
+    const tombstone = { id: String(this.revision), table, rowId };
+    this.traces.push({ ...trace, at });
+    this.put("tombstones", tombstone, scopes, at);
   }
 
   private tableOf(name: string): Map<string, Stored> {

@@ -1,5 +1,11 @@
 import { FORMAT, anyTable, totalsOf, traceOf } from "@hailstep/domain";
-import type { Count, Edit, TableName, Workspace } from "@hailstep/domain";
+import type {
+  Count,
+  Edit,
+  TableName,
+  Trace,
+  Workspace,
+} from "@hailstep/domain";
 import type { Tombstone } from "@hailstep/sync";
 import { FieldValue } from "firebase-admin/firestore";
 import type {
@@ -37,22 +43,38 @@ type Originals = {
   snapshotOf(table: TableName, id: string): DocumentSnapshot | undefined;
 };
 
-/** One row without its totals, for a caller that counts them all again. */
-export function stageEdit(
-  writer: Writer,
-  { db, workspace }: RowTarget,
-  edit: Edit,
-  stored: DocumentSnapshot | undefined,
-): void {
-  const { table, id, after } = edit;
-  const ref = tableRef(db, workspace.id, table).doc(id);
-  const scopes = after ? anyTable(table).scopes(after) : [];
-  const stamp = {
+type Stamp = { format: number; revision: number; syncedAt: FieldValue };
+
+function stampAfter(stored?: DocumentSnapshot): Stamp {
+  return {
     format: FORMAT,
     // Starting from the clock puts a row made anew above its own tombstone.
     revision: Math.max(Number(stored?.get("revision") ?? 0) + 1, Date.now()),
     syncedAt: FieldValue.serverTimestamp(),
   };
+}
+
+export function stageTombstone(
+  writer: Writer,
+  { db, workspace }: RowTarget,
+  trace: Trace,
+  stamp = stampAfter(),
+): void {
+  const tombstone: Tombstone = { ...stamp, ...trace };
+  writer.create(tableRef(db, workspace.id, "tombstones").doc(), tombstone);
+}
+
+/** One row without its totals, for a caller that counts them all again. */
+export function stageEdit(
+  writer: Writer,
+  target: RowTarget,
+  edit: Edit,
+  stored: DocumentSnapshot | undefined,
+): void {
+  const { table, id, after } = edit;
+  const ref = tableRef(target.db, target.workspace.id, table).doc(id);
+  const scopes = after ? anyTable(table).scopes(after) : [];
+  const stamp = stampAfter(stored);
   if (!stored?.exists) {
     if (after) writer.create(ref, { ...after, ...stamp, scopes });
     return;
@@ -63,10 +85,7 @@ export function stageEdit(
   else writer.delete(ref, unchanged);
 
   const trace = traceOf(edit, stored.get("scopes"));
-  if (trace) {
-    const tombstone: Tombstone = { ...stamp, ...trace };
-    writer.create(tableRef(db, workspace.id, "tombstones").doc(), tombstone);
-  }
+  if (trace) stageTombstone(writer, target, trace, stamp);
 }
 
 export function storedTotal({

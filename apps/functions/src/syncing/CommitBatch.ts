@@ -6,7 +6,7 @@ import type { DocumentReference, WriteResult } from "firebase-admin/firestore";
 import { Contention, codeOf, isOverLimit, logFault, tableRef } from "../core";
 import type { MemberContext } from "../core";
 import { asRecent } from "../reports/RecentTotals";
-import { NotLoaded, StoreView, stageEdits } from "../rows";
+import { NotLoaded, StoreView, stageEdits, stageTombstone } from "../rows";
 
 export type Committed = BatchResult & { serverTime: number };
 
@@ -46,12 +46,13 @@ function runnerFor({ membership: actor, now }: MemberContext): Batch["run"] {
 
 async function commit(
   context: MemberContext,
-  { edits, receipts }: BatchResult,
+  { edits, fleeting, receipts }: BatchResult,
   view: StoreView,
   regroup?: (totals: Count[]) => Count[],
 ): Promise<WriteResult | undefined> {
   const batch = context.db.batch();
   stageEdits(batch, context, edits, view, regroup);
+  fleeting.forEach((trace) => stageTombstone(batch, context, trace));
   for (const [changeId, notices] of receipts) {
     const receipt = { format: FORMAT, changeId, notices };
     batch.create(receiptRef(context, changeId), receipt);

@@ -1,5 +1,6 @@
 import { Holdups, Overlay, sentChangeSchema } from "@hailstep/sync";
 import type { Dependencies, PushResult } from "@hailstep/sync";
+import { differenceBy } from "es-toolkit";
 import { FORMAT, refuse } from "../core";
 import type { Refused, View } from "../core";
 import { lookupKeys } from "../registry";
@@ -7,7 +8,7 @@ import type { Edit, Rows } from "../registry";
 import { checkChange } from "./RunChange";
 import type { Applied, CheckedChange } from "./RunChange";
 import { names, traceOf } from "./Traces";
-import type { Past } from "./Traces";
+import type { Past, Trace } from "./Traces";
 
 /** A pushed change once it has been checked: fit to run, or refused. */
 export type Arrival = CheckedChange | (Refused & { id: string });
@@ -36,6 +37,8 @@ export type Batch = {
 export type BatchResult = {
   results: PushResult[];
   edits: Edit[];
+  /** Of rows that it both made and removed, which a later change may still name. */
+  fleeting: Trace[];
   /** The receipts to commit with the edits. */
   receipts: Map<string, string[]>;
   stuck: Dependencies[];
@@ -84,5 +87,13 @@ export function runBatch({ arrivals, run, ...given }: Batch): BatchResult {
     receipts.set(id, verdict.notices);
     return { id, status: "applied", notices: verdict.notices };
   });
-  return { results, edits: draft.edits(), receipts, stuck };
+  const edits = draft.edits();
+  const fleeting = differenceBy(
+    made,
+    edits,
+    ({ table, id }) => `${table}/${id}`,
+  )
+    .filter(({ table, id }) => !draft.get(table, id))
+    .flatMap((edit) => traceOf(edit) ?? []);
+  return { results, edits, fleeting, receipts, stuck };
 }

@@ -37,6 +37,22 @@ const routeFor = ({ id: assigneeId }) => [
   },
 ];
 
+test("a change to a row that one commit both made and removed is not taken for a forgery", async () => {
+  pinId = newId();
+  const booking = knock("appointment");
+  const [, { visitId }] = booking;
+  await push(rep, booking, ["undoOutcome", { pinId, visitId }]);
+
+  expect(
+    await push(
+      rep,
+      ["moveDeal", { pinId, dealId: visitId, stage: "won" }],
+      ["movePin", { pinId, lat: 35.5, lng: -97.5 }],
+    ),
+  ).toMatchObject([QUIET, QUIET]);
+  expect(await office.row("pins", pinId)).toBeUndefined();
+});
+
 test("a restore fails nothing that was queued for the rows and versions that it took away", async () => {
   const outsider = await office.addMember();
   const backup = await office.backUp();

@@ -30,7 +30,8 @@ export function KnockSheet({ position, onClose }: KnockSheetProps): ReactNode {
   const house = houseOfDoor(useHousesIn(around), typed);
   const { address } = house ?? typed;
   const others = usePinsIn(around).rows.filter(({ id }) => id !== pinId);
-  const pinned = house && others.find((pin) => pin.address === address);
+  const atAddress = others.filter((pin) => pin.address === address);
+  const pinned = house && nearestWithin(atAddress, position, 1);
   const near =
     others.find(({ doNotKnock }) => doNotKnock) ??
     pinned ??
