@@ -43,7 +43,7 @@ test("the storm of 2024-05-27 east of Dallas is split between two reps of an emp
   await button(page, "Terrell, TX").click();
   await page.getByRole("button", { name: /Terrell, TX May 27, 2024/ }).click();
   await button(page, weather.storm.canvass).click();
-  await expect(shown(page, weather.find.none)).toBeVisible();
+  await expect(shown(page, weather.find.noneForAdmin)).toBeVisible();
   await page.getByRole("button", { name: weather.storm.split }).click();
   await choice(page, "1.50 in").click();
   for (const { name } of reps)

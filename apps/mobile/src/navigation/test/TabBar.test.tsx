@@ -10,7 +10,7 @@ jest.useFakeTimers();
 const Tab = createBottomTabNavigator();
 const TITLES = Object.values(es.common.tabs);
 function Blank() {
-  return null
+  return null;
 }
 
 function renderTabs() {
