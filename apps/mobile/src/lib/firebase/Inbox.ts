@@ -14,7 +14,8 @@ import {
 import type { Query, QuerySnapshot } from "firebase/firestore";
 import { inTime } from "./Calls";
 import type { FirebaseClient } from "./Client";
-import { WITH_METADATA, keepWatching } from "./Watching";
+import { WITH_METADATA } from "./Listeners";
+import { keepWatching } from "./Watching";
 import type { Watch, Watcher } from "./Watching";
 
 export const MOST_MESSAGES = 50;

@@ -4,7 +4,8 @@ import { doc, onSnapshot } from "firebase/firestore";
 import type { DocumentSnapshot } from "firebase/firestore";
 import { Failure } from "../Failure";
 import type { FirebaseClient } from "./Client";
-import { WITH_METADATA, keepWatching } from "./Watching";
+import { WITH_METADATA } from "./Listeners";
+import { keepWatching } from "./Watching";
 import type { Watch, Watcher } from "./Watching";
 
 export function watchJob(

@@ -30,7 +30,9 @@ import type {
   QuerySnapshot,
 } from "firebase/firestore";
 import type { Standing } from "../sync/Model";
-import { WITH_METADATA } from "./Watching";
+
+/** Without it, a listener is not told when it loses the connection. */
+export const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Passes on only what the server has confirmed, up to the first break. */
 function confirmed<Snapshot extends DocumentSnapshot | QuerySnapshot>(

@@ -6,9 +6,6 @@ import { failureOf } from "./Failures";
 
 const LONGEST_WAIT_MS = 60_000;
 
-/** Without it, a listener is not told when it loses the connection. */
-export const WITH_METADATA = { includeMetadataChanges: true };
-
 export type Watch = { retry(): void; stop(): void };
 
 export type Watcher<News> = {
