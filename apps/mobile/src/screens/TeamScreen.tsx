@@ -1,5 +1,5 @@
 import { groupBy } from "es-toolkit";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
   Button,
@@ -15,7 +15,7 @@ import {
   Stack,
   Text,
 } from "../components";
-import { MemberRow } from "../components/team/MemberRow";
+import { EmailsContext, MemberRow } from "../components/team/MemberRow";
 import { MemberSheet } from "../components/team/MemberSheet";
 import type { Colleague } from "../components/team/MemberSheet";
 import { OpenInvites } from "../components/team/OpenInvites";
@@ -36,17 +36,27 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
   const [jobId, setJobId] = useState<string>();
   const job = useJob(jobId);
 
-  const assigned = groupBy(
-    useRows("territories").rows.flatMap(({ name, repIds }) =>
-      repIds.map((repId) => ({ name, repId })),
+  const { rows: territories } = useRows("territories");
+  const members = usePeople();
+  const people = useMemo(() => {
+    const assigned = groupBy(
+      territories.flatMap(({ name, repIds }) =>
+        repIds.map((repId) => ({ name, repId })),
+      ),
+      ({ repId }) => repId,
+    );
+    return members.map((person) => ({
+      ...person,
+      territories: assigned[person.id]?.map(({ name }) => name) ?? [],
+    }));
+  }, [members, territories]);
+  const emails = data?.emails ?? {};
+  const renderItem = useCallback(
+    ({ item }: { item: Colleague }) => (
+      <MemberRow person={item} onPress={() => setOpened(item)} />
     ),
-    ({ repId }) => repId,
+    [],
   );
-  const people = usePeople().map((person) => ({
-    ...person,
-    email: data?.emails[person.id],
-    territories: assigned[person.id]?.map(({ name }) => name) ?? [],
-  }));
   const invites = data?.invites ?? [];
   // Someone who joins has used an invite up, and brings an address to show.
   useEffect(
@@ -99,26 +109,26 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
         />
       }
     >
-      <List
-        data={people.filter(({ name, email = "" }) =>
-          matches(typed, name, email),
-        )}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <OnceFetched table="teammates" isLoading={people.length === 0}>
-            <Text centred colour="muted">
-              {t("team.nobodyFound")}
-            </Text>
-          </OnceFetched>
-        }
-        renderItem={({ item }) => (
-          <MemberRow person={item} onPress={() => setOpened(item)} />
-        )}
-      />
+      <EmailsContext value={query.isPending ? undefined : emails}>
+        <List
+          data={people.filter(({ id, name }) =>
+            matches(typed, name, emails[id] ?? ""),
+          )}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <OnceFetched table="teammates" isLoading={people.length === 0}>
+              <Text centred colour="muted">
+                {t("team.nobodyFound")}
+              </Text>
+            </OnceFetched>
+          }
+          renderItem={renderItem}
+        />
+      </EmailsContext>
       {opened && (
         <MemberSheet
-          person={opened}
+          person={{ ...opened, email: emails[opened.id] }}
           onClose={() => setOpened(null)}
           onRemoved={(started) => {
             setJobId(started);

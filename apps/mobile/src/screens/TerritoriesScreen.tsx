@@ -1,7 +1,7 @@
 import { coverageOf, outlineOf } from "@hailstep/domain";
 import type { Territory } from "@hailstep/domain";
 import { boxAround } from "@hailstep/geo";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import {
   Button,
@@ -62,8 +62,11 @@ export function TerritoriesScreen({
       remedy={t("territories.pinsNotMoved")}
     />
   );
-  const open = (territoryId?: string): void =>
-    navigation.navigate("Territory", { territoryId });
+  const open = useCallback(
+    (territoryId?: string): void =>
+      navigation.navigate("Territory", { territoryId }),
+    [navigation],
+  );
   const footer = (
     <>
       {isOffline && <Callout tone="caution" text={t("territories.offline")} />}
@@ -128,8 +131,8 @@ export function TerritoriesScreen({
           <TerritoryRow
             territory={item}
             reps={repsOf(item)}
-            coverage={coverage.get(item.id)}
-            onPress={() => open(item.id)}
+            {...coverage.get(item.id)}
+            onOpen={open}
           />
         )}
       />

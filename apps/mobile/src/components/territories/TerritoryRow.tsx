@@ -1,22 +1,23 @@
 import type { Coverage, Territory } from "@hailstep/domain";
 import { percentKnocked } from "@hailstep/domain";
 import { compact } from "es-toolkit";
+import { memo } from "react";
 import type { ReactNode } from "react";
 import { ListRow, Row, Swatch, Tag, Text } from "..";
 import { useIsLacking } from "../../hooks";
 import { t } from "../../i18n";
 import { formatPins, formatSquareMiles } from "../../lib/territories/Wording";
 
-type TerritoryRowProps = {
+type TerritoryRowProps = Partial<Coverage> & {
   territory: Territory;
   reps: string;
-  coverage: Coverage | undefined;
-  onPress(): void;
+  onOpen(territoryId: string): void;
 };
 
-export function TerritoryRow(props: TerritoryRowProps): ReactNode {
-  const { territory, reps } = props;
-  const { pins = 0, unknocked = 0 } = props.coverage ?? {};
+export const TerritoryRow = memo(function TerritoryRow(
+  props: TerritoryRowProps,
+): ReactNode {
+  const { territory, reps, pins = 0, unknocked = 0 } = props;
   const isUncounted = useIsLacking("cellTotals");
   const share = percentKnocked({ pins, unknocked });
   const facts = [
@@ -29,7 +30,7 @@ export function TerritoryRow(props: TerritoryRowProps): ReactNode {
       leading={<Swatch colour={territory.colour} />}
       title={territory.name}
       detail={compact(facts).join(" · ")}
-      onPress={props.onPress}
+      onPress={() => props.onOpen(territory.id)}
     >
       {reps ? (
         <Text variant="label" numberOfLines={2}>
@@ -42,4 +43,4 @@ export function TerritoryRow(props: TerritoryRowProps): ReactNode {
       )}
     </ListRow>
   );
-}
+});
