@@ -9,6 +9,7 @@ import {
   field,
   mailTo,
   openFromMenu,
+  picture,
   setOffline,
   shown,
   test,
@@ -132,4 +133,33 @@ test("a removed rep's phone drops its copy when it connects, and the heir gets t
   await setOffline(phone, false);
   await expect(shown(phone, account.workspaces.none)).toBeVisible();
   await expect.poll(() => storedOn(phone)).not.toContain("1 Sample St");
+});
+
+test("members' addresses arrive in their rows and sheets, and move no row", async ({
+  backend,
+  openApp,
+}) => {
+  const company = await backend.addCompany();
+  const { email } = await company.addMember("rep");
+  // Wide enough that these long addresses take one line.
+  const viewport = { width: 820, height: 1180 };
+  const page = await openApp({ as: company.owner, company, viewport });
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await page.route("**/listTeam", (route) =>
+    answered.then(() => route.fallback()),
+  );
+  await openFromMenu(page, account.menu.Team);
+  const rep = row(page, "Sample rep");
+  await rep.click({ trial: true });
+  await expect(rep).not.toContainText(email);
+  await picture(page, "team-waiting");
+  const before = await rep.boundingBox();
+
+  answer();
+  await expect(rep).toContainText(email);
+  expect(await rep.boundingBox()).toEqual(before);
+  await rep.click();
+  await expect(page.getByRole("dialog").getByText(email)).toBeVisible();
+  await picture(page, "team-member");
 });

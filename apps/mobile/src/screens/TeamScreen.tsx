@@ -128,7 +128,8 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
       </EmailsContext>
       {opened && (
         <MemberSheet
-          person={{ ...opened, email: emails[opened.id] }}
+          person={opened}
+          email={emails[opened.id]}
           onClose={() => setOpened(null)}
           onRemoved={(started) => {
             setJobId(started);

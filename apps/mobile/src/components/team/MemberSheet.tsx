@@ -9,20 +9,22 @@ import { describeError } from "../../lib/Failure";
 import { confirm, toast } from "../../stores";
 import { RemovalForm } from "./RemovalForm";
 
-export type Colleague = Person & { email?: string; territories: string[] };
+export type Colleague = Person & { territories: string[] };
 
 type MemberSheetProps = {
   person: Colleague;
+  email: string | undefined;
   onRemoved(jobId: string): void;
   onClose(): void;
 };
 
 export function MemberSheet({
   person,
+  email,
   onRemoved,
   onClose,
 }: MemberSheetProps): ReactNode {
-  const { id: userId, name, email, territories } = person;
+  const { id: userId, name, territories } = person;
   const navigation = useNavigation();
   const { workspaceId } = useMember();
   const change = useCallMutation("changeRole", { refreshes: ["listTeam"] });
